@@ -1,0 +1,62 @@
+"""The development server: the real API on a temporary database, with demo data and fake routers."""
+
+import argparse
+import signal
+import sys
+from datetime import datetime
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import uvicorn
+from starlette.middleware.cors import CORSMiddleware
+
+from dev.server.clock import FakeRunningClock
+from dev.server.controls import create_control_router
+from dev.server.demo.dataset import DemoScale
+from dev.server.demo.seed import seed_administrator, seed_demo_isp
+from dev.server.fake_routers import start_fake_routers
+from sambung.app import create_app
+from sambung.config import Config
+from sambung.context import create_context
+from sambung.migrations.runner import migrate_database
+
+PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--port", type=int, default=8000)
+    parser.add_argument("--empty", action="store_true", help="create only the administrator")
+    parser.add_argument("--time", type=datetime.fromisoformat, help="start the clock at this time")
+    return parser.parse_args()
+
+
+def serve(arguments: argparse.Namespace, data_directory: Path) -> None:
+    clock = FakeRunningClock()
+    if arguments.time:
+        clock.set_time(arguments.time)
+    context = create_context(Config(data_directory=data_directory, database_url=None), clock)
+    migrate_database(context.database.engine)
+    if arguments.empty:
+        seed_administrator(context)
+    else:
+        seed_demo_isp(context, DemoScale())
+
+    app = create_app(context)
+    app.include_router(create_control_router(context, clock))
+    app.include_router(start_fake_routers(context))
+    app_with_cors = CORSMiddleware(
+        app, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
+    )
+    uvicorn.run(app_with_cors, host=arguments.host, port=arguments.port, log_level="warning")
+
+
+def main() -> None:
+    # Unwinding on SIGTERM lets the temporary directory be deleted.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    with TemporaryDirectory(prefix="sambung-dev-") as data_directory:
+        serve(parse_arguments(), Path(data_directory))
+
+
+main()

@@ -1,0 +1,3 @@
+from sambung.scheduling import Job
+
+ATTENDANCE_JOBS: list[Job] = []

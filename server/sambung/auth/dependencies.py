@@ -1,0 +1,62 @@
+"""Typed dependencies by which an endpoint states its roles."""
+
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import Depends, Security
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.exc import OperationalError
+
+from sambung.auth import sessions
+from sambung.auth.actor import Actor
+from sambung.auth.errors import SessionExpiredError
+from sambung.context import AppContext, Context
+from sambung.errors import ForbiddenError, ServerBusyError
+from sambung.models.user import Role
+
+SESSION_USE_RESOLUTION = timedelta(minutes=1)
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+def authenticate(context: AppContext, token: str) -> Actor:
+    now = context.clock.now()
+    with context.database.read() as session:
+        actor = sessions.authenticate_token(session, token=token, now=now)
+    if now - actor.session_last_used_at >= SESSION_USE_RESOLUTION:
+        # A read must not wait for another write or fail on a full disk; the next request retries.
+        with (
+            suppress(ServerBusyError, OperationalError),
+            context.database.write(lock_timeout_sec=0) as session,
+        ):
+            sessions.record_session_use(session, actor=actor, now=now)
+    return actor
+
+
+def get_actor(
+    context: Context,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Security(bearer_scheme)],
+) -> Actor:
+    if credentials is None:
+        raise SessionExpiredError("The Authorization header has no bearer token")
+    return authenticate(context, credentials.credentials)
+
+
+AnyStaff = Annotated[Actor, Depends(get_actor)]
+
+
+def require_roles(*roles: Role) -> Callable[[Actor], Awaitable[Actor]]:
+    async def check_role(actor: AnyStaff) -> Actor:
+        if actor.role not in roles:
+            raise ForbiddenError(f"Role {actor.role} may not use this endpoint")
+        return actor
+
+    return check_role
+
+
+Admin = Annotated[Actor, Depends(require_roles(Role.ADMIN))]
+AdminOrCollector = Annotated[Actor, Depends(require_roles(Role.ADMIN, Role.COLLECTOR))]
+AdminOrTechnician = Annotated[Actor, Depends(require_roles(Role.ADMIN, Role.TECHNICIAN))]
+FieldStaff = Annotated[Actor, Depends(require_roles(Role.COLLECTOR, Role.TECHNICIAN))]

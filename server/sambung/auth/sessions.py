@@ -1,0 +1,86 @@
+import hashlib
+import secrets
+from datetime import datetime, timedelta
+
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm import Session
+
+from sambung.auth.actor import Actor
+from sambung.auth.errors import AccountDisabledError, SessionExpiredError
+from sambung.live_updates import SessionCheck, publish_after_commit
+from sambung.models.user import AuthSession, User
+
+SESSION_IDLE_TIMEOUT = timedelta(days=30)
+
+# Built once, because every request runs it.
+SELECT_SESSION_BY_TOKEN_HASH = (
+    select(
+        AuthSession.id,
+        AuthSession.user_id,
+        AuthSession.last_used_at,
+        AuthSession.revoked_at,
+        User.role,
+        User.display_name,
+        User.active,
+    )
+    .join(User, User.id == AuthSession.user_id)
+    .where(AuthSession.token_hash == bindparam("token_hash"))
+)
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def create_session(session: Session, *, user: User, now: datetime) -> str:
+    """Return a new bearer token. Only its hash is stored."""
+    token = secrets.token_urlsafe(32)
+    session.add(
+        AuthSession(user_id=user.id, token_hash=hash_token(token), created_at=now, last_used_at=now)
+    )
+    user.last_seen_at = now
+    return token
+
+
+def authenticate_token(session: Session, *, token: str, now: datetime) -> Actor:
+    row = session.execute(SELECT_SESSION_BY_TOKEN_HASH, {"token_hash": hash_token(token)}).first()
+    if row is None:
+        raise SessionExpiredError("The bearer token is unknown")
+    if not row.active:
+        raise AccountDisabledError("The account is deactivated")
+    if row.revoked_at is not None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
+        raise SessionExpiredError("The session has ended")
+    return Actor(
+        id=row.user_id,
+        role=row.role,
+        display_name=row.display_name,
+        session_id=row.id,
+        session_last_used_at=row.last_used_at,
+    )
+
+
+def record_session_use(session: Session, *, actor: Actor, now: datetime) -> None:
+    session.execute(
+        update(AuthSession).where(AuthSession.id == actor.session_id).values(last_used_at=now)
+    )
+    session.execute(update(User).where(User.id == actor.id).values(last_seen_at=now))
+
+
+def revoke_session(session: Session, *, actor: Actor, now: datetime) -> None:
+    session.get_one(AuthSession, actor.session_id).revoked_at = now
+    publish_after_commit(session, [actor.id], SessionCheck())
+
+
+def revoke_user_sessions(
+    session: Session, *, user_id: str, now: datetime, except_session_id: str | None = None
+) -> None:
+    session.execute(
+        update(AuthSession)
+        .where(
+            AuthSession.user_id == user_id,
+            AuthSession.revoked_at.is_(None),
+            AuthSession.id != except_session_id,
+        )
+        .values(revoked_at=now)
+    )
+    publish_after_commit(session, [user_id], SessionCheck())

@@ -1,0 +1,3 @@
+from sambung.scheduling import Job
+
+BILLING_JOBS: list[Job] = []

@@ -1,0 +1,16 @@
+from typing import TypeVar
+
+from sqlalchemy.orm import Session
+
+from sambung.errors import NotFoundError
+from sambung.models.base import Entity
+
+EntityType = TypeVar("EntityType", bound=Entity)
+
+
+def get_entity(session: Session, model: type[EntityType], entity_id: str) -> EntityType:
+    """Return the row of `model` with the primary key `entity_id`, or raise `NotFoundError`."""
+    entity = session.get(model, entity_id)
+    if entity is None:
+        raise NotFoundError(f"{model.__name__} {entity_id} does not exist")
+    return entity

@@ -1,0 +1,3 @@
+from sambung.scheduling import Job
+
+ROUTER_JOBS: list[Job] = []

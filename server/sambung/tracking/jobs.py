@@ -1,0 +1,3 @@
+from sambung.scheduling import Job
+
+TRACKING_JOBS: list[Job] = []

@@ -1,0 +1,3 @@
+from sambung.scheduling import Job
+
+UPLOAD_JOBS: list[Job] = []
