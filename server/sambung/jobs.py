@@ -7,9 +7,8 @@ from sambung.billing.jobs import BILLING_JOBS
 from sambung.context import AppContext
 from sambung.routers.jobs import ROUTER_JOBS
 from sambung.tracking.jobs import TRACKING_JOBS
-from sambung.uploads.jobs import UPLOAD_JOBS
 
-JOBS = [*ATTENDANCE_JOBS, *BILLING_JOBS, *ROUTER_JOBS, *TRACKING_JOBS, *UPLOAD_JOBS]
+JOBS = [*ATTENDANCE_JOBS, *BILLING_JOBS, *ROUTER_JOBS, *TRACKING_JOBS]
 
 
 def create_scheduler(context: AppContext) -> BackgroundScheduler:

@@ -1,3 +1,0 @@
-from sambung.scheduling import Job
-
-UPLOAD_JOBS: list[Job] = []
