@@ -9,6 +9,17 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "absence_checkpoints",
+        sa.Column(
+            "role",
+            sa.Enum("admin", "collector", "technician", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("first_date", sa.Date(), nullable=False),
+        sa.Column("next_date", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("role", name=op.f("pk_absence_checkpoints")),
+    )
+    op.create_table(
         "company_settings",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("company_name", sa.Text(), server_default="", nullable=False),
@@ -25,6 +36,14 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("last_value", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("name", name=op.f("pk_counters")),
+    )
+    op.create_table(
+        "holidays",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_holidays")),
+        sa.UniqueConstraint("date", name=op.f("uq_holidays_date")),
     )
     op.create_table(
         "plans",
@@ -80,6 +99,55 @@ def upgrade() -> None:
         sa.UniqueConstraint("username", name=op.f("uq_users_username")),
     )
     op.create_table(
+        "work_schedules",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "collector", "technician", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("start_time", sa.Text(), nullable=False),
+        sa.Column("end_time", sa.Text(), nullable=False),
+        sa.Column("grace_minutes", sa.BigInteger(), nullable=False),
+        sa.Column("work_days", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_schedules")),
+    )
+    op.create_table(
+        "attendance_corrections",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "on_time", "late", "absent", name="attendancestatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("previous_check_in_at", sa.DateTime(), nullable=True),
+        sa.Column("previous_check_out_at", sa.DateTime(), nullable=True),
+        sa.Column("check_in_at", sa.DateTime(), nullable=True),
+        sa.Column("check_out_at", sa.DateTime(), nullable=True),
+        sa.Column("lateness_excused", sa.Boolean(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_attendance_corrections_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attendance_corrections_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_corrections")),
+    )
+    with op.batch_alter_table("attendance_corrections", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_attendance_corrections_date"), ["date"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_attendance_corrections_user_id_date"), ["user_id", "date"], unique=False
+        )
+
+    op.create_table(
         "attendance_records",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -91,14 +159,76 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("late_minutes", sa.BigInteger(), nullable=False),
+        sa.Column("lateness_excused", sa.Boolean(), nullable=False),
         sa.Column("check_in_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "check_in_source",
+            sa.Enum(
+                "online",
+                "offline",
+                "automatic",
+                "correction",
+                name="attendancesource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("check_in_received_at", sa.DateTime(), nullable=True),
+        sa.Column("check_in_lat", sa.Double(), nullable=True),
+        sa.Column("check_in_lng", sa.Double(), nullable=True),
+        sa.Column("check_in_accuracy_m", sa.Double(), nullable=True),
         sa.Column("check_out_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "check_out_source",
+            sa.Enum(
+                "online",
+                "offline",
+                "automatic",
+                "correction",
+                name="attendancesource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("check_out_received_at", sa.DateTime(), nullable=True),
+        sa.Column("check_out_lat", sa.Double(), nullable=True),
+        sa.Column("check_out_lng", sa.Double(), nullable=True),
+        sa.Column("check_out_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("reminder_at", sa.DateTime(), nullable=True),
+        sa.Column("automatic_check_out_at", sa.DateTime(), nullable=True),
+        sa.Column("clock_turned_back", sa.Boolean(), nullable=False),
+        sa.Column("position_mocked", sa.Boolean(), nullable=False),
+        sa.Column("needs_review", sa.Boolean(), nullable=False),
+        sa.Column("reviewed_by", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(), nullable=True),
+        sa.Column("corrected_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reviewed_by"], ["users.id"], name=op.f("fk_attendance_records_reviewed_by")
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_attendance_records_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_records")),
         sa.UniqueConstraint("user_id", "date", name=op.f("uq_attendance_records_user_id_date")),
     )
+    with op.batch_alter_table("attendance_records", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_attendance_records_check_out_at_check_in_at"),
+            ["check_out_at", "check_in_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_attendance_records_date_id"), ["date", "id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_attendance_records_needs_review_date_id"),
+            ["needs_review", "date", "id"],
+            unique=False,
+        )
+
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Text(), nullable=False),
@@ -106,6 +236,7 @@ def upgrade() -> None:
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("last_used_at", sa.DateTime(), nullable=False),
+        sa.Column("previous_contact_at", sa.DateTime(), nullable=True),
         sa.Column("revoked_at", sa.DateTime(), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
@@ -140,6 +271,33 @@ def upgrade() -> None:
     with op.batch_alter_table("inactive_intervals", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_inactive_intervals_user_id"), ["user_id"], unique=False
+        )
+
+    op.create_table(
+        "leaves",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("annual", "sick", "other", name="leavetype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_leaves_created_by")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_leaves_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leaves")),
+    )
+    with op.batch_alter_table("leaves", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_leaves_end_date"), ["end_date"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_leaves_start_date_id"), ["start_date", "id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_leaves_user_id_start_date"), ["user_id", "start_date"], unique=False
         )
 
     op.create_table(
@@ -180,6 +338,17 @@ def upgrade() -> None:
             batch_op.f("ix_notifications_user_id_read_at"), ["user_id", "read_at"], unique=False
         )
 
+    op.create_table(
+        "staff_positions",
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("mocked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_positions_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_staff_positions")),
+    )
     op.create_table(
         "subscribers",
         sa.Column("id", sa.Text(), nullable=False),
@@ -395,6 +564,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
         sa.UniqueConstraint("number", name=op.f("uq_tickets_number")),
     )
+    op.create_table(
+        "location_pings",
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("device_time_ms", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("received_at", sa.DateTime(), nullable=False),
+        sa.Column("mocked", sa.Boolean(), nullable=False),
+        sa.Column("ticket_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_location_pings_ticket_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_location_pings_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "device_time_ms", name=op.f("pk_location_pings")),
+    )
+    with op.batch_alter_table("location_pings", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_location_pings_user_id_at"), ["user_id", "at"], unique=False
+        )
+
     op.create_table(
         "payments",
         sa.Column("id", sa.Text(), nullable=False),
