@@ -246,6 +246,58 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_auth_sessions_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "billed_periods",
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column("generated_by", sa.Text(), nullable=False),
+        sa.Column("generated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["generated_by"], ["users.id"], name=op.f("fk_billed_periods_generated_by")
+        ),
+        sa.PrimaryKeyConstraint("period", name=op.f("pk_billed_periods")),
+    )
+    op.create_table(
+        "cash_accounts",
+        sa.Column("collector_id", sa.Text(), nullable=False),
+        sa.Column("balance", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["collector_id"], ["users.id"], name=op.f("fk_cash_accounts_collector_id")
+        ),
+        sa.PrimaryKeyConstraint("collector_id", name=op.f("pk_cash_accounts")),
+    )
+    op.create_table(
+        "cash_remittances",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("collector_id", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("expected_amount", sa.BigInteger(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("received_by", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(), nullable=False),
+        sa.Column("reversed_at", sa.DateTime(), nullable=True),
+        sa.Column("reversed_by", sa.Text(), nullable=True),
+        sa.Column("reversal_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["collector_id"], ["users.id"], name=op.f("fk_cash_remittances_collector_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["received_by"], ["users.id"], name=op.f("fk_cash_remittances_received_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reversed_by"], ["users.id"], name=op.f("fk_cash_remittances_reversed_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_remittances")),
+    )
+    with op.batch_alter_table("cash_remittances", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_cash_remittances_collector_id_received_at_id"),
+            ["collector_id", "received_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_cash_remittances_received_at_id"), ["received_at", "id"], unique=False
+        )
+
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Text(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -272,6 +324,38 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_inactive_intervals_user_id"), ["user_id"], unique=False
         )
+
+    op.create_table(
+        "isolation_runs",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running",
+                "completed",
+                "held",
+                "superseded",
+                name="isolationrunstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_by", sa.Text(), nullable=True),
+        sa.Column("started_at", sa.DateTime(), nullable=False),
+        sa.Column("due_count", sa.BigInteger(), nullable=False),
+        sa.Column("isolated_count", sa.BigInteger(), nullable=False),
+        sa.Column("failed_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["started_by"], ["users.id"], name=op.f("fk_isolation_runs_started_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_isolation_runs")),
+    )
+    with op.batch_alter_table("isolation_runs", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_isolation_runs_started_at_id"), ["started_at", "id"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_isolation_runs_status"), ["status"], unique=False)
 
     op.create_table(
         "leaves",
@@ -418,6 +502,35 @@ def upgrade() -> None:
         sa.UniqueConstraint("url", name=op.f("uq_uploads_url")),
     )
     op.create_table(
+        "collection_visits",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("subscriber_id", sa.Text(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum("not_home", "promised", name="visitoutcome", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("promised_date", sa.Date(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("visited_by", sa.Text(), nullable=False),
+        sa.Column("visited_at", sa.DateTime(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subscriber_id"], ["subscribers.id"], name=op.f("fk_collection_visits_subscriber_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["visited_by"], ["users.id"], name=op.f("fk_collection_visits_visited_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_collection_visits")),
+    )
+    with op.batch_alter_table("collection_visits", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_collection_visits_subscriber_id_visited_at_id"),
+            ["subscriber_id", "visited_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
         "invoices",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("subscriber_id", sa.Text(), nullable=False),
@@ -452,20 +565,67 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("collector_id", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.Column("is_imported", sa.Boolean(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("paid_at", sa.DateTime(), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(), nullable=True),
+        sa.Column("voided_by", sa.Text(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "paid_total BETWEEN 0 AND amount", name=op.f("ck_invoices_paid_total_within_amount")
+        ),
         sa.ForeignKeyConstraint(
             ["collector_id"], ["users.id"], name=op.f("fk_invoices_collector_id")
         ),
         sa.ForeignKeyConstraint(
             ["subscriber_id"], ["subscribers.id"], name=op.f("fk_invoices_subscriber_id")
         ),
+        sa.ForeignKeyConstraint(["voided_by"], ["users.id"], name=op.f("fk_invoices_voided_by")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
     )
     with op.batch_alter_table("invoices", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_invoices_subscriber_id"), ["subscriber_id"], unique=False
+            "ix_invoices_collector",
+            ["collector_id", "status", "period", "id", "subscriber_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_invoices_status",
+            ["status", "period", "id", "due_date", "amount", "paid_total"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_invoices_subscriber",
+            ["subscriber_id", "status", "amount", "paid_total"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "uq_invoices_imported",
+            ["subscriber_id"],
+            unique=True,
+            sqlite_where=sa.text("is_imported"),
+            postgresql_where=sa.text("is_imported"),
+        )
+        batch_op.create_index(
+            "uq_invoices_monthly",
+            ["period", "subscriber_id"],
+            unique=True,
+            sqlite_where=sa.text("kind = 'monthly'"),
+            postgresql_where=sa.text("kind = 'monthly'"),
         )
 
+    op.create_table(
+        "isolation_policies",
+        sa.Column("subscriber_id", sa.Text(), nullable=False),
+        sa.Column("is_exempt", sa.Boolean(), nullable=False),
+        sa.Column("deferred_until", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["subscriber_id"], ["subscribers.id"], name=op.f("fk_isolation_policies_subscriber_id")
+        ),
+        sa.PrimaryKeyConstraint("subscriber_id", name=op.f("pk_isolation_policies")),
+    )
     op.create_table(
         "subscriber_events",
         sa.Column("id", sa.Text(), nullable=False),
@@ -587,9 +747,13 @@ def upgrade() -> None:
         )
 
     op.create_table(
-        "payments",
+        "unapplied_payments",
         sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("invoice_id", sa.Text(), nullable=False),
+        sa.Column("invoice_id", sa.Text(), nullable=True),
+        sa.Column("subscriber_id", sa.Text(), nullable=True),
+        sa.Column("payer_name", sa.Text(), nullable=False),
+        sa.Column("refusal_code", sa.Text(), nullable=False),
+        sa.Column("remaining_amount", sa.BigInteger(), nullable=False),
         sa.Column("amount", sa.BigInteger(), nullable=False),
         sa.Column(
             "method",
@@ -599,17 +763,202 @@ def upgrade() -> None:
         sa.Column("proof_url", sa.Text(), nullable=True),
         sa.Column("collected_by", sa.Text(), nullable=False),
         sa.Column("collected_at", sa.DateTime(), nullable=False),
+        sa.Column("is_collector_cash", sa.Boolean(), nullable=False),
+        sa.Column("recorded_by", sa.Text(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(), nullable=True),
+        sa.Column("payment_key", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "remaining_amount BETWEEN 0 AND amount",
+            name=op.f("ck_unapplied_payments_remaining_within_amount"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["collected_by"], ["users.id"], name=op.f("fk_unapplied_payments_collected_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_unapplied_payments_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recorded_by"], ["users.id"], name=op.f("fk_unapplied_payments_recorded_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subscriber_id"], ["subscribers.id"], name=op.f("fk_unapplied_payments_subscriber_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unapplied_payments")),
+    )
+    with op.batch_alter_table("unapplied_payments", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_unapplied_payments_collected_at_id"),
+            ["collected_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_unapplied_payments_collected_by_collected_at"),
+            ["collected_by", "collected_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_unapplied_payments_payment_key_recorded_by"),
+            ["payment_key", "recorded_by"],
+            unique=True,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_unapplied_payments_remaining_amount"), ["remaining_amount"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_unapplied_payments_subscriber_id"), ["subscriber_id"], unique=False
+        )
+
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("invoice_id", sa.Text(), nullable=False),
         sa.Column("receipt_no", sa.Text(), nullable=False),
+        sa.Column("balance_after", sa.BigInteger(), nullable=False),
+        sa.Column("unapplied_payment_id", sa.Text(), nullable=True),
+        sa.Column("verified_at", sa.DateTime(), nullable=True),
+        sa.Column("verified_by", sa.Text(), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(), nullable=True),
+        sa.Column("reversed_by", sa.Text(), nullable=True),
+        sa.Column("reversal_reason", sa.Text(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "transfer", name="paymentmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("proof_url", sa.Text(), nullable=True),
+        sa.Column("collected_by", sa.Text(), nullable=False),
+        sa.Column("collected_at", sa.DateTime(), nullable=False),
+        sa.Column("is_collector_cash", sa.Boolean(), nullable=False),
+        sa.Column("recorded_by", sa.Text(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(), nullable=True),
+        sa.Column("payment_key", sa.Text(), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount_positive")),
         sa.ForeignKeyConstraint(
             ["collected_by"], ["users.id"], name=op.f("fk_payments_collected_by")
         ),
         sa.ForeignKeyConstraint(
             ["invoice_id"], ["invoices.id"], name=op.f("fk_payments_invoice_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["recorded_by"], ["users.id"], name=op.f("fk_payments_recorded_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reversed_by"], ["users.id"], name=op.f("fk_payments_reversed_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["unapplied_payment_id"],
+            ["unapplied_payments.id"],
+            name=op.f("fk_payments_unapplied_payment_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["verified_by"], ["users.id"], name=op.f("fk_payments_verified_by")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
         sa.UniqueConstraint("receipt_no", name=op.f("uq_payments_receipt_no")),
     )
     with op.batch_alter_table("payments", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_payments_collected_at",
+            ["collected_at", "id", "reversed_at", "collected_by", "method", "amount"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_payments_collected_by", ["collected_by", "collected_at", "id"], unique=False
+        )
         batch_op.create_index(batch_op.f("ix_payments_invoice_id"), ["invoice_id"], unique=False)
+        batch_op.create_index(
+            "ix_payments_proof_url",
+            ["proof_url"],
+            unique=False,
+            sqlite_where=sa.text("proof_url IS NOT NULL"),
+            postgresql_where=sa.text("proof_url IS NOT NULL"),
+        )
+        batch_op.create_index(
+            "ix_payments_unapplied_payment_id",
+            ["unapplied_payment_id"],
+            unique=False,
+            sqlite_where=sa.text("unapplied_payment_id IS NOT NULL"),
+            postgresql_where=sa.text("unapplied_payment_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            "ix_payments_unverified",
+            ["collected_at", "id"],
+            unique=False,
+            sqlite_where=sa.text(
+                "method = 'transfer' AND verified_at IS NULL AND reversed_at IS NULL"
+            ),
+            postgresql_where=sa.text(
+                "method = 'transfer' AND verified_at IS NULL AND reversed_at IS NULL"
+            ),
+        )
+        batch_op.create_index(
+            "uq_payments_payment_key",
+            ["payment_key", "recorded_by"],
+            unique=True,
+            sqlite_where=sa.text("payment_key IS NOT NULL"),
+            postgresql_where=sa.text("payment_key IS NOT NULL"),
+        )
+
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("unapplied_payment_id", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("collector", "office", name="refundsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("refunded_by", sa.Text(), nullable=False),
+        sa.Column("refunded_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["refunded_by"], ["users.id"], name=op.f("fk_refunds_refunded_by")),
+        sa.ForeignKeyConstraint(
+            ["unapplied_payment_id"],
+            ["unapplied_payments.id"],
+            name=op.f("fk_refunds_unapplied_payment_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+    )
+    with op.batch_alter_table("refunds", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_refunds_unapplied_payment_id"), ["unapplied_payment_id"], unique=False
+        )
+
+    op.create_table(
+        "restore_requests",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("subscriber_id", sa.Text(), nullable=False),
+        sa.Column("invoice_id", sa.Text(), nullable=False),
+        sa.Column("payment_id", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "done", "cancelled", name="restorestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("requested_at", sa.DateTime(), nullable=False),
+        sa.Column("last_attempted_at", sa.DateTime(), nullable=True),
+        sa.Column("last_error_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_restore_requests_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_restore_requests_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subscriber_id"], ["subscribers.id"], name=op.f("fk_restore_requests_subscriber_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_restore_requests")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_restore_requests_payment_id")),
+    )
+    with op.batch_alter_table("restore_requests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_restore_requests_status_subscriber_id"),
+            ["status", "subscriber_id"],
+            unique=False,
+        )
 
     op.execute("INSERT INTO company_settings (id) VALUES ('company')")

@@ -1,0 +1,159 @@
+"""Creation of monthly invoices, for every active subscriber or for one."""
+
+from calendar import monthrange
+from collections.abc import Sequence
+from datetime import date, datetime
+from typing import Any
+
+from sqlalchemy import ColumnElement, Row, Select, and_, exists, func, insert, or_, select
+from sqlalchemy.orm import Session
+
+from sambung.billing.errors import (
+    InvoiceAlreadyExistsError,
+    PeriodOutOfRangeError,
+    SubscriberNotBillableError,
+)
+from sambung.billing.local_dates import get_company_date
+from sambung.billing.schemas.invoices import InvoiceGenerationPreview, InvoiceGenerationResult
+from sambung.models.base import generate_id
+from sambung.models.billing import BilledPeriod, Invoice, InvoiceKind
+from sambung.models.plan import Plan
+from sambung.models.subscriber import Subscriber, SubscriberStatus
+from sambung.periods import add_months, format_period, get_period_start
+
+MAX_MONTHS_AHEAD = 12
+MONTHLY_PRICE = func.coalesce(Subscriber.custom_price, Plan.monthly_price)
+IS_ACTIVE = and_(Subscriber.status == SubscriberStatus.ACTIVE, Subscriber.deleted_at.is_(None))
+
+
+def get_due_date(period: str, due_day: int) -> date:
+    start = get_period_start(period)
+    return start.replace(day=min(due_day, monthrange(start.year, start.month)[1]))
+
+
+def check_period_limit(period: str, *, current_period: str) -> None:
+    if period > add_months(current_period, MAX_MONTHS_AHEAD):
+        raise PeriodOutOfRangeError(f"period {period} is over {MAX_MONTHS_AHEAD} months ahead")
+
+
+def build_invoiced_condition(period: str) -> ColumnElement[bool]:
+    return exists().where(
+        Invoice.kind == InvoiceKind.MONTHLY,
+        Invoice.period == period,
+        Invoice.subscriber_id == Subscriber.id,
+    )
+
+
+def select_uninvoiced_subscribers(period: str) -> Select[*tuple[Any, ...]]:
+    """Select the subscribers, of any status, who are billable in `period` and have no invoice."""
+    return (
+        select(Subscriber.id, MONTHLY_PRICE, Subscriber.due_day, Subscriber.collector_id)
+        .join(Plan, Plan.id == Subscriber.plan_id)
+        .where(
+            MONTHLY_PRICE > 0,
+            or_(
+                Subscriber.billing_start_period.is_(None),
+                Subscriber.billing_start_period <= period,
+            ),
+            ~build_invoiced_condition(period),
+        )
+    )
+
+
+def insert_monthly_invoices(
+    session: Session, subscribers: Sequence[Row[*tuple[Any, ...]]], *, period: str, now: datetime
+) -> list[str]:
+    """Insert an invoice for each row of `select_uninvoiced_subscribers`, and return their ids."""
+    due_date_by_day = {day: get_due_date(period, day) for day in range(1, 32)}
+    rows = [
+        {
+            "id": generate_id(),
+            "subscriber_id": subscriber_id,
+            "amount": price,
+            "due_date": due_date_by_day[due_day],
+            "collector_id": collector_id,
+        }
+        for subscriber_id, price, due_day, collector_id in subscribers
+    ]
+    if rows:
+        session.connection().execute(insert(Invoice).values(period=period, created_at=now), rows)
+    return [row["id"] for row in rows]
+
+
+def count_subscribers(session: Session, *conditions: ColumnElement[bool]) -> int:
+    return session.execute(
+        select(func.count()).select_from(Subscriber).where(*conditions)
+    ).scalar_one()
+
+
+def preview_generation(session: Session, *, period: str, now: datetime) -> InvoiceGenerationPreview:
+    check_period_limit(period, current_period=format_period(get_company_date(session, now)))
+    invoice_count, total_amount = session.execute(
+        select_uninvoiced_subscribers(period)
+        .where(IS_ACTIVE)
+        .with_only_columns(func.count(Subscriber.id), func.coalesce(func.sum(MONTHLY_PRICE), 0))
+    ).one()
+    skipped_count = count_subscribers(session, IS_ACTIVE, build_invoiced_condition(period))
+    return InvoiceGenerationPreview(
+        period=period,
+        invoice_count=invoice_count,
+        total_amount=total_amount,
+        skipped_count=skipped_count,
+        unbillable_count=count_subscribers(session, IS_ACTIVE) - invoice_count - skipped_count,
+    )
+
+
+def generate_invoices(
+    session: Session, *, period: str, actor_id: str, now: datetime
+) -> InvoiceGenerationResult:
+    check_period_limit(period, current_period=format_period(get_company_date(session, now)))
+    skipped_count = count_subscribers(session, IS_ACTIVE, build_invoiced_condition(period))
+    # Ascending subscriber ids make the inserts into the subscriber indexes sequential.
+    subscribers = session.execute(
+        select_uninvoiced_subscribers(period).where(IS_ACTIVE).order_by(Subscriber.id)
+    ).all()
+    insert_monthly_invoices(session, subscribers, period=period, now=now)
+    if session.get(BilledPeriod, period) is None:
+        session.add(BilledPeriod(period=period, generated_by=actor_id, generated_at=now))
+    return InvoiceGenerationResult(created_count=len(subscribers), skipped_count=skipped_count)
+
+
+def create_monthly_invoice(
+    session: Session, *, subscriber_id: str, period: str, now: datetime
+) -> str | None:
+    """Return the new invoice's id, or None if the subscriber is invoiced or not billable."""
+    subscribers = session.execute(
+        select_uninvoiced_subscribers(period).where(Subscriber.id == subscriber_id)
+    ).all()
+    return next(iter(insert_monthly_invoices(session, subscribers, period=period, now=now)), None)
+
+
+def create_advance_invoice(
+    session: Session, *, subscriber: Subscriber, period: str | None, now: datetime
+) -> Invoice:
+    """Create one subscriber's invoice for `period`, by default the next month."""
+    current_period = format_period(get_company_date(session, now))
+    period = period or add_months(current_period, 1)
+    check_period_limit(period, current_period=current_period)
+    if period < current_period:
+        raise PeriodOutOfRangeError(f"period {period} is before {current_period}")
+    if subscriber.status is SubscriberStatus.TERMINATED:
+        raise SubscriberNotBillableError(f"Subscriber {subscriber.id} is terminated")
+    if count_subscribers(session, Subscriber.id == subscriber.id, build_invoiced_condition(period)):
+        raise InvoiceAlreadyExistsError(f"Subscriber {subscriber.id} has an invoice for {period}")
+    invoice_id = create_monthly_invoice(
+        session, subscriber_id=subscriber.id, period=period, now=now
+    )
+    if invoice_id is None:
+        raise SubscriberNotBillableError(
+            f"Subscriber {subscriber.id} has a price of 0 or a billingStartPeriod after {period}"
+        )
+    return session.get_one(Invoice, invoice_id)
+
+
+def create_missed_invoices(session: Session, *, subscriber_id: str, now: datetime) -> None:
+    """Create the subscriber's invoices for the generated periods, from the current one on."""
+    current_period = format_period(get_company_date(session, now))
+    periods = select(BilledPeriod.period).where(BilledPeriod.period >= current_period)
+    for period in session.scalars(periods).all():
+        create_monthly_invoice(session, subscriber_id=subscriber_id, period=period, now=now)
