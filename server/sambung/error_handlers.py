@@ -31,6 +31,7 @@ FIELD_ERROR_CODE_BY_PYDANTIC_TYPE = {
     "less_than": "too_large",
     "less_than_equal": "too_large",
     "invalid_phone": "invalid_phone",
+    "invalid_email": "invalid_email",
 }
 ERROR_CLASS_BY_HTTP_STATUS: dict[int, type[ApiError]] = {
     404: NotFoundError,

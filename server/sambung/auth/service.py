@@ -1,9 +1,14 @@
 from sqlalchemy import select
 
-from sambung.auth.errors import AccountDisabledError, InvalidCredentialsError
-from sambung.auth.passwords import verify_password
-from sambung.auth.schemas import LoginRequest, LoginResponse
-from sambung.auth.sessions import create_session
+from sambung.auth.actor import Actor
+from sambung.auth.errors import (
+    AccountDisabledError,
+    InvalidCredentialsError,
+    WrongCurrentPasswordError,
+)
+from sambung.auth.passwords import hash_password, verify_password
+from sambung.auth.schemas import LoginRequest, LoginResponse, PasswordChange
+from sambung.auth.sessions import create_session, revoke_user_sessions
 from sambung.context import AppContext
 from sambung.models.user import User
 from sambung.users.schemas import UserResponse
@@ -29,3 +34,24 @@ def log_in(context: AppContext, *, credentials: LoginRequest, address: str) -> L
             raise AccountDisabledError("Account disabled, contact your administrator")
         token = create_session(session, user=user, now=now)
         return LoginResponse(token=token, user=UserResponse.model_validate(user))
+
+
+def change_password(
+    context: AppContext, *, actor: Actor, values: PasswordChange, address: str
+) -> None:
+    """Replace the password of `actor`, and end their other sessions."""
+    now = context.clock.now()
+    with context.database.read() as session:
+        verified_user = session.get_one(User, actor.id)
+    context.login_throttle.record_attempt(verified_user.username, address, now)
+    if not verify_password(values.current_password, verified_user.password_hash):
+        raise WrongCurrentPasswordError("currentPassword is wrong")
+    context.login_throttle.clear_attempts(verified_user.username, address)
+    new_password_hash = hash_password(values.new_password)
+
+    with context.database.write() as session:
+        user = session.get_one(User, actor.id)
+        if user.password_hash != verified_user.password_hash:
+            raise WrongCurrentPasswordError("The password was changed by another request")
+        user.password_hash = new_password_hash
+        revoke_user_sessions(session, user_id=user.id, now=now, except_session_id=actor.session_id)

@@ -32,6 +32,11 @@ class LoginThrottle:
         with self._lock:
             self._attempt_times.pop((username, address), None)
 
+    def clear_attempts_from_all_addresses(self, username: str) -> None:
+        with self._lock:
+            for key in [key for key in self._attempt_times if key[0] == username]:
+                del self._attempt_times[key]
+
     def _discard_entries_before(self, window_start: datetime) -> None:
         while self._attempt_times:
             key, times = next(iter(self._attempt_times.items()))

@@ -2,7 +2,10 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
 
+from sambung.config import Config
 from sambung.models.settings import SETTINGS_ROW_ID, CompanySettings
+from sambung.models.user import Role
+from sambung.settings.schemas import SettingsResponse
 
 
 def get_company_settings(session: Session) -> CompanySettings:
@@ -11,3 +14,11 @@ def get_company_settings(session: Session) -> CompanySettings:
 
 def get_time_zone(session: Session) -> ZoneInfo:
     return ZoneInfo(get_company_settings(session).time_zone)
+
+
+def get_settings_response(session: Session, *, config: Config, role: Role) -> SettingsResponse:
+    response = SettingsResponse.model_validate(get_company_settings(session))
+    response.mail_configured = config.is_mail_configured
+    if role != Role.ADMIN:
+        response.alert_email = None
+    return response
