@@ -7,7 +7,8 @@ from sambung.counters import allocate_numbers
 from sambung.models.base import generate_id
 from sambung.models.subscriber import IsolationReason, Subscriber, SubscriberStatus
 from sambung.models.user import Role
-from sambung.names import normalize_name
+from sambung.subscribers.changes import build_derived_columns
+from sambung.subscribers.numbers import COUNTER_NAME, format_number
 
 FIRST_NAMES = """Ahmad Ai Andi Ani Bambang Cecep Citra Dadang Dian Eka Endang Euis Fitri Galih Gita
 Hadi Imas Indra Iwan Kartika Lilis Lukman Mulyadi Nining Nur Putri Ratna Ridwan Rudi Sari Siti
@@ -47,9 +48,8 @@ def build_subscriber_row(dataset: Dataset, number: int) -> Row:
     has_pin = random.random() < 0.96
     row = {
         "id": generate_id(),
-        "number": f"{number:06d}",
+        "number": format_number(number),
         "name": name,
-        "normalized_name": normalize_name(name),
         "phone": f"+628120{random.randint(0, 9_999_999):07d}" if random.random() < 0.97 else "",
         "address": generate_address(random, area),
         "lat": round(random.gauss(area.lat, 0.003), 6) if has_pin else None,
@@ -66,10 +66,10 @@ def build_subscriber_row(dataset: Dataset, number: int) -> Row:
         "isolation_reason": IsolationReason.UNPAID if status is SubscriberStatus.ISOLATED else None,
         "created_at": dataset.now - timedelta(days=random.uniform(400, 690)),
     }
-    return row | {"search_text": normalize_name(f"{name} {row['number']}")}
+    return row | build_derived_columns(row)
 
 
 def seed_subscribers(dataset: Dataset) -> None:
-    numbers = allocate_numbers(dataset.session, "subscriber", dataset.scale.subscriber_count)
+    numbers = allocate_numbers(dataset.session, COUNTER_NAME, dataset.scale.subscriber_count)
     dataset.subscribers = [build_subscriber_row(dataset, number) for number in numbers]
     dataset.insert_rows(Subscriber, dataset.subscribers)

@@ -2,15 +2,19 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from sambung.models.base import Entity
+from sambung.models.base import Base, Entity
 from sambung.models.plan import Plan
 from sambung.models.router import Router
 from sambung.models.user import User
 
 DEFAULT_DUE_DAY = 10
+FILTER_COLUMN_NAMES = ("status", "plan_id", "router_id", "area", "collector_id")
+# Literal SQL, because a partial index serves only a query that repeats its condition.
+PRESENT_SQL = "deleted_at IS NULL"
+INCOMPLETE_SQL = "(phone = '' OR address = '' OR lat IS NULL)"
 
 
 class SubscriberStatus(StrEnum):
@@ -24,18 +28,36 @@ class IsolationReason(StrEnum):
     OTHER = "other"
 
 
+def build_list_index(name: str, *leading_columns: str, condition: str = PRESENT_SQL) -> Index:
+    """Return an index in list order that evaluates any mix of filters without reading the table."""
+    other_columns = [column for column in FILTER_COLUMN_NAMES if column not in leading_columns]
+    return Index(
+        f"ix_subscribers_list_{name}",
+        *leading_columns,
+        "normalized_name",
+        "id",
+        *other_columns,
+        sqlite_where=text(condition),
+        postgresql_where=text(condition),
+    )
+
+
 class Subscriber(Entity):
     __tablename__ = "subscribers"
     __table_args__ = (
         UniqueConstraint("router_id", "ppp_username"),
-        Index(None, "normalized_name", "id"),
+        build_list_index("all"),
+        build_list_index("incomplete", condition=f"{PRESENT_SQL} AND {INCOMPLETE_SQL}"),
+        *(build_list_index(column, column) for column in FILTER_COLUMN_NAMES),
     )
 
     number: Mapped[str] = mapped_column(unique=True)
+    # An import may replace a generated number with the ISP's own, but never a given one.
+    is_number_generated: Mapped[bool] = mapped_column(default=False)
     name: Mapped[str]
     # `normalize_name(name)`.
     normalized_name: Mapped[str]
-    # Every searchable field, normalized and concatenated.
+    # `build_search_text(...)`: every searchable field, normalized and concatenated.
     search_text: Mapped[str]
     phone: Mapped[str] = mapped_column(default="")
     address: Mapped[str] = mapped_column(default="")
@@ -62,10 +84,20 @@ class Subscriber(Entity):
     collector: Mapped[User | None] = relationship(lazy="raise")
 
 
+class FormerSubscriberNumber(Base):
+    """A number that a renumbered subscriber gave up. No other subscriber may take it."""
+
+    __tablename__ = "former_subscriber_numbers"
+
+    number: Mapped[str] = mapped_column(primary_key=True)
+    subscriber_id: Mapped[str] = mapped_column(ForeignKey("subscribers.id"))
+
+
 class SubscriberEventKind(StrEnum):
     CREATED = "created"
     IMPORTED = "imported"
     UPDATED = "updated"
+    PIN_CORRECTED = "pin_corrected"
     DELETED = "deleted"
     TERMINATED = "terminated"
     REACTIVATED = "reactivated"
@@ -88,3 +120,5 @@ class SubscriberEvent(Entity):
     # camelCase field name -> [previous value, new value], with names in place of identifiers.
     changes: Mapped[dict[str, Any]] = mapped_column(default=dict)
     created_at: Mapped[datetime]
+    # When a queued change was made on the phone. `created_at` is when the server received it.
+    captured_at: Mapped[datetime | None]

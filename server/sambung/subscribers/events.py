@@ -17,6 +17,7 @@ def record_subscriber_event(
     now: datetime,
     reason: str = "",
     changes: dict[str, Any] | None = None,
+    captured_at: datetime | None = None,
 ) -> None:
     session.add(
         SubscriberEvent(
@@ -26,5 +27,6 @@ def record_subscriber_event(
             reason=reason,
             changes=changes or {},
             created_at=now,
+            captured_at=captured_at,
         )
     )

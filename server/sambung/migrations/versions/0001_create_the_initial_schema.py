@@ -437,6 +437,7 @@ def upgrade() -> None:
         "subscribers",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("is_number_generated", sa.Boolean(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("normalized_name", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
@@ -488,7 +489,57 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("subscribers", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_subscribers_normalized_name_id"), ["normalized_name", "id"], unique=False
+            "ix_subscribers_list_all",
+            ["normalized_name", "id", "status", "plan_id", "router_id", "area", "collector_id"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NULL"),
+            postgresql_where=sa.text("deleted_at IS NULL"),
+        )
+        batch_op.create_index(
+            "ix_subscribers_list_area",
+            ["area", "normalized_name", "id", "status", "plan_id", "router_id", "collector_id"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NULL"),
+            postgresql_where=sa.text("deleted_at IS NULL"),
+        )
+        batch_op.create_index(
+            "ix_subscribers_list_collector_id",
+            ["collector_id", "normalized_name", "id", "status", "plan_id", "router_id", "area"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NULL"),
+            postgresql_where=sa.text("deleted_at IS NULL"),
+        )
+        batch_op.create_index(
+            "ix_subscribers_list_incomplete",
+            ["normalized_name", "id", "status", "plan_id", "router_id", "area", "collector_id"],
+            unique=False,
+            sqlite_where=sa.text(
+                "deleted_at IS NULL AND (phone = '' OR address = '' OR lat IS NULL)"
+            ),
+            postgresql_where=sa.text(
+                "deleted_at IS NULL AND (phone = '' OR address = '' OR lat IS NULL)"
+            ),
+        )
+        batch_op.create_index(
+            "ix_subscribers_list_plan_id",
+            ["plan_id", "normalized_name", "id", "status", "router_id", "area", "collector_id"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NULL"),
+            postgresql_where=sa.text("deleted_at IS NULL"),
+        )
+        batch_op.create_index(
+            "ix_subscribers_list_router_id",
+            ["router_id", "normalized_name", "id", "status", "plan_id", "area", "collector_id"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NULL"),
+            postgresql_where=sa.text("deleted_at IS NULL"),
+        )
+        batch_op.create_index(
+            "ix_subscribers_list_status",
+            ["status", "normalized_name", "id", "plan_id", "router_id", "area", "collector_id"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NULL"),
+            postgresql_where=sa.text("deleted_at IS NULL"),
         )
 
     op.create_table(
@@ -530,6 +581,17 @@ def upgrade() -> None:
             unique=False,
         )
 
+    op.create_table(
+        "former_subscriber_numbers",
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("subscriber_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subscriber_id"],
+            ["subscribers.id"],
+            name=op.f("fk_former_subscriber_numbers_subscriber_id"),
+        ),
+        sa.PrimaryKeyConstraint("number", name=op.f("pk_former_subscriber_numbers")),
+    )
     op.create_table(
         "invoices",
         sa.Column("id", sa.Text(), nullable=False),
@@ -636,6 +698,7 @@ def upgrade() -> None:
                 "created",
                 "imported",
                 "updated",
+                "pin_corrected",
                 "deleted",
                 "terminated",
                 "reactivated",
@@ -654,6 +717,7 @@ def upgrade() -> None:
         sa.Column("reason", sa.Text(), nullable=False),
         sa.Column("changes", sa.JSON(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("captured_at", sa.DateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["users.id"], name=op.f("fk_subscriber_events_actor_id")
         ),

@@ -1,0 +1,38 @@
+"""Substring search over `Subscriber.search_text`."""
+
+import re
+
+from sqlalchemy import ColumnElement, or_
+
+from sambung.models.subscriber import Subscriber
+from sambung.names import normalize_name
+from sambung.phones import format_local_phone
+
+PHONE_FRAGMENT_PATTERN = re.compile(r"[+(]*[0-9][0-9 ().-]*")
+COUNTRY_PREFIX_PATTERN = re.compile(r"^620?(?=[1-9])")
+# A shorter fragment that starts with 62 is more likely part of a number than a country code.
+MIN_INTERNATIONAL_DIGIT_COUNT = 5
+
+
+def build_search_text(
+    *, name: str, number: str, phone: str, address: str, ppp_username: str | None
+) -> str:
+    """Join the fields with newlines, which no normalized term has, so no match spans two."""
+    fields = (name, number, format_local_phone(phone), address, ppp_username or "")
+    return "\n".join(map(normalize_name, fields))
+
+
+def convert_to_local_digits(fragment: str) -> str:
+    """Return the partly typed phone number `fragment` as `format_local_phone` would start it."""
+    digits = re.sub(r"[^0-9]", "", fragment)
+    if fragment.startswith("+") or len(digits) >= MIN_INTERNATIONAL_DIGIT_COUNT:
+        return COUNTRY_PREFIX_PATTERN.sub("0", digits)
+    return digits
+
+
+def build_search_condition(search: str) -> ColumnElement[bool]:
+    term = normalize_name(search)
+    terms = {term}
+    if PHONE_FRAGMENT_PATTERN.fullmatch(term):
+        terms.add(convert_to_local_digits(term))
+    return or_(*(Subscriber.search_text.contains(text, autoescape=True) for text in sorted(terms)))

@@ -1,0 +1,73 @@
+from sambung.models.subscriber import (
+    IsolationReason,
+    Subscriber,
+    SubscriberEventKind,
+    SubscriberStatus,
+)
+from sambung.subscribers.status import set_subscriber_status
+
+
+def list_events(admin, subscriber_id):
+    return admin.get(f"/subscribers/{subscriber_id}/events").json()["items"]
+
+
+def test_events_name_their_actor_newest_first(admin, add_subscriber):
+    subscriber_id = add_subscriber()["id"]
+    admin.patch(f"/subscribers/{subscriber_id}", {"name": "Ani"})
+
+    events = list_events(admin, subscriber_id)
+
+    assert [(event["kind"], event["actorName"]) for event in events] == [
+        ("updated", admin.user.display_name),
+        ("created", admin.user.display_name),
+    ]
+
+
+def test_edit_logs_changed_fields_with_names_for_identifiers(admin, add_subscriber, factory):
+    subscriber_id = add_subscriber(area="Cibiru")["id"]
+    body = {"planId": factory.create_plan(name="Home 50").id, "area": "Cibiru", "dueDay": 5}
+
+    admin.patch(f"/subscribers/{subscriber_id}", body)
+
+    assert list_events(admin, subscriber_id)[0]["changes"] == [
+        {"field": "plan", "previousValue": "Home 20", "newValue": "Home 50"},
+        {"field": "dueDay", "previousValue": 10, "newValue": 5},
+    ]
+
+
+def test_edit_without_a_difference_logs_nothing(admin, factory):
+    subscriber = factory.create_subscriber(name="Siti")
+
+    admin.patch(f"/subscribers/{subscriber.id}", {"name": "Siti"})
+
+    assert list_events(admin, subscriber.id) == []
+
+
+def test_bulk_update_is_logged_on_each_subscriber(admin, factory):
+    ids = [factory.create_subscriber().id for _ in range(2)]
+
+    admin.post("/subscribers/bulk-update", {"subscriberIds": ids, "area": "Cibiru"})
+
+    expected = [{"field": "area", "previousValue": None, "newValue": "Cibiru"}]
+    assert [list_events(admin, item)[0]["changes"] for item in ids] == [expected, expected]
+
+
+def test_status_change_is_stored_and_logged(admin, factory, context):
+    subscriber = factory.create_subscriber()
+
+    with context.database.write() as session:
+        set_subscriber_status(
+            session,
+            subscriber=session.get_one(Subscriber, subscriber.id),
+            status=SubscriberStatus.ISOLATED,
+            isolation_reason=IsolationReason.UNPAID,
+            event_kind=SubscriberEventKind.ISOLATED,
+            actor_id=None,
+            now=context.clock.now(),
+        )
+
+    assert factory.reload(subscriber).status is SubscriberStatus.ISOLATED
+    assert list_events(admin, subscriber.id)[0]["changes"] == [
+        {"field": "status", "previousValue": "active", "newValue": "isolated"},
+        {"field": "isolationReason", "previousValue": None, "newValue": "unpaid"},
+    ]
