@@ -1,0 +1,59 @@
+const { readdirSync } = require('node:fs');
+
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const featureDirectories = readdirSync('src/features').map(name => `./src/features/${name}`);
+
+// Imports point one way: app → features → services, shared → theme, i18n, config.
+const importZones = [
+  { target: ['./src', './index.ts'], from: ['./dev', './e2e', './test'] },
+  { target: './src/!(app)/**', from: './src/app' },
+  { target: './src/{services,shared,theme,i18n,config}/**', from: './src/features' },
+  { target: './src/{theme,i18n,config}/**', from: ['./src/services', './src/shared'] },
+  { target: './src/services', from: './src/shared', except: ['./format'] },
+  {
+    target: ['./src/!(services)/**', './src/services/!(native)/**'],
+    from: './src/services/native',
+  },
+  ...featureDirectories.map(directory => ({
+    target: directory,
+    from: featureDirectories.filter(other => other !== directory),
+  })),
+];
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'ios', 'server', 'build', '**/dist', '**/.expo', '**/generated.ts']),
+  expoConfig,
+  prettierConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      // TypeScript checks these, and much faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+    },
+  },
+]);

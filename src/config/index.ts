@@ -1,0 +1,3 @@
+export const REQUEST_TIMEOUT_MS = 20_000;
+export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
+export const SEARCH_DEBOUNCE_MS = 200;

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+
+import { api, type Page } from '.';
+
+type Endpoints = typeof api.endpoints;
+type ResultOf<Name extends keyof Endpoints> = Endpoints[Name]['Types']['ResultType'];
+type ArgsOf<Name extends keyof Endpoints> = Endpoints[Name]['Types']['QueryArg'];
+
+export type ListEndpointName = Exclude<
+  {
+    [Name in keyof Endpoints]: ResultOf<Name> extends Page<unknown> ? Name : never;
+  }[keyof Endpoints],
+  'listPages'
+>;
+
+export interface PagedQuery<Item, FirstPage = unknown> {
+  /** Undefined until a page has loaded. While new arguments load, the previous items remain. */
+  items: Item[] | undefined;
+  /** For the totals that some endpoints return beside `items`. */
+  firstPage?: FirstPage;
+  error?: unknown;
+  fulfilledTimeStamp?: number;
+  hasNextPage?: boolean;
+  fetchNextPage?: () => void;
+  refetch: () => unknown;
+}
+
+export function usePagedQuery<Name extends ListEndpointName>(
+  endpointName: Name,
+  args: ArgsOf<Name> & object,
+  options: { skip?: boolean; pollingInterval?: number } = {},
+): PagedQuery<ResultOf<Name>['items'][number], ResultOf<Name>> {
+  const query = api.useListPagesInfiniteQuery(
+    { endpointName, args },
+    { skipPollingIfUnfocused: true, ...options },
+  );
+  // After a failure, the items of the previous arguments must not pass for the result.
+  const pages = (query.isError ? query.currentData : query.data)?.pages as
+    ResultOf<Name>[] | undefined;
+  const items = useMemo(() => pages?.flatMap<unknown>(page => page.items), [pages]);
+
+  return {
+    items: items as ResultOf<Name>['items'][number][] | undefined,
+    firstPage: pages?.[0],
+    error: query.isError ? query.error : undefined,
+    fulfilledTimeStamp: query.fulfilledTimeStamp,
+    hasNextPage: query.hasNextPage,
+    fetchNextPage: () => {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+    refetch: query.refetch,
+  };
+}

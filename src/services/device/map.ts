@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Coordinates } from './location';
+
+export interface MapMarker {
+  id: string;
+  coordinates: Coordinates;
+  accessibilityLabel: string;
+  /** Drawn centred on `coordinates`. */
+  view: ReactElement;
+  /** Must change whenever `view` looks different: Android draws a marker from a cached bitmap. */
+  viewKey?: string;
+  onPress?: () => void;
+}
+
+export interface MapProps {
+  /** The camera fits these points on mount, and again whenever `focusKey` changes. */
+  focus: Coordinates[];
+  focusKey?: string;
+  markers?: MapMarker[];
+  path?: { points: Coordinates[]; color: string };
+  /** False for a static preview. Defaults to true. */
+  isInteractive?: boolean;
+  /** Called after the user has moved the map. */
+  onCenterChange?: (center: Coordinates) => void;
+  style?: StyleProp<ViewStyle>;
+}
