@@ -3,6 +3,7 @@ export type PushMessage =
   | { type: 'ready' }
   /** The server closed the connection because its session has ended. */
   | { type: 'sessionEnded' }
+  | { type: 'notification'; notification: { id: string } }
   | { type: 'invalidation'; tags: string[] };
 
 export interface PushGateway {

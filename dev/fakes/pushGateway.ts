@@ -1,0 +1,30 @@
+import type { PushGateway, PushMessage } from '@/services/device/push';
+
+export interface FakePushGateway extends PushGateway {
+  /** The registered session token, or null. */
+  getToken(): string | null;
+  /** Delivers `message` as the server would: only while a session is registered. */
+  emitMessage(message: PushMessage): void;
+}
+
+export function createFakePushGateway(): FakePushGateway {
+  const handlers = new Set<(message: PushMessage) => void>();
+  let registeredToken: string | null = null;
+
+  return {
+    register(token) {
+      registeredToken = token;
+    },
+    unregister() {
+      registeredToken = null;
+    },
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+    getToken: () => registeredToken,
+    emitMessage(message) {
+      if (registeredToken) handlers.forEach(handler => handler(message));
+    },
+  };
+}
