@@ -9,6 +9,7 @@ from sambung.clock import Clock
 from sambung.config import Config
 from sambung.database import Database, create_database_engine
 from sambung.live_updates import LiveUpdateHub
+from sambung.routers.gateway import RouterGateway
 
 
 @dataclass(frozen=True)
@@ -20,6 +21,7 @@ class AppContext:
     database: Database
     live_updates: LiveUpdateHub
     login_throttle: LoginThrottle
+    router_gateway: RouterGateway
 
 
 def create_context(config: Config, clock: Clock) -> AppContext:
@@ -30,6 +32,7 @@ def create_context(config: Config, clock: Clock) -> AppContext:
         database=Database(create_database_engine(config), on_commit=live_updates.publish_outbox),
         live_updates=live_updates,
         login_throttle=LoginThrottle(),
+        router_gateway=RouterGateway(),
     )
 
 

@@ -1,3 +1,6 @@
-from sambung.scheduling import Job
+from datetime import timedelta
 
-ROUTER_JOBS: list[Job] = []
+from sambung.scheduling import Job
+from sambung.workflows.router_polling import poll_routers
+
+ROUTER_JOBS = [Job(poll_routers, timedelta(seconds=30))]

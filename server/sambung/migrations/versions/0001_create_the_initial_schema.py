@@ -66,6 +66,12 @@ def upgrade() -> None:
         sa.Column("port", sa.BigInteger(), nullable=False),
         sa.Column("api_user", sa.Text(), nullable=False),
         sa.Column("api_secret_ref", sa.Text(), nullable=False),
+        sa.Column("use_tls", sa.Boolean(), nullable=False),
+        sa.Column("certificate_fingerprint", sa.Text(), nullable=True),
+        sa.Column("isolation_profile", sa.Text(), nullable=True),
+        sa.Column("default_profile", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(), nullable=True),
         sa.Column(
             "last_status",
             sa.Enum(
@@ -74,7 +80,30 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("last_checked_at", sa.DateTime(), nullable=True),
-        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "timeout",
+                "connection_failed",
+                "login_rejected",
+                "permission_denied",
+                "command_rejected",
+                "certificate_changed",
+                "password_unreadable",
+                name="routerfailurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("consecutive_failure_count", sa.BigInteger(), nullable=False),
+        sa.Column("offline_since", sa.DateTime(), nullable=True),
+        sa.Column("board_name", sa.Text(), nullable=True),
+        sa.Column("version", sa.Text(), nullable=True),
+        sa.Column("cpu_load", sa.BigInteger(), nullable=True),
+        sa.Column("uptime", sa.Text(), nullable=True),
+        sa.Column("active_sessions", sa.BigInteger(), nullable=True),
+        sa.Column("recent_cpu_loads", sa.JSON(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_routers")),
         sa.UniqueConstraint("normalized_name", name=op.f("uq_routers_normalized_name")),
     )
@@ -423,6 +452,72 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "profile_switches",
+        sa.Column("previous_profile", sa.Text(), nullable=False),
+        sa.Column("isolation_profile", sa.Text(), nullable=False),
+        sa.Column("router_id", sa.Text(), nullable=False),
+        sa.Column("ppp_username", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["router_id"], ["routers.id"], name=op.f("fk_profile_switches_router_id")
+        ),
+        sa.PrimaryKeyConstraint("router_id", "ppp_username", name=op.f("pk_profile_switches")),
+    )
+    op.create_table(
+        "router_outages",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("router_id", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "timeout",
+                "connection_failed",
+                "login_rejected",
+                "permission_denied",
+                "command_rejected",
+                "certificate_changed",
+                "password_unreadable",
+                name="routerfailurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["router_id"], ["routers.id"], name=op.f("fk_router_outages_router_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_router_outages")),
+    )
+    with op.batch_alter_table("router_outages", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_router_outages_router_id_started_at_id"),
+            ["router_id", "started_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "router_snapshots",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("router_id", sa.Text(), nullable=False),
+        sa.Column("cpu_load", sa.BigInteger(), nullable=False),
+        sa.Column("uptime", sa.Text(), nullable=False),
+        sa.Column("active_sessions", sa.BigInteger(), nullable=False),
+        sa.Column("taken_at", sa.DateTime(), nullable=False),
+        sa.Column("epoch_minute", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["router_id"], ["routers.id"], name=op.f("fk_router_snapshots_router_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_router_snapshots")),
+    )
+    with op.batch_alter_table("router_snapshots", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_router_snapshots_router_id_epoch_minute_cpu_load_active_sessions"),
+            ["router_id", "epoch_minute", "cpu_load", "active_sessions"],
+            unique=False,
+        )
+
+    op.create_table(
         "staff_positions",
         sa.Column("user_id", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
@@ -687,6 +782,25 @@ def upgrade() -> None:
             ["subscriber_id"], ["subscribers.id"], name=op.f("fk_isolation_policies_subscriber_id")
         ),
         sa.PrimaryKeyConstraint("subscriber_id", name=op.f("pk_isolation_policies")),
+    )
+    op.create_table(
+        "secret_write_intents",
+        sa.Column("subscriber_id", sa.Text(), nullable=False),
+        sa.Column("previous_status", sa.Text(), nullable=False),
+        sa.Column("was_disabled", sa.Boolean(), nullable=False),
+        sa.Column("is_rollback_started", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("router_id", sa.Text(), nullable=False),
+        sa.Column("ppp_username", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["router_id"], ["routers.id"], name=op.f("fk_secret_write_intents_router_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subscriber_id"],
+            ["subscribers.id"],
+            name=op.f("fk_secret_write_intents_subscriber_id"),
+        ),
+        sa.PrimaryKeyConstraint("router_id", "ppp_username", name=op.f("pk_secret_write_intents")),
     )
     op.create_table(
         "subscriber_events",
