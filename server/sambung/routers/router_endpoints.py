@@ -57,7 +57,7 @@ def create_router(
 
 @router.post("/test", responses=ROUTER_CALL_RESPONSES)
 @run_outside_request_pool
-def test_router_connection(
+def check_router_connection(
     body: RouterTestRequest, _actor: Admin, context: Context
 ) -> RouterTestResponse:
     return check_connection(context, body)

@@ -100,7 +100,9 @@ def load_secret_rules(session: Session, router_id: str, ppp_username: str) -> Se
 
 
 @contextmanager
-def open_secret(context: AppContext, router_id: str, ppp_username: str, deadline: Deadline | None = None) -> Iterator[SecretWriter]:
+def open_secret(
+    context: AppContext, router_id: str, ppp_username: str, deadline: Deadline | None = None
+) -> Iterator[SecretWriter]:
     """Lock the secret and connect. The wait for the lock counts towards the call's deadline."""
     deadline = deadline or context.router_gateway.start_deadline()
     with context.router_gateway.lock_secret(router_id, ppp_username, deadline):

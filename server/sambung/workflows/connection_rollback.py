@@ -43,7 +43,9 @@ def plan_rollback(
     return writer.plan_secret(replace(secret, is_disabled=intent.was_disabled), status)
 
 
-def roll_back_write(context: AppContext, writer: SecretWriter, *, actor_id: str | None = None) -> None:
+def roll_back_write(
+    context: AppContext, writer: SecretWriter, *, actor_id: str | None = None
+) -> None:
     intent_key = (writer.router.id, writer.ppp_username)
     with context.database.read() as session:
         intent = session.get(SecretWriteIntent, intent_key)

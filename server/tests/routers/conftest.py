@@ -39,9 +39,7 @@ def short_timeout(context):
 @pytest.fixture
 def change_connection(admin, subscriber):
     """Return a function that posts an action, such as "isolate", for `subscriber`."""
-    return lambda action, **body: admin.post(
-        f"/subscribers/{subscriber.id}/{action}", body or None
-    )
+    return lambda action, **body: admin.post(f"/subscribers/{subscriber.id}/{action}", body or None)
 
 
 @pytest.fixture
