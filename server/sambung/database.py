@@ -10,6 +10,7 @@ from sambung.config import Config
 from sambung.errors import ServerBusyError
 
 WRITE_LOCK_TIMEOUT_SEC = 15.0
+POSTGRESQL_CONNECT_ARGUMENTS = {"connect_timeout": 5}
 SQLITE_PRAGMAS = (
     "busy_timeout = 15000",
     "journal_mode = WAL",
@@ -49,7 +50,8 @@ def create_database_engine(config: Config) -> Engine:
         pool_size=10,
         max_overflow=-1,
         pool_use_lifo=True,
-        pool_pre_ping=config.database_url is not None,
+        pool_pre_ping=not config.uses_sqlite,
+        connect_args={} if config.uses_sqlite else POSTGRESQL_CONNECT_ARGUMENTS,
         # Parameters include password hashes and positions, which must not reach a log.
         hide_parameters=True,
     )

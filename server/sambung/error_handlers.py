@@ -1,5 +1,6 @@
 """Conversion of every exception to the `{code, message, fieldErrors}` response."""
 
+import logging
 from collections.abc import Iterator
 from typing import Annotated
 
@@ -8,6 +9,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import Field
 from pydantic.config import JsonDict
+from sqlalchemy.exc import DBAPIError
 from starlette.exceptions import HTTPException
 
 from sambung.errors import (
@@ -19,6 +21,9 @@ from sambung.errors import (
     ValidationFailedError,
 )
 from sambung.schemas import ResponseModel
+from sambung.storage_errors import convert_storage_error
+
+logger = logging.getLogger(__name__)
 
 FIELD_ERROR_CODE_BY_PYDANTIC_TYPE = {
     "missing": "required",
@@ -72,6 +77,11 @@ def convert_validation_error(error: RequestValidationError) -> ValidationFailedE
 
 
 def convert_exception(exception: Exception) -> ApiError:
+    # FastAPI reports a full disk while it spools an upload as a 400, with the error as its cause.
+    cause = exception.__cause__ if isinstance(exception, HTTPException) else exception
+    if storage_error := convert_storage_error(cause):
+        logger.error("%s", storage_error, exc_info=cause)
+        return storage_error
     if isinstance(exception, ApiError):
         return exception
     if isinstance(exception, RequestValidationError):
@@ -86,6 +96,15 @@ async def handle_exception(_request: Request, exception: Exception) -> JSONRespo
     return create_error_response(convert_exception(exception))
 
 
+async def handle_storage_exception(request: Request, exception: Exception) -> JSONResponse:
+    """Answer a known fault of the disk or the database. Anything else is a defect: re-raise it."""
+    if convert_storage_error(exception) is None:
+        raise exception
+    return await handle_exception(request, exception)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     for exception_class in (ApiError, RequestValidationError, HTTPException, Exception):
         app.add_exception_handler(exception_class, handle_exception)
+    app.add_exception_handler(OSError, handle_storage_exception)
+    app.add_exception_handler(DBAPIError, handle_storage_exception)

@@ -2,6 +2,10 @@ from collections.abc import Mapping
 from typing import ClassVar
 
 
+class OperatorError(Exception):
+    """A problem that the server's operator must correct. Its message is printed as it is."""
+
+
 class ApiError(Exception):
     """A refusal that reaches the client as `{code, message}`. One subclass per business rule."""
 
@@ -81,3 +85,13 @@ class InternalError(ApiError):
 class ServerBusyError(ApiError):
     status_code = 503
     code = "server_busy"
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"
+
+
+class StorageFullError(ApiError):
+    status_code = 507
+    code = "storage_full"

@@ -3,12 +3,13 @@ from datetime import UTC, datetime
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from sambung.attendance.jobs import ATTENDANCE_JOBS
+from sambung.backups.jobs import BACKUP_JOBS
 from sambung.billing.jobs import BILLING_JOBS
 from sambung.context import AppContext
 from sambung.routers.jobs import ROUTER_JOBS
 from sambung.tracking.jobs import TRACKING_JOBS
 
-JOBS = [*ATTENDANCE_JOBS, *BILLING_JOBS, *ROUTER_JOBS, *TRACKING_JOBS]
+JOBS = [*ATTENDANCE_JOBS, *BACKUP_JOBS, *BILLING_JOBS, *ROUTER_JOBS, *TRACKING_JOBS]
 
 
 def create_scheduler(context: AppContext) -> BackgroundScheduler:
