@@ -24,7 +24,7 @@ class NotificationKind(StrEnum):
 
 class Notification(Entity):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "id"), Index(None, "user_id", "read_at"))
+    __table_args__ = (Index(None, "user_id", "id"), Index(None, "user_id", "read_at", "id"))
 
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[NotificationKind]

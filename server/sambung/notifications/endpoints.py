@@ -1,3 +1,59 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter()
+from fastapi import APIRouter, Query, WebSocket
+
+from sambung.auth.dependencies import AnyStaff
+from sambung.context import AppContext, Context
+from sambung.notifications import queries, service
+from sambung.notifications.schemas import (
+    NotificationPage,
+    NotificationQuery,
+    NotificationReadRequest,
+    UnreadCountResponse,
+)
+from sambung.notifications.websocket import serve_connection
+
+router = APIRouter(tags=["notifications"])
+
+
+@router.get("/notifications")
+def list_notifications(
+    query: Annotated[NotificationQuery, Query()], actor: AnyStaff, context: Context
+) -> NotificationPage:
+    with context.database.read() as session:
+        return queries.list_notifications(session, user_id=actor.id, query=query)
+
+
+@router.get("/notifications/unread-count")
+def get_unread_notification_count(actor: AnyStaff, context: Context) -> UnreadCountResponse:
+    with context.database.read() as session:
+        unread_count = queries.count_unread_notifications(session, actor.id)
+    return UnreadCountResponse(unread_count=unread_count)
+
+
+def write_read_marks(
+    context: AppContext, user_id: str, notification_ids: list[str] | None
+) -> UnreadCountResponse:
+    with context.database.write() as session:
+        service.mark_notifications_read(
+            session, user_id=user_id, notification_ids=notification_ids, now=context.clock.now()
+        )
+        unread_count = queries.count_unread_notifications(session, user_id)
+    return UnreadCountResponse(unread_count=unread_count)
+
+
+@router.post("/notifications/read")
+def mark_notifications_read(
+    body: NotificationReadRequest, actor: AnyStaff, context: Context
+) -> UnreadCountResponse:
+    return write_read_marks(context, actor.id, body.notification_ids)
+
+
+@router.post("/notifications/read-all")
+def mark_all_notifications_read(actor: AnyStaff, context: Context) -> UnreadCountResponse:
+    return write_read_marks(context, actor.id, None)
+
+
+@router.websocket("/live-updates")
+async def stream_live_updates(websocket: WebSocket, context: Context) -> None:
+    await serve_connection(websocket, context)

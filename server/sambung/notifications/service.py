@@ -1,9 +1,9 @@
-"""Creation of notifications, which any service may call."""
+"""Writes to notifications. Any service may create one."""
 
 from collections.abc import Iterable
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from sambung.live_updates import publish_after_commit
@@ -16,6 +16,8 @@ from sambung.notifications.schemas import (
     NotificationMessage,
     NotificationResponse,
 )
+
+INVALIDATIONS_KEY = "published_invalidations"
 
 
 def list_administrator_ids(session: Session) -> list[str]:
@@ -48,4 +50,20 @@ def notify_users(
 
 def publish_invalidation(session: Session, *, user_ids: Iterable[str], tags: list[str]) -> None:
     """Make the open screens of `user_ids` fetch the data under `tags` again after the commit."""
-    publish_after_commit(session, user_ids, InvalidationMessage(tags=tags))
+    # A transaction that changes many rows sends each user one message, not one per row.
+    published = session.info.setdefault(INVALIDATIONS_KEY, {}).setdefault(tuple(tags), set())
+    recipient_ids = set(user_ids) - published
+    publish_after_commit(session, recipient_ids, InvalidationMessage(tags=tags))
+    published.update(recipient_ids)
+
+
+def mark_notifications_read(
+    session: Session, *, user_id: str, notification_ids: list[str] | None, now: datetime
+) -> None:
+    """Mark the user's `notification_ids` as read, or all of their notifications if it is None."""
+    statement = update(Notification).where(
+        Notification.user_id == user_id, Notification.read_at.is_(None)
+    )
+    if notification_ids is not None:
+        statement = statement.where(Notification.id.in_(notification_ids))
+    session.execute(statement.values(read_at=now))

@@ -1,0 +1,163 @@
+"""Conversion of list filters to SQL that reads few rows, whichever filters are combined.
+
+Nearly all tickets are closed, which a query planner cannot tell from an index's average
+selectivity. So the most selective filter is chosen here, and the others only check its rows.
+"""
+
+from dataclasses import dataclass, field
+from datetime import UTC, datetime
+
+from sqlalchemy import ColumnElement, and_, false, func, select, true, union_all
+from sqlalchemy.orm import QueryableAttribute, Session
+
+from sambung.auth.actor import Actor
+from sambung.errors import ValidationFailedError
+from sambung.models.ticket import (
+    ACTIVE_STATUSES,
+    FINAL_STATUSES,
+    Ticket,
+    TicketEvent,
+    TicketEventKind,
+    TicketStatus,
+)
+from sambung.models.user import Role
+from sambung.periods import get_day_bounds, get_local_date, get_period_bounds
+from sambung.settings.queries import get_time_zone
+from sambung.tickets.access import build_author_condition
+from sambung.tickets.query_schemas import TicketDateField, TicketFilter
+from sambung.tickets.search import plan_search
+
+Condition = ColumnElement[bool]
+# Half-open.
+Interval = tuple[datetime, datetime]
+
+EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
+LATEST_TIME = datetime(2200, 1, 1, tzinfo=UTC)
+
+
+@dataclass
+class Conditions:
+    # Each names few tickets. The first one drives the query.
+    selective: list[Condition] = field(default_factory=list)
+    # Served by an index that is in `created_at` order.
+    ordered: list[Condition] = field(default_factory=list)
+    # Checked row by row.
+    residual: list[Condition] = field(default_factory=list)
+
+    def combine(self) -> Condition:
+        if self.selective:
+            indexed = self.selective[:1]
+            unindexed = [*self.selective[1:], *self.ordered, *self.residual]
+        else:
+            indexed, unindexed = self.ordered, self.residual
+        # A planner uses no index for the operand of IS TRUE.
+        return and_(true(), *indexed, *(condition.is_(true()) for condition in unindexed))
+
+
+def match_interval(
+    time: QueryableAttribute[datetime | None] | ColumnElement[datetime | None], interval: Interval
+) -> Condition:
+    return and_(time >= interval[0], time < interval[1])
+
+
+def match_by_id(condition: Condition) -> Condition:
+    return Ticket.id.in_(select(Ticket.id).where(condition).correlate(None))
+
+
+def match_reopening(interval: Interval) -> Condition:
+    return and_(
+        TicketEvent.kind == TicketEventKind.REOPENED,
+        match_interval(TicketEvent.created_at, interval),
+    )
+
+
+def find_creation_range(session: Session, conditions: list[Condition]) -> Condition:
+    """Return the range of `created_at` that contains every ticket matching any of `conditions`."""
+    times = union_all(*(select(Ticket.created_at).where(item) for item in conditions)).subquery()
+    first_time, last_time = session.execute(
+        select(func.min(times.c.created_at), func.max(times.c.created_at))
+    ).one()
+    return false() if first_time is None else Ticket.created_at.between(first_time, last_time)
+
+
+def get_interval(session: Session, filters: TicketFilter) -> Interval | None:
+    has_bound = filters.start_at or filters.end_at
+    if filters.month and has_bound:
+        raise ValidationFailedError({"month": "invalid"})
+    if filters.month:
+        return get_period_bounds(filters.month, get_time_zone(session))
+    if has_bound:
+        return filters.start_at or EARLIEST_TIME, filters.end_at or LATEST_TIME
+    return None
+
+
+def add_interval_conditions(
+    session: Session, conditions: Conditions, filters: TicketFilter, interval: Interval
+) -> None:
+    is_resolved = match_interval(Ticket.resolved_at, interval)
+    match filters.date_field:
+        case TicketDateField.CREATED:
+            conditions.ordered.append(match_interval(Ticket.created_at, interval))
+        case TicketDateField.REOPENED:
+            reopened_ids = select(TicketEvent.ticket_id).where(match_reopening(interval))
+            conditions.selective.append(Ticket.id.in_(reopened_ids))
+        case TicketDateField.RESOLVED:
+            conditions.ordered.append(find_creation_range(session, [is_resolved]))
+            conditions.residual.append(is_resolved)
+        case TicketDateField.FINISHED:
+            is_cancelled = and_(
+                Ticket.status == TicketStatus.CANCELLED, match_interval(Ticket.updated_at, interval)
+            )
+            conditions.ordered.append(find_creation_range(session, [is_resolved, is_cancelled]))
+            conditions.residual.append(is_resolved | is_cancelled)
+            if not filters.status:
+                conditions.residual.append(Ticket.status.in_(FINAL_STATUSES))
+
+
+def add_status_condition(conditions: Conditions, statuses: list[TicketStatus]) -> None:
+    has_status = Ticket.status.in_(statuses)
+    if set(statuses) <= set(ACTIVE_STATUSES):
+        conditions.selective.append(match_by_id(has_status))
+    elif len(statuses) > 1 and TicketStatus.CLOSED in statuses:
+        conditions.residual.append(has_status)
+    else:
+        conditions.ordered.append(has_status)
+
+
+def add_actor_condition(conditions: Conditions, actor: Actor, filters: TicketFilter) -> None:
+    if actor.role is Role.ADMIN:
+        if filters.opened_by_me:
+            conditions.ordered.append(Ticket.created_by == actor.id)
+    elif actor.role is Role.TECHNICIAN and not filters.opened_by_me:
+        conditions.ordered.append(Ticket.assignee_id == actor.id)
+    else:
+        conditions.ordered.append(build_author_condition(actor))
+
+
+def build_filter_condition(
+    session: Session, *, actor: Actor, filters: TicketFilter, now: datetime
+) -> Condition:
+    conditions = Conditions()
+    add_actor_condition(conditions, actor, filters)
+    if filters.subscriber_id:
+        conditions.selective.append(Ticket.subscriber_id == filters.subscriber_id)
+    if filters.status:
+        add_status_condition(conditions, filters.status)
+    if filters.scheduled_today:
+        time_zone = get_time_zone(session)
+        today = get_day_bounds(get_local_date(now, time_zone), time_zone)
+        conditions.selective.append(match_by_id(match_interval(Ticket.scheduled_at, today)))
+    if filters.search:
+        plan = plan_search(session, filters.search)
+        (conditions.selective if plan.is_selective else conditions.residual).append(plan.condition)
+    if interval := get_interval(session, filters):
+        add_interval_conditions(session, conditions, filters, interval)
+    if filters.router_id:
+        conditions.selective.append(Ticket.router_id == filters.router_id)
+    if filters.assignee_id:
+        conditions.ordered.append(Ticket.assignee_id == filters.assignee_id)
+    if filters.type:
+        conditions.residual.append(Ticket.type == filters.type)
+    if filters.priority:
+        conditions.residual.append(Ticket.priority == filters.priority)
+    return conditions.combine()
