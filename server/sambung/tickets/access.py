@@ -33,7 +33,6 @@ def check_not_reassigned(session: Session, *, actor: Actor, ticket_id: str) -> N
     """Call this for a ticket that is not assigned to `actor`. Raises if it once was."""
     was_assigned = exists().where(
         TicketEvent.ticket_id == ticket_id,
-        
         TicketEvent.assignee_id == actor.id,
     )
     if session.scalar(select(was_assigned)):

@@ -1,35 +1,32 @@
 """The monthly ticket report."""
 
-from bisect import bisect_left
-from collections import Counter, defaultdict
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections import Counter
 from datetime import datetime, timedelta
-from typing import Any
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sambung.models.subscriber import Subscriber
-from sambung.models.ticket import UNFINISHED_STATUSES, Ticket, TicketEvent, TicketStatus, TicketType
+from sambung.models.ticket import TicketStatus, TicketType
 from sambung.models.user import Role, User
 from sambung.periods import add_months, get_day_bounds, get_period_bounds, get_period_start
 from sambung.settings.queries import get_time_zone
-from sambung.tickets.report_selections import Selection, fetch_opened, fetch_resolved, fetch_reopened, fetch_unfinished
-from sambung.tickets.filters import Interval, match_interval, match_reopening
-from sambung.tickets.queries import compute_median
-from sambung.tickets.query_schemas import TicketDateField
 from sambung.tickets.report_schemas import (
     TicketAge,
-    TicketFigure,
-    TicketFigureFilter,
     TicketReport,
     TicketReportAge,
     TicketReportDay,
     TicketReportSubscriber,
     TicketReportTechnician,
     TicketReportType,
+)
+from sambung.tickets.report_selections import (
+    Selection,
+    fetch_opened,
+    fetch_reopened,
+    fetch_resolved,
+    fetch_unfinished,
 )
 
 MIN_REPEAT_COMPLAINT_COUNT = 2

@@ -68,10 +68,15 @@ def plan_search(session: Session, search: str) -> SearchPlan:
     if number_match and number_match[1]:
         return SearchPlan(Ticket.number == int(number_match[2]), is_selective=True)
 
-    has_name = Subscriber.normalized_name.contains(name, autoescape=True)
+    has_name = and_(
+        Subscriber.deleted_at.is_(None), Subscriber.normalized_name.contains(name, autoescape=True)
+    )
     router_ids = select(Router.id).where(Router.normalized_name.contains(name, autoescape=True))
     numbered_ids = select(Subscriber.id).where(Subscriber.number.in_({search, search.upper()}))
-    conditions = [Ticket.router_id.in_(router_ids), Ticket.subscriber_id.in_(numbered_ids)]
+    conditions: list[ColumnElement[bool]] = [
+        Ticket.router_id.in_(router_ids),
+        Ticket.subscriber_id.in_(numbered_ids),
+    ]
     if number_match:
         conditions.append(Ticket.number == int(number_match[2]))
 

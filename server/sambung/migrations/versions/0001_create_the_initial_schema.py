@@ -448,7 +448,9 @@ def upgrade() -> None:
             batch_op.f("ix_notifications_user_id_id"), ["user_id", "id"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_notifications_user_id_read_at"), ["user_id", "read_at"], unique=False
+            batch_op.f("ix_notifications_user_id_read_at_id"),
+            ["user_id", "read_at", "id"],
+            unique=False,
         )
 
     op.create_table(
@@ -891,7 +893,13 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(), nullable=True),
+        sa.Column("status_changed_at", sa.DateTime(), nullable=True),
+        sa.Column("assigned_at", sa.DateTime(), nullable=True),
+        sa.Column("seen_at", sa.DateTime(), nullable=True),
+        sa.Column("time_to_arrive_sec", sa.BigInteger(), nullable=True),
         sa.Column("resolved_at", sa.DateTime(), nullable=True),
+        sa.Column("time_to_resolve_sec", sa.BigInteger(), nullable=True),
         sa.Column("resolution_note", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tickets_assignee_id")),
         sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_tickets_created_by")),
@@ -902,6 +910,59 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
         sa.UniqueConstraint("number", name=op.f("uq_tickets_number")),
     )
+    with op.batch_alter_table("tickets", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_tickets_assignee_id_created_at_id"),
+            ["assignee_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_assignee_id_status_created_at_id"),
+            ["assignee_id", "status", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_assignee_id_subscriber_id"),
+            ["assignee_id", "subscriber_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_created_at_id"), ["created_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_created_by_created_at_id"),
+            ["created_by", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_resolved_at_created_at_assignee_id"),
+            ["resolved_at", "created_at", "assignee_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_router_id_created_at_id"),
+            ["router_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_scheduled_at_id"), ["scheduled_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_status_created_at_id"),
+            ["status", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_status_updated_at_created_at"),
+            ["status", "updated_at", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tickets_subscriber_id_created_at_id"),
+            ["subscriber_id", "created_at", "id"],
+            unique=False,
+        )
+
     op.create_table(
         "location_pings",
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -922,6 +983,106 @@ def upgrade() -> None:
     with op.batch_alter_table("location_pings", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_location_pings_user_id_at"), ["user_id", "at"], unique=False
+        )
+
+    op.create_table(
+        "ticket_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("ticket_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "created",
+                "updated",
+                "assigned",
+                "unassigned",
+                "status_changed",
+                "handed_back",
+                "reopened",
+                "note_added",
+                "photo_added",
+                "photo_removed",
+                name="ticketeventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "assigned",
+                "on_the_way",
+                "in_progress",
+                "resolved",
+                "closed",
+                "cancelled",
+                name="ticketstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("assignee_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("changes", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("received_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_ticket_events_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_ticket_events_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_events_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_events")),
+    )
+    with op.batch_alter_table("ticket_events", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_ticket_events_kind_created_at_ticket_id"),
+            ["kind", "created_at", "ticket_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_ticket_events_ticket_id_created_at_id"),
+            ["ticket_id", "created_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "ticket_photos",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("ticket_id", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("added_by", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["added_by"], ["users.id"], name=op.f("fk_ticket_photos_added_by")),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_photos_ticket_id")
+        ),
+        sa.ForeignKeyConstraint(["url"], ["uploads.url"], name=op.f("fk_ticket_photos_url")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_photos")),
+    )
+    with op.batch_alter_table("ticket_photos", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_ticket_photos_ticket_id"), ["ticket_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_ticket_photos_url"), ["url"], unique=False)
+
+    op.create_table(
+        "ticket_terms",
+        sa.Column("ticket_id", sa.Text(), nullable=False),
+        sa.Column("term", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_terms_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("ticket_id", "term", name=op.f("pk_ticket_terms")),
+    )
+    with op.batch_alter_table("ticket_terms", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_ticket_terms_term_ticket_id"), ["term", "ticket_id"], unique=False
         )
 
     op.create_table(

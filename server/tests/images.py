@@ -1,0 +1,18 @@
+from io import BytesIO
+
+from PIL import Image
+
+
+def create_image(image_format="JPEG", color="teal"):
+    buffer = BytesIO()
+    Image.new("RGB", (64, 48), color).save(buffer, image_format)
+    return buffer.getvalue()
+
+
+def post_upload(client, content, **options):
+    return client.post("/uploads", files={"file": ("photo.jpg", content, "image/jpeg")}, **options)
+
+
+def upload_image(client):
+    """Upload an image as the user of `client` and return its URL."""
+    return post_upload(client, create_image()).json()["url"]
