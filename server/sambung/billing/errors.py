@@ -59,16 +59,6 @@ class PaymentAlreadyUnappliedError(ApiError):
     code = "payment_already_unapplied"
 
 
-class PaymentAlreadyRecordedError(ApiError):
-    status_code = 409
-    code = "payment_already_recorded"
-
-
-class PaymentSubscriberDeletedError(ApiError):
-    status_code = 409
-    code = "payment_subscriber_deleted"
-
-
 class UnappliedPaymentSettledError(ApiError):
     status_code = 409
     code = "unapplied_payment_settled"

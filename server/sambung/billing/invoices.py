@@ -14,6 +14,7 @@ from sambung.billing.errors import (
 )
 from sambung.billing.local_dates import get_company_date
 from sambung.billing.monthly_invoices import check_period_limit
+from sambung.billing.restore_requests import request_restore_if_due
 from sambung.billing.schemas.invoices import InvoiceCreate, InvoiceReassignment
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, InvoiceKind, InvoiceStatus
 from sambung.models.subscriber import Subscriber
@@ -92,7 +93,9 @@ def create_arrears_invoices(
     return len(subscriber_ids)
 
 
-def void_invoice(invoice: Invoice, *, reason: str, actor_id: str, now: datetime) -> None:
+def void_invoice(
+    session: Session, *, invoice: Invoice, reason: str, actor_id: str, now: datetime
+) -> None:
     if invoice.status is InvoiceStatus.VOID:
         raise InvoiceVoidError(f"Invoice {invoice.id} is already void")
     if invoice.paid_total > 0:
@@ -101,6 +104,7 @@ def void_invoice(invoice: Invoice, *, reason: str, actor_id: str, now: datetime)
     invoice.voided_at = now
     invoice.voided_by = actor_id
     invoice.void_reason = reason
+    request_restore_if_due(session, invoice=invoice, payment_id=None, now=now)
 
 
 def reassign_invoice(session: Session, *, invoice: Invoice, collector_id: str | None) -> None:
