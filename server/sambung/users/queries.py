@@ -7,7 +7,7 @@ from sambung.auth.sessions import SESSION_IDLE_TIMEOUT
 from sambung.lookups import get_entity
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice
 from sambung.models.subscriber import Subscriber
-from sambung.models.ticket import Ticket, TicketStatus
+from sambung.models.ticket import UNFINISHED_STATUSES, Ticket
 from sambung.models.user import AuthSession, User
 from sambung.names import normalize_name
 from sambung.pagination import fetch_page
@@ -56,9 +56,7 @@ def get_user_detail(session: Session, *, user_id: str, now: datetime) -> UserDet
         unfinished_ticket_count=count_rows(
             session,
             Ticket.assignee_id == user_id,
-            Ticket.status.in_(
-                [TicketStatus.ASSIGNED, TicketStatus.ON_THE_WAY, TicketStatus.IN_PROGRESS]
-            ),
+            Ticket.status.in_(UNFINISHED_STATUSES),
         ),
         assigned_subscriber_count=count_rows(
             session, Subscriber.collector_id == user_id, Subscriber.deleted_at.is_(None)
