@@ -37,3 +37,13 @@ def get_period_bounds(period: str, time_zone: ZoneInfo) -> tuple[datetime, datet
         get_day_start(get_period_start(period), time_zone),
         get_day_start(get_period_start(add_months(period, 1)), time_zone),
     )
+
+
+def list_dates(first_date: date, last_date: date) -> list[date]:
+    """Return every date from `first_date` to `last_date`, inclusive."""
+    return [first_date + timedelta(days=days) for days in range((last_date - first_date).days + 1)]
+
+
+def get_period_end(period: str) -> date:
+    """Return the last date of `period`."""
+    return get_period_start(add_months(period, 1)) - timedelta(days=1)

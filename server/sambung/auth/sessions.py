@@ -11,6 +11,9 @@ from sambung.live_updates import SessionCheck, publish_after_commit
 from sambung.models.user import AuthSession, User
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
+# A request after a pause this long is a reconnection. The requests that follow a reconnection
+# precede the replay of the phone's queue, so only the contact before the pause dates that queue.
+RECONNECTION_GAP = timedelta(minutes=3)
 
 # Built once, because every request runs it.
 SELECT_SESSION_BY_TOKEN_HASH = (
@@ -18,10 +21,12 @@ SELECT_SESSION_BY_TOKEN_HASH = (
         AuthSession.id,
         AuthSession.user_id,
         AuthSession.last_used_at,
+        AuthSession.previous_contact_at,
         AuthSession.revoked_at,
         User.role,
         User.display_name,
         User.active,
+        User.gps_interval_sec,
     )
     .join(User, User.id == AuthSession.user_id)
     .where(AuthSession.token_hash == bindparam("token_hash"))
@@ -50,18 +55,23 @@ def authenticate_token(session: Session, *, token: str, now: datetime) -> Actor:
         raise AccountDisabledError("The account is deactivated")
     if row.revoked_at is not None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
         raise SessionExpiredError("The session has ended")
+    is_reconnection = now - row.last_used_at >= RECONNECTION_GAP
     return Actor(
         id=row.user_id,
         role=row.role,
         display_name=row.display_name,
+        gps_interval_sec=row.gps_interval_sec,
         session_id=row.id,
         session_last_used_at=row.last_used_at,
+        previous_contact_at=row.last_used_at if is_reconnection else row.previous_contact_at,
     )
 
 
 def record_session_use(session: Session, *, actor: Actor, now: datetime) -> None:
     session.execute(
-        update(AuthSession).where(AuthSession.id == actor.session_id).values(last_used_at=now)
+        update(AuthSession)
+        .where(AuthSession.id == actor.session_id)
+        .values(last_used_at=now, previous_contact_at=actor.previous_contact_at)
     )
     session.execute(update(User).where(User.id == actor.id).values(last_seen_at=now))
 

@@ -49,7 +49,7 @@ class AuthSession(Entity):
     token_hash: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
-    # The last use before the session's most recent pause. See `sessions.get_previous_contact`.
+    # The last use before the session's most recent pause. See `sessions.RECONNECTION_GAP`.
     previous_contact_at: Mapped[datetime | None]
     # A revoked row is kept, so that its token still gets `account_disabled` after a deactivation.
     revoked_at: Mapped[datetime | None]
