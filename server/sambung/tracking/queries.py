@@ -1,5 +1,6 @@
 from datetime import date, datetime, timedelta
 from math import ceil
+from typing import Any
 
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
@@ -59,7 +60,7 @@ def list_staff_locations(session: Session, *, now: datetime) -> StaffLocationLis
     column_names = list(result.keys())
     items = []
     for row in result.all():
-        columns = dict(zip(column_names, row, strict=True))
+        columns: dict[str, Any] = dict(zip(column_names, row, strict=True))
         position_at = columns["at"]
         ticket = tickets_by_assignee_id.get(columns["user_id"])
         items.append(
