@@ -40,7 +40,7 @@ class Router(Entity):
     isolation_profile: Mapped[str | None]
     default_profile: Mapped[str | None]
     created_at: Mapped[datetime]
-    # A deleted router is hidden; tickets keep referring to it.
+    # Set on a deleted router that tickets still refer to.
     deleted_at: Mapped[datetime | None]
 
     last_status: Mapped[RouterStatus] = mapped_column(default=RouterStatus.UNKNOWN)

@@ -12,6 +12,7 @@ from sambung.models.router import (
     RouterStatus,
     SecretWriteIntent,
 )
+from sambung.models.ticket import Ticket
 from sambung.names import normalize_name
 from sambung.routers.credentials import encrypt_password
 from sambung.routers.errors import (
@@ -84,21 +85,24 @@ def update_router(
 
 def pin_certificate(session: Session, *, connected_router: Router, fingerprint: str) -> None:
     """Store `fingerprint`, unless the router was pinned or moved during the connection."""
-    router = session.get_one(Router, connected_router.id)
+    router = get_router(session, connected_router.id)
     is_same_address = get_address(router) == get_address(connected_router)
     if is_same_address and router.certificate_fingerprint is None:
         router.certificate_fingerprint = fingerprint
 
 
 def delete_router(session: Session, *, router_id: str, now: datetime) -> None:
-    """Erase the password and the monitoring data, and keep the name for old tickets."""
+    """A router that tickets refer to is hidden instead, so that they keep its name."""
     router = get_router(session, router_id)
     if subscriber_count := count_subscribers(session, router_id):
         raise RouterInUseError(f"Router {router_id} has {subscriber_count} subscribers")
     for model in (RouterSnapshot, RouterOutage, ProfileSwitch, SecretWriteIntent):
         session.execute(delete(model).where(model.router_id == router_id))
+    if not session.scalar(select(exists().where(Ticket.router_id == router_id))):
+        session.delete(router)
+        return
     router.deleted_at = now
-    # `normalize_name` returns no upper-case letter, so this collides with no name.
-    router.normalized_name = f"DELETED {router_id}"
+    # `normalize_name` never returns two adjacent spaces, so this collides with no name.
+    router.normalized_name = f"{router.normalized_name}  {router_id}"
     router.api_secret_ref = ""
     router.last_status = RouterStatus.UNKNOWN

@@ -15,7 +15,7 @@ from sambung.routers.errors import RouterUnreachableError
 from sambung.routers.history import delete_expired_snapshots
 from sambung.routers.outage_alerts import compose_outage_mail, notify_of_outage
 from sambung.routers.poll_results import record_failure, record_success
-from sambung.routers.queries import IS_ROUTER_PRESENT
+from sambung.routers.queries import IS_ROUTER_PRESENT, get_router
 from sambung.routers.service import get_address
 from sambung.workflows.connection_rollback import roll_back_unfinished_writes
 
@@ -27,8 +27,8 @@ def commit_poll_result(
 ) -> None:
     with context.database.write() as session:
         now = context.clock.now()
-        router = session.get_one(Router, polled_router.id)
-        if router.deleted_at is not None or get_address(router) != get_address(polled_router):
+        router = get_router(session, polled_router.id)
+        if get_address(router) != get_address(polled_router):
             return
         delete_expired_snapshots(session, router_id=router.id, now=now)
         if isinstance(result, RouterReading):
