@@ -88,7 +88,15 @@ def test_search_matches_the_comment_and_keeps_the_counts(get_mismatches, fake):
 
 @pytest.mark.parametrize(("status", "disabled"), [("active", "true"), ("isolated", "false")])
 def test_correction_removes_the_mismatch(
-    get_mismatches, change_connection, list_events, admin, fake, factory, subscriber, status, disabled
+    get_mismatches,
+    change_connection,
+    list_events,
+    admin,
+    fake,
+    factory,
+    subscriber,
+    status,
+    disabled,
 ):
     factory.update(subscriber, status=status)
     fake.get_secret("siti")["disabled"] = disabled
