@@ -5,12 +5,12 @@ from datetime import datetime, timedelta
 from sqlalchemy import func, or_, select, update
 from sqlalchemy.orm import Session
 
+from sambung.billing.payments import RECEIPT_FLOOR_COUNTER, get_receipt_counter_name
 from sambung.models.counter import Counter
 from sambung.models.user import AuthSession
 from sambung.settings.queries import get_company_settings
 
-RECEIPT_RANGE_START_COUNTER = "receipt_range_start"
-RECEIPT_COUNTER_PREFIX = "receipt:"
+RECEIPT_COUNTER_PREFIX = get_receipt_counter_name("")
 # More receipts than the lost data can have issued for one period.
 RECEIPT_RANGE_SIZE = 100_000
 
@@ -27,14 +27,14 @@ def start_receipt_range(
         select(func.max(Counter.last_value)).where(
             or_(
                 Counter.name.startswith(RECEIPT_COUNTER_PREFIX),
-                Counter.name == RECEIPT_RANGE_START_COUNTER,
+                Counter.name == RECEIPT_FLOOR_COUNTER,
             )
         )
     )
     current_index = max(highest_stored_number or 0, previous_range_start) // RECEIPT_RANGE_SIZE
     # The lost data may have continued into the range after the current one.
     range_start = (current_index + 2 + max(backup_age.days, 0)) * RECEIPT_RANGE_SIZE
-    session.merge(Counter(name=RECEIPT_RANGE_START_COUNTER, last_value=range_start))
+    session.merge(Counter(name=RECEIPT_FLOOR_COUNTER, last_value=range_start))
     return range_start
 
 

@@ -7,6 +7,9 @@ from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
 from sambung.auth.sessions import revoke_user_sessions
+from sambung.billing.change_events import publish_billing_change
+from sambung.billing.invoices import reassign_invoices
+from sambung.billing.schemas.invoices import InvoiceReassignment
 from sambung.lookups import get_entity
 from sambung.models.subscriber import Subscriber
 from sambung.models.user import User
@@ -30,6 +33,9 @@ def release_collection_work(
         batch_ids = list(subscriber_ids[start_index : start_index + MAX_BULK_SIZE])
         values = SubscriberBulkUpdate(subscriber_ids=batch_ids, collector_id=None)
         update_subscribers(session, values=values, actor=actor, now=now)
+    reassignment = InvoiceReassignment(from_collector_id=collector_id, collector_id=None)
+    reassign_invoices(session, reassignment)
+    publish_billing_change(session, [collector_id])
 
 
 def update_account(

@@ -75,6 +75,15 @@ def test_receipt_numbers_skip_a_whole_range(
     assert get_receipt_range_start(context) == expected_start
 
 
+def test_next_receipt_is_in_the_new_range(context, admin, factory, sign_in, take_backup):
+    payment = {"invoiceId": factory.create_invoice().id, "amount": 50_000, "method": "cash"}
+    restore(context, take_backup())
+
+    response = sign_in(admin.user).post("/payments", payment)
+
+    assert response.json()["receiptNo"] == "2027-01-200001"
+
+
 def test_second_restore_of_one_backup_starts_another_range(context, take_backup):
     backup_path = take_backup()
     restore(context, backup_path)

@@ -1,5 +1,6 @@
 import pytest
 
+from sambung.models.billing import InvoiceStatus
 from sambung.models.ticket import TicketStatus
 from sambung.workflows import staff_update
 
@@ -21,6 +22,15 @@ class TestDeactivationOrRoleChange:
         admin.patch(f"/users/{collector.id}", changes)
 
         assert {factory.reload(subscriber).collector_id for subscriber in subscribers} == {None}
+
+    def test_unassigns_only_outstanding_invoices(self, admin, collector, factory, changes):
+        unpaid_invoice = factory.create_invoice(collector_id=collector.id)
+        void_invoice = factory.create_invoice(collector_id=collector.id, status=InvoiceStatus.VOID)
+
+        admin.patch(f"/users/{collector.id}", changes)
+
+        assert factory.reload(unpaid_invoice).collector_id is None
+        assert factory.reload(void_invoice).collector_id == collector.id
 
 
 def test_deactivation_leaves_the_subscribers_of_another_collector(admin, collector, factory):
