@@ -27,6 +27,14 @@ class XlsxResponse(Response):
     media_type = XLSX_MEDIA_TYPE
 
 
+def write_text(worksheet: Any, row_index: int, column_index: int, text: str) -> None:
+    if text.startswith("<r>") and text.endswith("</r>"):
+        # XlsxWriter would copy this into the file as markup, whereas it escapes fragments.
+        worksheet.write_rich_string(row_index, column_index, text[0], text[1], text[2:])
+    else:
+        worksheet.write_string(row_index, column_index, text)
+
+
 def write_sheet(workbook: Any, sheet: Sheet) -> None:
     worksheet = workbook.add_worksheet(sheet.name)
     worksheet.set_column(0, len(sheet.headers) - 1, COLUMN_WIDTH)
@@ -35,7 +43,7 @@ def write_sheet(workbook: Any, sheet: Sheet) -> None:
     for row_index, row in enumerate(sheet.rows, start=1):
         for column_index, value in enumerate(row):
             if isinstance(value, str) and value:
-                worksheet.write_string(row_index, column_index, value)
+                write_text(worksheet, row_index, column_index, value)
             else:
                 worksheet.write(row_index, column_index, value)
 

@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from datetime import datetime
 
 from sqlalchemy import exists, select
@@ -26,6 +27,22 @@ def create_plan(session: Session, *, values: PlanCreate, now: datetime) -> Plan:
     session.add(plan)
     session.flush()
     return plan
+
+
+def create_plans(
+    session: Session, *, values_by_id: Mapping[str, PlanCreate], now: datetime
+) -> None:
+    """Insert plans whose names the caller has found to be free."""
+    session.add_all(
+        Plan(
+            id=plan_id,
+            normalized_name=normalize_name(values.name),
+            created_at=now,
+            **values.model_dump(),
+        )
+        for plan_id, values in values_by_id.items()
+    )
+    session.flush()
 
 
 def update_plan(session: Session, *, plan_id: str, values: PlanUpdate) -> None:

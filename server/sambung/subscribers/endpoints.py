@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, File, Query
 from sqlalchemy.orm import Session
 
 from sambung.auth.dependencies import Admin, AdminOrTechnician, AnyStaff
@@ -12,6 +12,7 @@ from sambung.schemas import Identifier
 from sambung.spreadsheets import XlsxResponse, create_xlsx_response
 from sambung.subscribers import queries, service
 from sambung.subscribers.export import build_subscriber_sheet
+from sambung.subscribers.importing.schemas import SubscriberImportForm, SubscriberImportResult
 from sambung.subscribers.schemas import (
     SubscriberAreaPage,
     SubscriberAreaQuery,
@@ -28,6 +29,7 @@ from sambung.subscribers.schemas import (
     SubscriberResponse,
     SubscriberUpdate,
 )
+from sambung.workflows import subscriber_import
 
 router = APIRouter(prefix="/subscribers", tags=["subscribers"])
 
@@ -75,6 +77,26 @@ def export_subscribers(
     with context.database.read() as session:
         sheet = build_subscriber_sheet(session, actor=actor, query=query)
         return create_xlsx_response(f"{sheet.name.lower()}.xlsx", [sheet])
+
+
+@router.post("/import")
+def import_subscribers(
+    form: Annotated[SubscriberImportForm, File()],
+    actor: Admin,
+    context: Context,
+    idempotent: Idempotent,
+) -> SubscriberImportResult:
+    content = form.file.file.read()
+    prepared = subscriber_import.prepare_import(context, content=content, options=form)
+    if form.dry_run:
+        return prepared.result
+
+    def write_import(session: Session) -> SubscriberImportResult:
+        now = context.clock.now()
+        return subscriber_import.write_import(session, prepared=prepared, actor=actor, now=now)
+
+    request_bytes = form.model_dump_json(exclude={"file"}).encode() + content
+    return idempotent.write(SubscriberImportResult, request_bytes, write_import)
 
 
 @router.post("/bulk-update")

@@ -1,6 +1,6 @@
 """Subscriber numbers. A number belongs to one subscriber forever, deleted or renumbered."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -40,6 +40,8 @@ def generate_numbers(
     session: Session, count: int, *, reserved_numbers: Collection[str] = ()
 ) -> list[str]:
     """Return the next `count` numbers that were never in use and are not in `reserved_numbers`."""
+    if count == 0:
+        return []
     (first_value,) = allocate_numbers(session, COUNTER_NAME)
     numbers: list[str] = []
     batch_start = first_value
@@ -53,5 +55,11 @@ def generate_numbers(
     return numbers[:count]
 
 
-def retire_number(session: Session, *, number: str, subscriber_id: str) -> None:
-    session.merge(FormerSubscriberNumber(number=number, subscriber_id=subscriber_id))
+def retire_numbers(session: Session, owner_id_by_number: Mapping[str, str]) -> None:
+    """Record the numbers that their owners gave up. One that was taken back is recorded already."""
+    recorded_numbers = set(session.scalars(select(FormerSubscriberNumber.number)))
+    session.add_all(
+        FormerSubscriberNumber(number=number, subscriber_id=owner_id)
+        for number, owner_id in owner_id_by_number.items()
+        if number not in recorded_numbers
+    )

@@ -26,7 +26,7 @@ from sambung.subscribers.changes import (
 )
 from sambung.subscribers.errors import SubscriberHasUnpaidInvoiceError, SubscriberStillIsolatedError
 from sambung.subscribers.events import record_subscriber_event
-from sambung.subscribers.numbers import generate_numbers, retire_number
+from sambung.subscribers.numbers import generate_numbers, retire_numbers
 from sambung.subscribers.queries import get_outstanding_balance
 from sambung.subscribers.schemas import (
     SubscriberBulkUpdate,
@@ -44,7 +44,7 @@ def apply_changes(
     """Set the validated `changes` on `subscriber`, and return their description for the log."""
     description = describe_changes(subscriber, changes, partial(load_reference_name, session))
     if "number" in changes:
-        retire_number(session, number=subscriber.number, subscriber_id=subscriber.id)
+        retire_numbers(session, {subscriber.number: subscriber.id})
     for column_name, value in add_derived_columns(subscriber, changes).items():
         setattr(subscriber, column_name, value)
     return description
