@@ -1,8 +1,10 @@
 import { setLanguage } from '@/i18n';
 import { api } from '@/services/api';
 import type { DeviceServices } from '@/services/device/types';
+import { startOfflineCache } from '@/services/offline/startOfflineCache';
 import { type AppStore, createAppStore } from '@/services/store/createAppStore';
 import { connectivityChanged, foregroundChanged } from '@/services/store/deviceStatusSlice';
+import { flushPersistedState } from '@/services/store/persistence';
 import {
   languageChanged,
   selectLanguage,
@@ -10,6 +12,9 @@ import {
   serverUrlChanged,
 } from '@/services/store/preferencesSlice';
 import { watchState } from '@/services/store/watchState';
+import { startQueue } from '@/services/sync/startQueue';
+import { synchronize } from '@/services/sync/synchronize';
+import { startTracking } from '@/services/tracking/startTracking';
 
 /** The part of the app that runs without a screen, also in a background task. */
 export interface Runtime {
@@ -40,6 +45,7 @@ function watchForeground(store: AppStore, device: DeviceServices): () => void {
   return device.lifecycle.onForegroundChange(isForeground => {
     store.dispatch(foregroundChanged(isForeground));
     store.dispatch(isForeground ? onFocus() : onFocusLost());
+    void store.dispatch(isForeground ? synchronize() : flushPersistedState());
   });
 }
 
@@ -50,6 +56,10 @@ export async function startRuntime(device: DeviceServices): Promise<Runtime> {
     watchState(store, selectLanguage, setLanguage),
     watchConnectivity(store, device),
     watchForeground(store, device),
+    device.lifecycle.onBackgroundFetch(() => store.dispatch(synchronize())),
+    startQueue(store),
+    startOfflineCache(store),
+    startTracking(store, device),
   ];
   return { store, stop: () => stopFunctions.forEach(stop => stop()) };
 }

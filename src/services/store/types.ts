@@ -12,3 +12,9 @@ export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
 export type StartAppListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>;
+
+export interface StoreApi {
+  dispatch: AppDispatch;
+  getState: () => RootState;
+  extra: ThunkExtra;
+}

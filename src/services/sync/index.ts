@@ -1,0 +1,4 @@
+export * from './hooks';
+export * from './queueThunks';
+export * from './selectors';
+export type * from './types';

@@ -1,0 +1,19 @@
+import { refreshOfflineCache } from '@/services/offline/offlineCacheApi';
+import { flushPersistedState } from '@/services/store/persistence';
+import type { AppThunk } from '@/services/store/types';
+
+import { loadQueue } from './commit';
+import { replayQueue } from './replay';
+
+/**
+ * Replays the queue, shows missed notifications and refreshes the offline cache, whatever the
+ * connectivity state says. Resolves when the results are on disk, and never rejects.
+ */
+export function synchronize(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(loadQueue());
+    await dispatch(replayQueue());
+    await dispatch(refreshOfflineCache());
+    await dispatch(flushPersistedState());
+  };
+}
