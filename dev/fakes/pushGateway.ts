@@ -1,3 +1,4 @@
+import { createEmitter } from '@/services/device/createEmitter';
 import type { PushGateway, PushMessage } from '@/services/device/push';
 
 export interface FakePushGateway extends PushGateway {
@@ -8,7 +9,7 @@ export interface FakePushGateway extends PushGateway {
 }
 
 export function createFakePushGateway(): FakePushGateway {
-  const handlers = new Set<(message: PushMessage) => void>();
+  const messages = createEmitter<PushMessage>();
   let registeredToken: string | null = null;
 
   return {
@@ -18,13 +19,10 @@ export function createFakePushGateway(): FakePushGateway {
     unregister() {
       registeredToken = null;
     },
-    onMessage(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
+    onMessage: messages.subscribe,
     getToken: () => registeredToken,
     emitMessage(message) {
-      if (registeredToken) handlers.forEach(handler => handler(message));
+      if (registeredToken) void messages.emit(message);
     },
   };
 }

@@ -1,9 +1,11 @@
+import type { NotificationResponse } from '@/services/api';
+
 export type PushMessage =
   /** The gateway has connected or reconnected; messages sent before this were missed. */
   | { type: 'ready' }
   /** The server closed the connection because its session has ended. */
   | { type: 'sessionEnded' }
-  | { type: 'notification'; notification: { id: string } }
+  | { type: 'notification'; notification: NotificationResponse }
   | { type: 'invalidation'; tags: string[] };
 
 export interface PushGateway {

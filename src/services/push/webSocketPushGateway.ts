@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@/config';
+import { createEmitter } from '@/services/device/createEmitter';
 import type { PushGateway, PushMessage } from '@/services/device/push';
 
 import { getBackoffDelayMs } from './backoff';
@@ -64,23 +65,19 @@ function maintainConnection(
 }
 
 export function createWebSocketPushGateway(): PushGateway {
-  const handlers = new Set<(message: PushMessage) => void>();
+  const messages = createEmitter<PushMessage>();
   let disconnect: (() => void) | undefined;
 
   return {
     register(token, serverUrl) {
       disconnect?.();
       const url = `${serverUrl.replace(/^http/i, 'ws')}/live-updates`;
-      disconnect = maintainConnection(url, token, message =>
-        handlers.forEach(handler => handler(message)),
+      disconnect = maintainConnection(url, token, message => void messages.emit(message),
       );
     },
     unregister() {
       disconnect?.();
     },
-    onMessage(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
+    onMessage: messages.subscribe,
   };
 }

@@ -8,9 +8,12 @@ export type ActionInput<Types extends ActionTypeMap> = {
 }[keyof Types];
 
 export interface ActionDescription {
+  /** What was done, such as "Note". */
   title: string;
-  /** What the user recorded, in enough detail to enter it again. */
-  content: string;
+  /** The ticket or subscriber. */
+  subject?: string;
+  /** What the user typed, in full. */
+  content?: string;
 }
 
 export interface WriteRequest<Body> {
