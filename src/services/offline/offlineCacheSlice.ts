@@ -26,7 +26,9 @@ export function applyActions(
 ): unknown {
   const source = getSource(name);
   return actions
-    .filter(({ id, userId }) => userId === snapshot.userId && !snapshot.inDoubtActionIds.includes(id))
+    .filter(
+      ({ id, userId }) => userId === snapshot.userId && !snapshot.inDoubtActionIds.includes(id),
+    )
     .reduce((data, action) => source.applyAction?.(data, action) ?? data, snapshot.data);
 }
 

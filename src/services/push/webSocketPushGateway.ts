@@ -72,8 +72,7 @@ export function createWebSocketPushGateway(): PushGateway {
     register(token, serverUrl) {
       disconnect?.();
       const url = `${serverUrl.replace(/^http/i, 'ws')}/live-updates`;
-      disconnect = maintainConnection(url, token, message => void messages.emit(message),
-      );
+      disconnect = maintainConnection(url, token, message => void messages.emit(message));
     },
     unregister() {
       disconnect?.();

@@ -17,7 +17,11 @@ import type { AppDispatch, RootState } from './types';
 
 /** Resolves when the persisted state has loaded. Actions dispatched earlier would be discarded. */
 export async function createAppStore(device: DeviceServices) {
-  const extra: ThunkExtra = { device, tokens: createTokenStore(device.secureStore), queueControl: createQueueControl() };
+  const extra: ThunkExtra = {
+    device,
+    tokens: createTokenStore(device.secureStore),
+    queueControl: createQueueControl(),
+  };
   const storage = createGuardedStorage(device.storage);
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
   addSessionListeners(listeners.startListening);

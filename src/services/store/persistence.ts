@@ -28,7 +28,9 @@ export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
       if (blockedKeys.has(key)) return;
       if (value.length <= MAX_VALUE_LENGTH) return storage.setItem(key, value);
       await storage.removeItem(key);
-      throw new Error(`The value of ${key} has ${value.length} characters, over ${MAX_VALUE_LENGTH}`);
+      throw new Error(
+        `The value of ${key} has ${value.length} characters, over ${MAX_VALUE_LENGTH}`,
+      );
     },
     removeItem: key => storage.removeItem(key),
     unblockWrites: () => blockedKeys.clear(),

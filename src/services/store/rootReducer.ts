@@ -16,13 +16,24 @@ async function discardOtherVersions(state: PersistedState, version: number) {
   return state?._persist.version === version ? state : undefined;
 }
 
-export function createRootReducer(storage: KeyValueStorage, writeFailHandler: (error: Error) => void) {
+export function createRootReducer(
+  storage: KeyValueStorage,
+  writeFailHandler: (error: Error) => void,
+) {
   // After a rehydration timeout, redux-persist would overwrite the stored state.
   const config = { storage, version: 1, timeout: 0, writeFailHandler };
   return combineReducers({
     [api.reducerPath]: api.reducer,
     deviceStatus: deviceStatusSlice.reducer,
-    offlineCache: persistReducer({ ...config, key: 'offlineCache', version: OFFLINE_CACHE_VERSION, migrate: discardOtherVersions }, offlineCacheSlice.reducer),
+    offlineCache: persistReducer(
+      {
+        ...config,
+        key: 'offlineCache',
+        version: OFFLINE_CACHE_VERSION,
+        migrate: discardOtherVersions,
+      },
+      offlineCacheSlice.reducer,
+    ),
     preferences: persistReducer({ ...config, key: 'preferences' }, preferencesSlice.reducer),
     // Written ahead of each change by `commitQueue`.
     queue: queueSlice.reducer,

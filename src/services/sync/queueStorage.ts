@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/services/device/types';
 
 import { ACTION_KINDS } from './actions';
-import type { Queue } from './types';
+import type { Queue, QueuedAction } from './types';
 
 const PERSIST_KEY = 'queue';
 /** A change of `Queue` or of a payload that older data does not satisfy needs a migration. */
@@ -36,7 +36,7 @@ export async function readQueue(storage: KeyValueStorage): Promise<Queue> {
   const storedState = await getStoredState({ key: PERSIST_KEY, storage });
   if (storedState === undefined) return EMPTY_QUEUE;
   const { actions, deliveryCount } = storedQueueSchema.parse(storedState);
-  return { actions, deliveryCount } as Queue;
+  return { actions: actions as unknown as QueuedAction[], deliveryCount };
 }
 
 export function writeQueue(storage: KeyValueStorage, queue: Queue): Promise<void> {

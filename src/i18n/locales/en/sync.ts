@@ -25,7 +25,8 @@ export const sync = {
     earlier_action_not_sent: 'An earlier change was not sent, and this one depends on it.',
     photo_missing: 'The photo is no longer on this phone.',
     queue_full: 'Too many changes are waiting. Connect to the internet to send them first.',
-    queue_unreadable: 'Not saved: the changes waiting on this phone cannot be read. Open Sync under More.',
+    queue_unreadable:
+      'Not saved: the changes waiting on this phone cannot be read. Open Sync under More.',
     queue_write_failed: 'Not saved. Free up some space on this phone and try again.',
     stopped_by_user: 'You stopped this from being sent.',
   },

@@ -28,7 +28,8 @@ export const sync: Translation<typeof english> = {
     earlier_action_not_sent: 'Perubahan sebelumnya tidak terkirim, jadi yang ini ikut tertahan.',
     photo_missing: 'Foto sudah tidak ada di HP ini.',
     queue_full: 'Terlalu banyak perubahan menunggu. Sambungkan ke internet dulu untuk mengirimnya.',
-    queue_unreadable: 'Tidak tersimpan: perubahan yang menunggu di HP ini tidak bisa dibaca. Buka Sinkronisasi di Lainnya.',
+    queue_unreadable:
+      'Tidak tersimpan: perubahan yang menunggu di HP ini tidak bisa dibaca. Buka Sinkronisasi di Lainnya.',
     queue_write_failed: 'Tidak tersimpan. Kosongkan sebagian memori HP, lalu coba lagi.',
     stopped_by_user: 'Anda menghentikan pengirimannya.',
   },
