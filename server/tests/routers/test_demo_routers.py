@@ -4,7 +4,7 @@ from fastapi.testclient import TestClient
 
 from dev.server.demo.dataset import DemoScale
 from dev.server.demo.seed import seed_demo_isp
-from dev.server.fake_routers import start_fake_routers
+from dev.server.fake_routers import start_demo_routers, start_fake_routers
 from sambung.workflows.router_polling import poll_routers
 
 
@@ -17,9 +17,11 @@ def create_control_client(context):
 @pytest.fixture
 def demo_routers(context, admin):
     seed_demo_isp(context, DemoScale())
-    start_fake_routers(context)
+    fakes = start_demo_routers(context)
     poll_routers(context)
-    return {router["name"]: router for router in admin.get("/routers").json()["items"]}
+    yield {router["name"]: router for router in admin.get("/routers").json()["items"]}
+    for fake in fakes:
+        fake.stop()
 
 
 def test_only_one_demo_router_is_offline(demo_routers):
