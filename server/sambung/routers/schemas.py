@@ -2,9 +2,9 @@ import re
 from datetime import datetime
 from enum import StrEnum
 from ipaddress import ip_address
-from typing import Annotated, Any
+from typing import Annotated, Any, Self
 
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, computed_field
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, model_validator
 
 from sambung.error_handlers import ErrorResponse
 from sambung.models.router import RouterFailureReason, RouterStatus
@@ -98,11 +98,13 @@ class RouterQuery(PageQuery):
 class UptimeResponse(ResponseModel):
     # As RouterOS prints it.
     uptime: str | None
+    # Not a computed field, which the app's generator would leave out of the main type.
+    uptime_sec: int | None = None
 
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def uptime_sec(self) -> int | None:
-        return parse_uptime_sec(self.uptime)
+    @model_validator(mode="after")
+    def derive_uptime_sec(self) -> Self:
+        self.uptime_sec = parse_uptime_sec(self.uptime)
+        return self
 
 
 class RouterResponse(UptimeResponse):
