@@ -24,7 +24,16 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'ios', 'server', 'build', '**/dist', '**/.expo', '**/generated.ts']),
+  globalIgnores([
+    'android',
+    'ios',
+    'server',
+    'build',
+    '**/dist',
+    'test-results',
+    '**/.expo',
+    '**/generated.ts',
+  ]),
   expoConfig,
   prettierConfig,
   {
@@ -46,8 +55,11 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['e2e/**', 'test/**'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
+  // A Playwright fixture without dependencies must still destructure its first parameter.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['index.ts', 'src/**'],
     ignores: ['**/*.test.*'],

@@ -40,6 +40,7 @@ async function main(): Promise<void> {
     tag: true,
     encodePathParams: true,
     useUnknown: true,
+    mergeReadWriteOnly: true,
   });
   const schemas: Record<string, JsonSchema> = JSON.parse(document).components.schemas;
   const limits = mapNonEmpty(schemas, schema =>

@@ -1,5 +1,6 @@
 export const plans = {
   title: 'Plans',
+  add: 'Add plan',
   addTitle: 'New plan',
   editTitle: 'Edit plan',
   emptyTitle: 'No plans yet',

@@ -3,6 +3,7 @@ import type { Translation } from '../types';
 
 export const plans: Translation<typeof english> = {
   title: 'Paket',
+  add: 'Tambah paket',
   addTitle: 'Paket baru',
   editTitle: 'Ubah paket',
   emptyTitle: 'Belum ada paket',

@@ -1,0 +1,72 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { Suspense, use } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { DeviceContext } from '@/services/device/DeviceContext';
+import type { DeviceServices } from '@/services/device/types';
+import { ConfirmProvider } from '@/shared/overlay/ConfirmProvider';
+import { PortalHost } from '@/shared/overlay/Portal';
+import { ToastProvider } from '@/shared/overlay/ToastProvider';
+import { Logo } from '@/shared/ui/Logo';
+import { useTheme } from '@/theme';
+
+import { CurrentUserProvider } from './CurrentUserProvider';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Runtime } from './runtime';
+
+interface AppProps {
+  device: DeviceServices;
+  runtime: Promise<Runtime>;
+}
+
+export function App({ device, runtime }: AppProps) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <DeviceContext value={device}>
+          <ErrorBoundary crashReporter={device.crashReporter}>
+            <Suspense fallback={<LaunchScreen />}>
+              <StartedApp runtime={runtime} />
+            </Suspense>
+          </ErrorBoundary>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function StartedApp({ runtime }: Pick<AppProps, 'runtime'>) {
+  const { store } = use(runtime);
+  const { isDark, colors } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  return (
+    <Provider store={store}>
+      <CurrentUserProvider>
+        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+          <ToastProvider>
+            <PortalHost>
+              <ConfirmProvider>
+                <RootNavigator />
+              </ConfirmProvider>
+            </PortalHost>
+          </ToastProvider>
+        </NavigationContainer>
+      </CurrentUserProvider>
+    </Provider>
+  );
+}
+
+/** Continues the native splash screen while the stored state loads. */
+function LaunchScreen() {
+  const backgroundColor = useTheme().colors.hero;
+  return (
+    <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor }}>
+      <Logo size={96} />
+    </View>
+  );
+}

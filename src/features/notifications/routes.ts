@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@/shared/navigation/types';
+
+export const notificationsRoutes: FeatureRoutes = { screens: {} };

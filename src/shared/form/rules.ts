@@ -1,0 +1,68 @@
+/** Zod rules for form fields. Their limits come from the server, through `fieldLimits`. */
+import { z } from 'zod';
+
+import { i18n } from '@/i18n';
+import { formatInteger, formatRupiah } from '@/shared/format/money';
+
+export interface TextLimits {
+  minLength?: number;
+  maxLength: number;
+}
+
+export interface NumberLimits {
+  minimum: number;
+  maximum: number;
+}
+
+export function textRule({ minLength = 0, maxLength }: TextLimits) {
+  return z
+    .string()
+    .trim()
+    .min(Math.min(minLength, 1), { error: () => i18n.t('common.fieldErrors.required') })
+    .min(minLength, { error: () => i18n.t('common.fieldErrors.minLength', { count: minLength }) })
+    .max(maxLength, { error: () => i18n.t('common.fieldErrors.maxLength', { count: maxLength }) });
+}
+
+/** Converts the text of a `TextField` or `MoneyField` to a number. */
+export function integerRule({ minimum, maximum }: NumberLimits, format = formatInteger) {
+  const rangeRule = z
+    .number()
+    .min(minimum, { error: () => i18n.t('common.fieldErrors.minimum', { value: format(minimum) }) })
+    .max(maximum, {
+      error: () => i18n.t('common.fieldErrors.maximum', { value: format(maximum) }),
+    });
+  return z
+    .string()
+    .trim()
+    .min(1, { error: () => i18n.t('common.fieldErrors.required') })
+    .regex(/^\d+$/, { error: () => i18n.t('common.fieldErrors.wholeNumber') })
+    .transform(Number)
+    .pipe(rangeRule);
+}
+
+export function moneyRule(limits: NumberLimits) {
+  return integerRule(limits, formatRupiah);
+}
+
+/** Converts an empty field to null, and applies `rule` to any other text. */
+export function optionalRule<Output>(rule: z.ZodType<Output, string>) {
+  return z
+    .string()
+    .transform(text => text.trim() || null)
+    .pipe(rule.nullable());
+}
+
+/** The value of a `SelectField`. */
+export interface Selection {
+  id: string;
+  name: string;
+}
+
+const selectionRule = z.custom<Selection | null>();
+
+/** Converts a `Selection` to its identifier, or null. */
+export const optionalSelectionRule = selectionRule.transform(selection => selection?.id ?? null);
+
+export const requiredSelectionRule = optionalSelectionRule.pipe(
+  z.string({ error: () => i18n.t('common.fieldErrors.choose') }),
+);

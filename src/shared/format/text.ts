@@ -1,0 +1,18 @@
+/** Shown in place of a figure that does not exist. */
+export const EMPTY_VALUE = '–';
+
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map(word => [...word][0]?.toUpperCase() ?? '').join('');
+}
+
+/** Joins the parts that are present: `000412 · Home 20`. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Shows an Indonesian E.164 number in its local form: `0812-3456-7890`. */
+export function formatPhone(phone: string): string {
+  if (!phone.startsWith('+62')) return phone;
+  return `0${phone.slice(3)}`.replace(/^(08\d{2})(\d{4})(\d+)$/, '$1-$2-$3');
+}

@@ -1,0 +1,4 @@
+export type PlanRoutes = {
+  PlanList: undefined;
+  PlanForm: { planId: string } | undefined;
+};

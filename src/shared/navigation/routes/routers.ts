@@ -1,0 +1,7 @@
+import type { RouterStatus } from '@/services/api';
+
+export type RouterRoutes = {
+  RouterList: { status: RouterStatus } | undefined;
+  RouterDetail: { routerId: string };
+  RouterForm: { routerId: string } | undefined;
+};

@@ -1,0 +1,8 @@
+import type { ListSubscribersApiArg } from '@/services/api';
+
+export type SubscriberRoutes = {
+  SubscriberList: { title: string; filters: ListSubscribersApiArg };
+  SubscriberDetail: { subscriberId: string };
+  SubscriberForm: { subscriberId: string } | undefined;
+  SubscriberImport: undefined;
+};

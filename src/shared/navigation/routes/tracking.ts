@@ -1,0 +1,3 @@
+export type TrackingRoutes = {
+  StaffTrail: { userId: string; date?: string };
+};

@@ -1,0 +1,53 @@
+import {
+  createContext,
+  Fragment,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+
+type SetPortalContent = (id: string, content: ReactNode | undefined) => void;
+
+const PortalContext = createContext<SetPortalContent>(() => {
+  throw new Error('Portal requires a PortalHost');
+});
+
+/**
+ * Draws portals above the navigator. React Native's `Modal` is not used: iOS cannot present a
+ * dialog, the camera or the share sheet while another modal is open or closing.
+ */
+export function PortalHost({ children }: { children: ReactNode }) {
+  const [contentById, setContentById] = useState(new Map<string, ReactNode>());
+  const setContent = useCallback<SetPortalContent>((id, content) => {
+    setContentById(previous => {
+      const next = new Map(previous);
+      if (content === undefined) next.delete(id);
+      else next.set(id, content);
+      return next;
+    });
+  }, []);
+
+  return (
+    <PortalContext value={setContent}>
+      <View aria-hidden={contentById.size > 0} collapsable={false} style={{ flex: 1 }}>
+        {children}
+      </View>
+      {[...contentById].map(([id, content]) => (
+        <Fragment key={id}>{content}</Fragment>
+      ))}
+    </PortalContext>
+  );
+}
+
+/** `children` render in the host, so they see its contexts and not those of the screen. */
+export function Portal({ children }: { children: ReactNode }) {
+  const id = useId();
+  const setContent = useContext(PortalContext);
+  useLayoutEffect(() => setContent(id, children), [id, children, setContent]);
+  useLayoutEffect(() => () => setContent(id, undefined), [id, setContent]);
+  return null;
+}
