@@ -31,6 +31,7 @@ def create_database(data_directory, template=None):
         yield config
         return
 
+    data_directory.mkdir(exist_ok=True)
     name = f"sambung_test_{secrets.token_hex(8)}"
     template_name = make_url(template.database_url).database if template else "template0"
     url = make_url(POSTGRESQL_URL).set(database=name).render_as_string(hide_password=False)
