@@ -1,7 +1,9 @@
 import { setLanguage } from '@/i18n';
 import { api } from '@/services/api';
 import type { DeviceServices } from '@/services/device/types';
+import { startNotifications } from '@/services/notifications/startNotifications';
 import { startOfflineCache } from '@/services/offline/startOfflineCache';
+import { startLiveUpdates } from '@/services/push/startLiveUpdates';
 import { type AppStore, createAppStore } from '@/services/store/createAppStore';
 import { connectivityChanged, foregroundChanged } from '@/services/store/deviceStatusSlice';
 import { flushPersistedState } from '@/services/store/persistence';
@@ -59,6 +61,8 @@ export async function startRuntime(device: DeviceServices): Promise<Runtime> {
     device.lifecycle.onBackgroundFetch(() => store.dispatch(synchronize())),
     startQueue(store),
     startOfflineCache(store),
+    startNotifications(store, device),
+    startLiveUpdates(store, device),
     startTracking(store, device),
   ];
   return { store, stop: () => stopFunctions.forEach(stop => stop()) };

@@ -3,6 +3,7 @@ import { type PersistedState, persistReducer } from 'redux-persist';
 
 import { api } from '@/services/api';
 import type { KeyValueStorage } from '@/services/device/types';
+import { notificationSlice } from '@/services/notifications/notificationSlice';
 import { offlineCacheSlice } from '@/services/offline/offlineCacheSlice';
 import { OFFLINE_CACHE_VERSION } from '@/services/offline/sources';
 import { sessionSlice } from '@/services/session/sessionSlice';
@@ -25,6 +26,7 @@ export function createRootReducer(
   return combineReducers({
     [api.reducerPath]: api.reducer,
     deviceStatus: deviceStatusSlice.reducer,
+    notifications: persistReducer({ ...config, key: 'notifications' }, notificationSlice.reducer),
     offlineCache: persistReducer(
       {
         ...config,

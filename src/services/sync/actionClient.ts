@@ -2,6 +2,7 @@ import { FILE_TRANSFER_TIMEOUT_MS } from '@/config';
 import { sendAuthorizedRequest } from '@/services/api/authorizedRequest';
 import { createTransportError, isApiError } from '@/services/api/errors';
 import type { ApiRequest } from '@/services/api/http';
+import { readToken } from '@/services/store/readToken';
 import type { StoreApi } from '@/services/store/types';
 
 import type { ActionClient } from './actionDefinition';
@@ -26,7 +27,7 @@ function hasUploadUrl(response: JsonObject): boolean {
 
 /** Returns the requests of one attempt to send `action`. */
 export function createActionClient(store: StoreApi, action: PendingAction): ActionClient<unknown> {
-  const { device, tokens } = store.extra;
+  const { device } = store.extra;
 
   function storeFields(fields: Parameters<typeof updateAction>[2]): Promise<void> {
     return store.dispatch(commitQueue(queue => updateAction(queue, action.id, fields)));
@@ -37,7 +38,7 @@ export function createActionClient(store: StoreApi, action: PendingAction): Acti
     isAcknowledgement: (response: JsonObject) => boolean,
   ): Promise<JsonObject> {
     // The first read of the token is slow, so it precedes the check of who is signed in.
-    await tokens.getToken().catch(() => null);
+    await store.dispatch(readToken());
     if (selectActionById(store.getState(), action.id)?.status !== 'pending') {
       throw new AttemptInterruptedError(`Action ${action.id} is not pending for the current user`);
     }

@@ -4,7 +4,7 @@ import type { AppThunk } from '@/services/store/types';
 import { createQueueError } from './errors';
 import type { QueueControl } from './queueControl';
 import { queueStored } from './queueSlice';
-import { readQueue, writeQueue } from './queueStorage';
+import { EMPTY_QUEUE, readQueue, setAsideStoredQueue, writeQueue } from './queueStorage';
 import type { Queue } from './types';
 
 function runExclusively(control: QueueControl, operation: () => Promise<void>): Promise<void> {
@@ -23,6 +23,18 @@ export function loadQueue(): AppThunk<Promise<void>> {
     runExclusively(queueControl, async () => {
       if (!getState().queue.stored) dispatch(queueStored(await readQueue(device.storage)));
     }).catch(reportFailure(device));
+}
+
+/** Replaces an unreadable queue with an empty one, at the user's request. A copy is kept. */
+export function resetUnreadableQueue(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { device, queueControl }) => {
+    await dispatch(loadQueue());
+    await runExclusively(queueControl, async () => {
+      if (getState().queue.stored) return;
+      await setAsideStoredQueue(device.storage);
+      dispatch(queueStored(EMPTY_QUEUE));
+    });
+  };
 }
 
 /**

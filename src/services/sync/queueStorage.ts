@@ -14,7 +14,7 @@ const PERSIST_KEY = 'queue';
 /** A change of `Queue` or of a payload that older data does not satisfy needs a migration. */
 const FORMAT_VERSION = 1;
 
-export const QUEUE_STORAGE_KEY = `persist:${PERSIST_KEY}`;
+const STORAGE_KEY = `persist:${PERSIST_KEY}`;
 export const EMPTY_QUEUE: Queue = { actions: [], deliveryCount: 0 };
 
 const storedQueueSchema = z.object({
@@ -46,4 +46,11 @@ export function writeQueue(storage: KeyValueStorage, queue: Queue): Promise<void
     persistoid.update({ version: FORMAT_VERSION, ...queue });
     persistoid.flush().then(() => resolve(), reject);
   });
+}
+
+/** Moves the stored text, whatever it holds, to a key of its own. */
+export async function setAsideStoredQueue(storage: KeyValueStorage): Promise<void> {
+  const storedText = await storage.getItem(STORAGE_KEY);
+  if (storedText) await storage.setItem(`${STORAGE_KEY}:unreadable:${Date.now()}`, storedText);
+  await storage.removeItem(STORAGE_KEY);
 }

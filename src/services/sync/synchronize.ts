@@ -1,3 +1,4 @@
+import { fetchMissedNotifications } from '@/services/notifications/notificationThunks';
 import { refreshOfflineCache } from '@/services/offline/offlineCacheApi';
 import { flushPersistedState } from '@/services/store/persistence';
 import type { AppThunk } from '@/services/store/types';
@@ -12,8 +13,10 @@ import { replayQueue } from './replay';
 export function synchronize(): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(loadQueue());
-    await dispatch(replayQueue());
-    await dispatch(refreshOfflineCache());
+    await Promise.all([
+      dispatch(fetchMissedNotifications()),
+      dispatch(replayQueue()).then(() => dispatch(refreshOfflineCache())),
+    ]);
     await dispatch(flushPersistedState());
   };
 }

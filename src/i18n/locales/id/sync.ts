@@ -2,6 +2,53 @@ import type { sync as english } from '../en/sync';
 import type { Translation } from '../types';
 
 export const sync: Translation<typeof english> = {
+  title: 'Antrean sinkronisasi',
+  pending: 'Menunggu',
+  banner: {
+    view: 'Lihat',
+    offline: 'Anda sedang offline. {{count}} perubahan akan dikirim nanti.',
+    offlineIdle: 'Anda sedang offline. Perubahan Anda akan dikirim nanti.',
+    delayed: '{{count}} perubahan menunggu dikirim.',
+    rejected: '{{count}} perubahan tidak terkirim.',
+    unreadable: 'Perubahan yang tersimpan di HP ini tidak bisa dibaca.',
+  },
+  queue: {
+    waiting: 'Menunggu dikirim',
+    notSent: 'Tidak terkirim',
+    sending: 'Mengirim',
+    sendNow: 'Kirim sekarang',
+    stop: 'Pindahkan ke Tidak terkirim',
+    dismiss: 'Buang',
+    failedAttempts: 'Sudah dicoba {{count}} kali.',
+    emptyTitle: 'Semua sudah terkirim',
+    emptyMessage: 'Yang Anda catat saat tidak ada sinyal menunggu di sini, lalu terkirim sendiri.',
+    replacedBy: {
+      followUp: 'Uangnya tetap dihitung: dilaporkan terpisah ke kantor.',
+      newerAction: 'Sudah digantikan perubahan yang lebih baru.',
+    },
+    dismissTitle: 'Buang perubahan ini?',
+    dismissMessage: 'Perubahan ini dihapus dari HP dan tidak akan pernah dikirim.',
+    dismissMoneyMessage: 'Kantor tidak akan tahu soal uang ini. Beri tahu admin sebelum membuangnya.',
+    unreadableTitle: 'Perubahan tersimpan tidak bisa dibaca',
+    unreadableMessage: 'Tidak ada yang dihapus, tetapi Anda belum bisa mencatat perubahan baru. Coba lagi, atau mulai ulang HP.',
+    reset: 'Mulai antrean baru',
+    resetTitle: 'Mulai antrean baru?',
+    resetMessage: 'Perubahan yang tadinya menunggu tidak akan dikirim. Periksa pekerjaan terakhir Anda dan catat ulang yang belum ada. Salinannya tetap di HP ini.',
+    resetConfirm: 'Mulai baru',
+  },
+  photos: {
+    add: 'Tambah foto',
+    sources: { camera: 'Ambil foto', library: 'Pilih dari galeri' },
+    deniedTitle: 'Foto tidak dilampirkan',
+    denied: {
+      camera: 'Sambung belum diizinkan memakai kamera. Izinkan di pengaturan, atau lanjutkan tanpa foto.',
+      library: 'Sambung belum diizinkan membuka galeri. Izinkan di pengaturan, atau lanjutkan tanpa foto.',
+    },
+    title: 'Foto {{number}} dari {{count}}',
+    previous: 'Foto sebelumnya',
+    next: 'Foto berikutnya',
+    loadFailed: 'Foto tidak bisa dimuat. Periksa sinyal Anda.',
+  },
   actions: {
     ticket: '#{{number}} {{title}}',
     ticketStatus: {
@@ -29,7 +76,7 @@ export const sync: Translation<typeof english> = {
     photo_missing: 'Foto sudah tidak ada di HP ini.',
     queue_full: 'Terlalu banyak perubahan menunggu. Sambungkan ke internet dulu untuk mengirimnya.',
     queue_unreadable:
-      'Tidak tersimpan: perubahan yang menunggu di HP ini tidak bisa dibaca. Buka Sinkronisasi di Lainnya.',
+      'Tidak tersimpan: perubahan yang menunggu di HP ini tidak bisa dibaca. Buka Antrean sinkronisasi di Lainnya.',
     queue_write_failed: 'Tidak tersimpan. Kosongkan sebagian memori HP, lalu coba lagi.',
     stopped_by_user: 'Anda menghentikan pengirimannya.',
   },
