@@ -4,8 +4,7 @@ import { getTopic } from './describeNotification';
 
 /** What a press opens. It is also the `data` of a local notification, so every value is a string. */
 export type NotificationTarget = { userId: string; notificationId?: string } & (
-  | { type: 'ticket' | 'router'; id: string }
-  | { type: 'isolation' | 'list' }
+  { type: 'ticket' | 'router'; id: string } | { type: 'isolation' | 'list' }
 );
 
 export function getNotificationTarget(

@@ -75,7 +75,9 @@ export function fetchMissedNotifications(): AppThunk<Promise<void>> {
 
     dispatch(cursorAdvanced(page.items[0]?.id ?? afterId));
     if (!notifications.cursor) return;
-    const shownCount = await dispatch(showNotifications([...page.items].reverse(), page.unreadCount));
+    const shownCount = await dispatch(
+      showNotifications([...page.items].reverse(), page.unreadCount),
+    );
     if (shownCount > 0) dispatch(api.util.invalidateTags(['notifications', 'tickets', 'routers']));
   };
 }

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useGetUnreadNotificationCountQuery } from '@/services/api';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { IconButton } from '@/shared/ui/IconButton';
 
 interface NotificationBellProps {
@@ -10,7 +10,7 @@ interface NotificationBellProps {
 
 export function NotificationBell({ variant = 'hero' }: NotificationBellProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const count = useGetUnreadNotificationCountQuery().data?.unreadCount ?? 0;
   return (
     <IconButton

@@ -53,7 +53,11 @@ export function usePhotoPicker(onPicked: (photoUri: string) => unknown): PhotoPi
     open: () => setIsOpen(true),
     isPicking: picking.isRunning,
     sheet: isOpen && (
-      <ActionSheet title={t('sync.photos.add')} actions={actions} onClose={() => setIsOpen(false)} />
+      <ActionSheet
+        title={t('sync.photos.add')}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
     ),
   };
 }

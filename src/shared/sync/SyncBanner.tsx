@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { selectIsOnline } from '@/services/store/deviceStatusSlice';
 import { useAppSelector } from '@/services/store/hooks';
 import { selectIsQueueUnreadable, selectRejectedCount, usePendingActions } from '@/services/sync';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';
 import { type QueryStatus, StaleDataBanner } from '@/shared/ui/StaleDataBanner';
 
@@ -15,7 +15,7 @@ interface SyncBannerProps {
 /** Reports delayed and unsent changes. Renders nothing while the queue is sending normally. */
 export function SyncBanner({ query }: SyncBannerProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const isOnline = useAppSelector(selectIsOnline);
   const isUnreadable = useAppSelector(selectIsQueueUnreadable);
   const rejectedCount = useAppSelector(selectRejectedCount);
@@ -30,12 +30,16 @@ export function SyncBanner({ query }: SyncBannerProps) {
     }
     if (query) return <StaleDataBanner query={query} />;
     if (isOnline) return null;
-    return <Banner tone="warning" icon="cloud-off-outline" message={t('sync.banner.offlineIdle')} />;
+    return (
+      <Banner tone="warning" icon="cloud-off-outline" message={t('sync.banner.offlineIdle')} />
+    );
   }
 
   return (
     <>
-      {isUnreadable && <Banner tone="danger" message={t('sync.banner.unreadable')} action={action} />}
+      {isUnreadable && (
+        <Banner tone="danger" message={t('sync.banner.unreadable')} action={action} />
+      )}
       {rejectedCount > 0 && (
         <Banner
           tone="danger"

@@ -29,12 +29,15 @@ export const sync = {
     },
     dismissTitle: 'Dismiss this change?',
     dismissMessage: 'It is deleted from this phone and will never be sent.',
-    dismissMoneyMessage: 'The office will not know about this money. Tell your administrator before you dismiss it.',
+    dismissMoneyMessage:
+      'The office will not know about this money. Tell your administrator before you dismiss it.',
     unreadableTitle: 'Saved changes cannot be read',
-    unreadableMessage: 'Nothing was deleted, but you cannot record new changes yet. Try again, or restart the phone.',
+    unreadableMessage:
+      'Nothing was deleted, but you cannot record new changes yet. Try again, or restart the phone.',
     reset: 'Start an empty list',
     resetTitle: 'Start an empty list?',
-    resetMessage: 'The changes that were waiting will not be sent. Check your recent work and enter what is missing. A copy stays on this phone.',
+    resetMessage:
+      'The changes that were waiting will not be sent. Check your recent work and enter what is missing. A copy stays on this phone.',
     resetConfirm: 'Start empty',
   },
   photos: {
@@ -43,7 +46,8 @@ export const sync = {
     deniedTitle: 'No photo was attached',
     denied: {
       camera: 'Sambung may not use the camera. Allow it in settings, or continue without a photo.',
-      library: 'Sambung may not open your photos. Allow it in settings, or continue without a photo.',
+      library:
+        'Sambung may not open your photos. Allow it in settings, or continue without a photo.',
     },
     title: 'Photo {{number}} of {{count}}',
     title_one: 'Photo',

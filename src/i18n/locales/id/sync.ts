@@ -28,12 +28,15 @@ export const sync: Translation<typeof english> = {
     },
     dismissTitle: 'Buang perubahan ini?',
     dismissMessage: 'Perubahan ini dihapus dari HP dan tidak akan pernah dikirim.',
-    dismissMoneyMessage: 'Kantor tidak akan tahu soal uang ini. Beri tahu admin sebelum membuangnya.',
+    dismissMoneyMessage:
+      'Kantor tidak akan tahu soal uang ini. Beri tahu admin sebelum membuangnya.',
     unreadableTitle: 'Perubahan tersimpan tidak bisa dibaca',
-    unreadableMessage: 'Tidak ada yang dihapus, tetapi Anda belum bisa mencatat perubahan baru. Coba lagi, atau mulai ulang HP.',
+    unreadableMessage:
+      'Tidak ada yang dihapus, tetapi Anda belum bisa mencatat perubahan baru. Coba lagi, atau mulai ulang HP.',
     reset: 'Mulai antrean baru',
     resetTitle: 'Mulai antrean baru?',
-    resetMessage: 'Perubahan yang tadinya menunggu tidak akan dikirim. Periksa pekerjaan terakhir Anda dan catat ulang yang belum ada. Salinannya tetap di HP ini.',
+    resetMessage:
+      'Perubahan yang tadinya menunggu tidak akan dikirim. Periksa pekerjaan terakhir Anda dan catat ulang yang belum ada. Salinannya tetap di HP ini.',
     resetConfirm: 'Mulai baru',
   },
   photos: {
@@ -41,8 +44,10 @@ export const sync: Translation<typeof english> = {
     sources: { camera: 'Ambil foto', library: 'Pilih dari galeri' },
     deniedTitle: 'Foto tidak dilampirkan',
     denied: {
-      camera: 'Sambung belum diizinkan memakai kamera. Izinkan di pengaturan, atau lanjutkan tanpa foto.',
-      library: 'Sambung belum diizinkan membuka galeri. Izinkan di pengaturan, atau lanjutkan tanpa foto.',
+      camera:
+        'Sambung belum diizinkan memakai kamera. Izinkan di pengaturan, atau lanjutkan tanpa foto.',
+      library:
+        'Sambung belum diizinkan membuka galeri. Izinkan di pengaturan, atau lanjutkan tanpa foto.',
     },
     title: 'Foto {{number}} dari {{count}}',
     previous: 'Foto sebelumnya',

@@ -10,6 +10,7 @@ import type {
   VisitResponse,
 } from '@/services/api';
 import type { Tag } from '@/services/api/tags';
+import { formatRupiah } from '@/shared/format/money';
 
 import type { ActionDefinitions } from '../actionDefinition';
 
@@ -38,7 +39,7 @@ export type BillingActionTypes = {
 const PAYMENT_TAGS: Tag[] = ['payments', 'invoices', 'cash'];
 
 function describeAmount({ amount, method }: PaymentPayload): string {
-  return i18n.t(`sync.actions.amount.${method}`, { amount: `Rp${amount}` });
+  return i18n.t(`sync.actions.amount.${method}`, { amount: formatRupiah(amount) });
 }
 
 export const billingActions: ActionDefinitions<BillingActionTypes> = {
