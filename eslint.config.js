@@ -1,8 +1,8 @@
 const { readdirSync } = require('node:fs');
 
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 const featureDirectories = readdirSync('src/features').map(name => `./src/features/${name}`);
 

@@ -3,9 +3,9 @@ import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
 
-import { getPythonPath, PYTHON_OPTIONS, ROOT_DIRECTORY } from '../scripts/serverEnvironment';
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
 import logins from './logins.json';
+import { getPythonPath, PYTHON_OPTIONS, ROOT_DIRECTORY } from '../scripts/serverEnvironment';
 
 const { values: options } = parseArgs({
   options: {

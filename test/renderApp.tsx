@@ -1,12 +1,12 @@
-import { cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { cleanupAsync, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import { type Runtime, startRuntime } from '@/app/runtime';
 import { api, type Role, type UserResponse } from '@/services/api';
 import { sessionStarted } from '@/services/session/sessionSlice';
 
-import { createFakeDevice, type FakeDevice } from '../dev/fakes/createFakeDevice';
 import { createFakeApi } from './fakeApi';
+import { createFakeDevice, type FakeDevice } from '../dev/fakes/createFakeDevice';
 
 interface RenderOptions {
   /** Starts signed in with this role. */
@@ -52,9 +52,9 @@ export async function renderApp({ role, handlers, device: overrides }: RenderOpt
 }
 
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 export async function fill(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ [role='switch']) {
+        background: #fff !important;
+      }
       #root:has(iframe) {
         background: #334155;
       }

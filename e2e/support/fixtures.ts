@@ -6,9 +6,9 @@ import path from 'node:path';
 import { test as base, type BrowserContext, expect } from '@playwright/test';
 import sirv from 'sirv';
 
-import { ROOT_DIRECTORY } from '../../scripts/serverEnvironment';
 import { Phone } from './phone';
 import { type ApiCall, type Server, type ServerOptions, startServer } from './server';
+import { ROOT_DIRECTORY } from '../../scripts/serverEnvironment';
 
 export { default as logins } from '../../dev/logins.json';
 export { expect };

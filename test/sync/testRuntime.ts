@@ -8,8 +8,8 @@ import {
   selectRejectedActions,
 } from '@/services/sync';
 
-import { createFakeDevice, type FakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createFakeQueueServer } from './fakeQueueServer';
+import { createFakeDevice, type FakeDevice } from '../../dev/fakes/createFakeDevice';
 
 const SETTLE_STEP_MS = 1;
 const SETTLE_STEP_COUNT = 20;
