@@ -19,6 +19,7 @@ from sambung.attendance.schemas import (
     AttendanceCounts,
     AttendanceMonth,
     AttendanceMonthDay,
+    AttendanceRecordResponse,
     AttendanceSummary,
     AttendanceSummaryItem,
 )
@@ -39,6 +40,11 @@ class AttendanceRange:
     # By name.
     users: Sequence[User]
     records_by_user_id: defaultdict[str, dict[date, RecordRow]]
+
+    def find_record(self, user: User, day: date) -> AttendanceRecordResponse | None:
+        row = self.records_by_user_id[user.id].get(day)
+        # Pydantic reads a dictionary several times faster than the attributes of a row.
+        return AttendanceRecordResponse.model_validate(row._asdict()) if row else None
 
     def is_leave_day(self, user: User, day: date) -> bool:
         if day in self.records_by_user_id[user.id]:
@@ -110,7 +116,7 @@ def get_month(session: Session, *, user: User, month: str, now: datetime) -> Att
             AttendanceMonthDay(
                 date=day,
                 day_off=calendar.get_work_day(user, day).day_off,
-                record=attendance.records_by_user_id[user.id].get(day),
+                record=attendance.find_record(user, day),
             )
             for day in attendance.dates
         ],
@@ -127,7 +133,7 @@ def get_summary(session: Session, *, month: str) -> AttendanceSummary:
 
 
 def get_board_state(
-    user: User, work_day: WorkDay, record: RecordRow | None, now: datetime
+    user: User, work_day: WorkDay, record: AttendanceRecordResponse | None, now: datetime
 ) -> AttendanceBoardState:
     if record is not None:
         return AttendanceBoardState(record.status)
@@ -146,7 +152,7 @@ def get_board(session: Session, *, now: datetime) -> AttendanceBoard:
     items = []
     for user in attendance.users:
         work_day = attendance.calendar.get_work_day(user, today)
-        record = attendance.records_by_user_id[user.id].get(today)
+        record = attendance.find_record(user, today)
         state = get_board_state(user, work_day, record, now)
         items.append(
             AttendanceBoardItem(user=user, state=state, day_off=work_day.day_off, record=record)

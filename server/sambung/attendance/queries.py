@@ -38,7 +38,7 @@ def list_records(session: Session, *, actor: Actor, query: AttendanceQuery) -> A
         statement = statement.where(AttendanceRecord.needs_review == query.needs_review)
     sort_key = [AttendanceRecord.date, AttendanceRecord.id]
     rows, next_cursor = fetch_page(session, statement, query, sort_key=sort_key, descending=True)
-    return AttendancePage(items=rows, next_cursor=next_cursor)
+    return AttendancePage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
 
 
 def get_today(session: Session, *, user_id: str, now: datetime) -> AttendanceToday:
