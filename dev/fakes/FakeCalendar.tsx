@@ -1,4 +1,4 @@
-import moment, { type Moment } from 'moment';
+import type { Moment } from 'moment';
 import { useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 

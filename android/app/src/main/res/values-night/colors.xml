@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#0b1220</color>
+</resources>
