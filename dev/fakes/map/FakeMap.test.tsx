@@ -27,8 +27,7 @@ it('moves the centre north-west when dragged down and right', () => {
   const map = screen.getByTestId('map');
 
   fireEvent(map, 'responderGrant', { nativeEvent: { pageX: 0, pageY: 0 } });
-  fireEvent(map, 'responderMove', { nativeEvent: { pageX: 60, pageY: 60 } });
-  fireEvent(map, 'responderRelease');
+  fireEvent(map, 'responderRelease', { nativeEvent: { pageX: 60, pageY: 60 } });
 
   expect(onCenterChange).toHaveBeenCalledWith({
     lat: expect.closeTo(-6.899, 6),

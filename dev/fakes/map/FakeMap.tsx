@@ -25,16 +25,22 @@ function FocusedMap(props: MapProps) {
   const [offset, setOffset] = useState(NO_OFFSET);
   const dragOrigin = useRef(NO_OFFSET);
 
-  const camera = panCamera(fitCamera(focus, size), offset);
+  const fittedCamera = fitCamera(focus, size);
+  const camera = panCamera(fittedCamera, offset);
   const project = (coordinates: Coordinates) => projectCoordinates(coordinates, camera, size);
 
   function startDrag({ nativeEvent }: GestureResponderEvent) {
     dragOrigin.current = { x: nativeEvent.pageX - offset.x, y: nativeEvent.pageY - offset.y };
   }
 
-  function moveDrag({ nativeEvent }: GestureResponderEvent) {
+  function getDragOffset({ nativeEvent }: GestureResponderEvent): Point {
     const { x, y } = dragOrigin.current;
-    setOffset({ x: nativeEvent.pageX - x, y: nativeEvent.pageY - y });
+    return { x: nativeEvent.pageX - x, y: nativeEvent.pageY - y };
+  }
+
+  // The release can arrive before the last move has been rendered.
+  function endDrag(event: GestureResponderEvent) {
+    onCenterChange?.(panCamera(fittedCamera, getDragOffset(event)).center);
   }
 
   return (
@@ -48,8 +54,8 @@ function FocusedMap(props: MapProps) {
       onStartShouldSetResponder={() => isInteractive}
       onResponderTerminationRequest={() => false}
       onResponderGrant={startDrag}
-      onResponderMove={moveDrag}
-      onResponderRelease={() => onCenterChange?.(camera.center)}
+      onResponderMove={event => setOffset(getDragOffset(event))}
+      onResponderRelease={endDrag}
     >
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <MapTiles origin={{ x: offset.x - 120, y: offset.y - 30 }} size={size} />
