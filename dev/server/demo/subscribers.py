@@ -5,7 +5,14 @@ from dev.server.demo.areas import AREAS, Area
 from dev.server.demo.dataset import Dataset, Row
 from sambung.counters import allocate_numbers
 from sambung.models.base import generate_id
-from sambung.models.subscriber import IsolationReason, Subscriber, SubscriberStatus
+from sambung.models.subscriber import (
+    DEFAULT_DUE_DAY,
+    IsolationReason,
+    Subscriber,
+    SubscriberEvent,
+    SubscriberEventKind,
+    SubscriberStatus,
+)
 from sambung.models.user import Role
 from sambung.subscribers.changes import build_derived_columns
 from sambung.subscribers.numbers import COUNTER_NAME, format_number
@@ -19,6 +26,13 @@ Suherman Sulaeman Supriatna Suryani Utami Wibowo Wijaya Yuliani""".split()
 BUSINESS_KINDS = ["Warung", "Toko", "Klinik", "Bengkel", "Apotek", "Laundry"]
 BUSINESS_NAMES = ["Sari Rasa", "Sehat Sentosa", "Maju Jaya", "Berkah", "Sumber Rezeki", "Mandiri"]
 STREETS = ["Jl. Melati", "Jl. Kenanga", "Gg. Mawar", "Jl. Anggrek", "Jl. Raya Timur", "Gg. Masjid"]
+NOTES = [
+    "Rumah pagar hijau, sebelah masjid.",
+    "Ada di rumah setelah jam 5 sore.",
+    "Titip pembayaran di warung depan.",
+    "Telepon dulu sebelum datang.",
+]
+TERMINATION_REASONS = ["Pindah rumah", "Pindah ke provider lain", "Usaha tutup"]
 PLAN_WEIGHTS = [34, 38, 15, 11, 2]
 STATUS_WEIGHTS = {
     SubscriberStatus.ACTIVE: 950,
@@ -56,6 +70,7 @@ def build_subscriber_row(dataset: Dataset, number: int) -> Row:
         "lng": round(random.gauss(area.lng, 0.003), 6) if has_pin else None,
         "area": area.name,
         "odp": f"{area.odp_prefix}-{random.randint(1, 24):02d} / {random.randint(1, 8)}",
+        "notes": NOTES[number // 10 % len(NOTES)] if number % 10 == 0 else "",
         "plan_id": random.choices(dataset.plans, PLAN_WEIGHTS)[0].id,
         "router_id": dataset.routers[area_index].id,
         "ppp_username": f"{name.split()[0].lower()}.{number}",
@@ -69,7 +84,50 @@ def build_subscriber_row(dataset: Dataset, number: int) -> Row:
     return row | build_derived_columns(row)
 
 
+def build_event_rows(dataset: Dataset, subscriber: Row, admin_id: str) -> list[Row]:
+    """Return the activity that led to the subscriber's present values and status."""
+    number = int(subscriber["number"])
+
+    def build_event(kind: SubscriberEventKind, age: timedelta, **columns: object) -> Row:
+        return {
+            "id": generate_id(),
+            "subscriber_id": subscriber["id"],
+            "kind": kind,
+            "actor_id": admin_id,
+            "reason": "",
+            "changes": {},
+            "created_at": dataset.now - age,
+        } | columns
+
+    events = [build_event(SubscriberEventKind.CREATED, dataset.now - subscriber["created_at"])]
+    for field_name, previous_value, value in (
+        ("customPrice", None, subscriber["custom_price"]),
+        ("dueDay", DEFAULT_DUE_DAY, subscriber["due_day"]),
+    ):
+        if value != previous_value:
+            age = timedelta(days=375 + number % 20)
+            changes = {field_name: [previous_value, value]}
+            events.append(build_event(SubscriberEventKind.UPDATED, age, changes=changes))
+    changes = {"status": [SubscriberStatus.ACTIVE, subscriber["status"]]}
+    if subscriber["status"] is SubscriberStatus.ISOLATED:
+        changes["isolationReason"] = [None, subscriber["isolation_reason"]]
+        age = timedelta(days=1 + number % 3)
+        events.append(build_event(SubscriberEventKind.ISOLATED, age, changes=changes))
+    elif subscriber["status"] is SubscriberStatus.TERMINATED:
+        reason = TERMINATION_REASONS[number % len(TERMINATION_REASONS)]
+        age = timedelta(days=5 + number % 20)
+        events.append(
+            build_event(SubscriberEventKind.TERMINATED, age, changes=changes, reason=reason)
+        )
+    return events
+
+
 def seed_subscribers(dataset: Dataset) -> None:
     numbers = allocate_numbers(dataset.session, COUNTER_NAME, dataset.scale.subscriber_count)
     dataset.subscribers = [build_subscriber_row(dataset, number) for number in numbers]
     dataset.insert_rows(Subscriber, dataset.subscribers)
+    admin_id = dataset.list_active_users(Role.ADMIN)[0].id
+    events = [
+        event for row in dataset.subscribers for event in build_event_rows(dataset, row, admin_id)
+    ]
+    dataset.insert_rows(SubscriberEvent, events)

@@ -12,6 +12,8 @@ from sambung.models.user import User
 
 DEFAULT_DUE_DAY = 10
 FILTER_COLUMN_NAMES = ("status", "plan_id", "router_id", "area", "collector_id")
+# The list indexes in which one search can pass nearly every subscriber.
+SEARCHED_INDEX_NAMES = ("all", "status")
 # Literal SQL, because a partial index serves only a query that repeats its condition.
 PRESENT_SQL = "deleted_at IS NULL"
 INCOMPLETE_SQL = "(phone = '' OR address = '' OR lat IS NULL)"
@@ -31,6 +33,8 @@ class IsolationReason(StrEnum):
 def build_list_index(name: str, *leading_columns: str, condition: str = PRESENT_SQL) -> Index:
     """Return an index in list order that evaluates any mix of filters without reading the table."""
     other_columns = [column for column in FILTER_COLUMN_NAMES if column not in leading_columns]
+    if name in SEARCHED_INDEX_NAMES:
+        other_columns.append("search_text")
     return Index(
         f"ix_subscribers_list_{name}",
         *leading_columns,

@@ -101,10 +101,12 @@ def list_subscribers(session: Session, *, actor: Actor, query: SubscriberQuery) 
 def count_subscribers(
     session: Session, *, actor: Actor, filters: SubscriberFilter
 ) -> SubscriberCounts:
-    statement = select(Subscriber.status, func.count()).group_by(Subscriber.status)
-    rows = session.execute(apply_filter(statement, actor=actor, filters=filters))
-    count_by_status = {status.value: count for status, count in rows}
-    return SubscriberCounts(total=sum(count_by_status.values()), **count_by_status)
+    # GROUP BY would make the planner take the status index instead of the filter's.
+    statement = select(
+        *(func.count().filter(Subscriber.status == item).label(item) for item in SubscriberStatus)
+    ).select_from(Subscriber)
+    counts = session.execute(apply_filter(statement, actor=actor, filters=filters)).one()
+    return SubscriberCounts(total=sum(counts), **counts._asdict())
 
 
 def list_areas(session: Session, query: SubscriberAreaQuery) -> SubscriberAreaPage:

@@ -179,9 +179,9 @@ class SubscriberResponse(SubscriberListItem):
 
 class SubscriberCounts(ResponseModel):
     total: int
-    active: int = 0
-    isolated: int = 0
-    terminated: int = 0
+    active: int
+    isolated: int
+    terminated: int
 
 
 class SubscriberAreaQuery(PageQuery):

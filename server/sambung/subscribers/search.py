@@ -12,14 +12,17 @@ PHONE_FRAGMENT_PATTERN = re.compile(r"[+(]*[0-9][0-9 ().-]*")
 COUNTRY_PREFIX_PATTERN = re.compile(r"^620?(?=[1-9])")
 # A shorter fragment that starts with 62 is more likely part of a number than a country code.
 MIN_INTERNATIONAL_DIGIT_COUNT = 5
+# In bytes. The text is part of an index entry, which PostgreSQL limits to 2,704 bytes.
+MAX_SEARCH_TEXT_SIZE = 1600
 
 
 def build_search_text(
     *, name: str, number: str, phone: str, address: str, ppp_username: str | None
 ) -> str:
     """Join the fields with newlines, which no normalized term has, so no match spans two."""
-    fields = (name, number, format_local_phone(phone), address, ppp_username or "")
-    return "\n".join(map(normalize_name, fields))
+    fields = (name, number, format_local_phone(phone), ppp_username or "", address)
+    text = "\n".join(map(normalize_name, fields))
+    return text.encode()[:MAX_SEARCH_TEXT_SIZE].decode(errors="ignore")
 
 
 def convert_to_local_digits(fragment: str) -> str:

@@ -27,8 +27,10 @@ def check_references(session: Session, changes: Mapping[str, Any]) -> None:
             raise ValidationFailedError({"planId": "invalid"})
         if not plan.active:
             raise PlanRetiredError(f"Plan {plan_id} is retired and takes no new subscribers")
-    if (router_id := changes.get("router_id")) and session.get(Router, router_id) is None:
-        raise ValidationFailedError({"routerId": "invalid"})
+    if router_id := changes.get("router_id"):
+        router = session.get(Router, router_id)
+        if router is None or router.deleted_at is not None:
+            raise ValidationFailedError({"routerId": "invalid"})
     if collector_id := changes.get("collector_id"):
         collector = session.get(User, collector_id)
         if collector is None or collector.role is not Role.COLLECTOR or not collector.active:

@@ -1,3 +1,5 @@
+from random import Random
+
 import pytest
 
 from tests.api_client import get_error
@@ -101,3 +103,20 @@ def test_repeated_idempotency_key_creates_one_subscriber(admin, plan, list_names
         admin.post("/subscribers", body, headers={"Idempotency-Key": "first"})
 
     assert list_names() == ["Siti"]
+
+
+def test_deleted_router_cannot_be_chosen(post_subscriber, factory, clock):
+    response = post_subscriber(routerId=factory.create_router(deleted_at=clock.now()).id)
+
+    assert response.json()["fieldErrors"] == {"routerId": "invalid"}
+
+
+def test_longest_texts_in_four_byte_characters_are_stored(post_subscriber):
+    random = Random(1)
+    lengths = {"name": 100, "number": 30, "address": 300, "area": 60, "pppUsername": 64}
+    fields = {
+        field: "".join(chr(random.randint(0x20000, 0x2A000)) for _ in range(length))
+        for field, length in lengths.items()
+    }
+
+    assert post_subscriber(**fields).json().items() >= fields.items()

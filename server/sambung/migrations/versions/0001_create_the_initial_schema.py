@@ -587,7 +587,16 @@ def upgrade() -> None:
     with op.batch_alter_table("subscribers", schema=None) as batch_op:
         batch_op.create_index(
             "ix_subscribers_list_all",
-            ["normalized_name", "id", "status", "plan_id", "router_id", "area", "collector_id"],
+            [
+                "normalized_name",
+                "id",
+                "status",
+                "plan_id",
+                "router_id",
+                "area",
+                "collector_id",
+                "search_text",
+            ],
             unique=False,
             sqlite_where=sa.text("deleted_at IS NULL"),
             postgresql_where=sa.text("deleted_at IS NULL"),
@@ -633,7 +642,16 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             "ix_subscribers_list_status",
-            ["status", "normalized_name", "id", "plan_id", "router_id", "area", "collector_id"],
+            [
+                "status",
+                "normalized_name",
+                "id",
+                "plan_id",
+                "router_id",
+                "area",
+                "collector_id",
+                "search_text",
+            ],
             unique=False,
             sqlite_where=sa.text("deleted_at IS NULL"),
             postgresql_where=sa.text("deleted_at IS NULL"),

@@ -11,6 +11,11 @@ from sambung.names import normalize_name
 MAX_CANDIDATE_COUNT = 20
 
 
+def unpad_number(number: str) -> str:
+    """Return `number` in a form that survives a spreadsheet dropping its leading zeros."""
+    return number.casefold().lstrip("0")
+
+
 class Identity(NamedTuple):
     """What tells one customer from another, in a row or in the database. Unknown parts are ""."""
 
@@ -30,8 +35,7 @@ class Identity(NamedTuple):
 
     @property
     def unpadded_number(self) -> str:
-        """The number as it is after a spreadsheet dropped its leading zeros."""
-        return self.number.casefold().lstrip("0")
+        return unpad_number(self.number)
 
 
 def build_identity(values: Mapping[str, Any]) -> Identity:

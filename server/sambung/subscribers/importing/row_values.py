@@ -6,6 +6,7 @@ from typing import Any
 from sambung.models.subscriber import DEFAULT_DUE_DAY, IsolationReason, SubscriberStatus
 from sambung.names import normalize_name
 from sambung.subscribers.importing.cells import clean_cell, collapse_whitespace
+from sambung.subscribers.importing.matching import unpad_number
 from sambung.subscribers.importing.references import References
 from sambung.subscribers.importing.rows import ImportRow, Issue
 from sambung.subscribers.importing.schemas import ImportErrorCode, ImportField, ImportWarningCode
@@ -98,7 +99,7 @@ def is_equivalent(column_name: str, value: Any, stored_value: Any) -> bool:
     if isinstance(value, float):
         return isclose(value, stored_value, rel_tol=0, abs_tol=PIN_TOLERANCE_DEGREES)
     if column_name == "number":
-        return bool(value.casefold().lstrip("0") == stored_value.casefold().lstrip("0"))
+        return unpad_number(value) == unpad_number(stored_value)
     if column_name == "area":
         return normalize_name(value) == normalize_name(stored_value)
     return isinstance(value, str) and collapse_whitespace(value) == collapse_whitespace(

@@ -31,7 +31,9 @@ TOTAL_LABEL_PATTERN = re.compile(
     r"[ :=.]*([0-9][0-9., ]*[a-z]*)?",
     re.IGNORECASE,
 )
-AMOUNT_FIELDS = {ImportField.PRICE, ImportField.ARREARS}
+NUMERIC_PATTERN = re.compile(r"(rp)?[-0-9., ]*", re.IGNORECASE)
+# A row with nothing else is a total without a label, or a remark.
+FOOTER_FIELDS = {ImportField.PRICE, ImportField.ARREARS, ImportField.NOTES}
 
 
 @dataclass(frozen=True)
@@ -59,7 +61,8 @@ class Table:
 
 
 def is_total_row(row: SourceRow) -> bool:
-    label = next(cell for cell in row.cells if cell)
+    """Return whether the first cell that is not a number or an amount is a total's label."""
+    label = next((cell for cell in row.cells if not NUMERIC_PATTERN.fullmatch(cell)), "")
     return TOTAL_LABEL_PATTERN.fullmatch(label[:MAX_QUOTED_LENGTH]) is not None
 
 
@@ -113,8 +116,7 @@ def build_table(sheet: SourceSheet, mapping: ColumnMapping | None) -> Table:
         cells = {
             field: text for field, text in zip(fields, row.cells, strict=False) if field and text
         }
-        # A row of nothing but amounts is a total without a label.
-        if not cells.keys() <= AMOUNT_FIELDS:
+        if not cells.keys() <= FOOTER_FIELDS:
             has_extra_cells = sheet.is_csv and any(row.cells[len(header.cells) :])
             rows.append(TableRow(row.row_number, cells, has_extra_cells))
     skipped = {row.row_number for row in body} - {row.row_number for row in rows}

@@ -30,6 +30,7 @@ FILE_VARIANTS = {
     "empty_rows": CLEAN.replace("\n", "\n;;;\n\n"),
     "total_row": CLEAN + "Jumlah pelanggan: 2;;;375000\n",
     "unlabelled_total_row": CLEAN + ";;;375000\n",
+    "total_label_after_a_count": CLEAN + "2;TOTAL;;Rp375.000\n",
     "repeated_header": HEADER + ROWS.replace("\n", "\n" + HEADER),
     "padded_cells": CLEAN.replace(";", " ;\u00a0"),
     "xlsx": build_xlsx([line.split(";") for line in CLEAN.splitlines()]),

@@ -77,6 +77,14 @@ def test_second_given_number_is_a_second_subscription(add_subscriber, run_import
     )
 
 
+def test_namesake_of_a_subscriber_without_contact_is_flagged(add_subscriber, run_import):
+    add_subscriber()
+
+    result = run_import(f"Nama;HP;Paket\nSiti Rahayu;{PHONE};Home 20")
+
+    assert list_codes(result["warnings"]) == [(2, "possible_duplicate")]
+
+
 @pytest.mark.parametrize("cells", [f"{PHONE};Toko", ";"])
 def test_row_that_fits_two_subscribers_is_reported(add_subscriber, run_import, cells):
     add_subscriber(phone=PHONE, address="Rumah")

@@ -134,6 +134,12 @@ def test_router_and_collector_match_by_name(import_one, factory):
     )
 
 
+def test_deleted_router_is_not_matched(import_one, factory, clock):
+    factory.create_router(name="Cibiru", deleted_at=clock.now())
+
+    assert import_one({"Router": "Cibiru"})["routerId"] is None
+
+
 def test_default_router_applies_to_rows_without_one(run_import, factory, list_details):
     router = factory.create_router()
 
