@@ -79,8 +79,3 @@ class AmountExceedsCashBalanceError(ApiError):
 class IsolationRunInProgressError(ApiError):
     status_code = 409
     code = "isolation_run_in_progress"
-
-
-class AutomaticIsolationDisabledError(ApiError):
-    status_code = 409
-    code = "automatic_isolation_disabled"

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Any
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
@@ -16,6 +17,7 @@ class IsolationPolicy(Base):
     is_exempt: Mapped[bool] = mapped_column(default=False)
     # The last local date on which the subscriber is not isolated automatically.
     deferred_until: Mapped[date | None]
+    updated_at: Mapped[datetime]
 
 
 class RestoreStatus(StrEnum):
@@ -47,6 +49,8 @@ class IsolationRunStatus(StrEnum):
     HELD = "held"
     # It was held, and a later run or a change of the setting made the confirmation unnecessary.
     SUPERSEDED = "superseded"
+    # The server stopped during the run, so its counts are unknown.
+    INTERRUPTED = "interrupted"
 
 
 class IsolationRun(Entity):
@@ -59,4 +63,5 @@ class IsolationRun(Entity):
     started_at: Mapped[datetime]
     due_count: Mapped[int]
     isolated_count: Mapped[int] = mapped_column(default=0)
-    failed_count: Mapped[int] = mapped_column(default=0)
+    # Error code -> the number of subscribers who were not isolated because of it.
+    failure_counts: Mapped[dict[str, Any]] = mapped_column(default=dict)

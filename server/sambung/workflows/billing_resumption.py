@@ -14,6 +14,8 @@ def resume_billing(
 ) -> None:
     """Update billing inside the transaction that restores or reactivates `subscriber`."""
     if deferred_until is not None:
-        defer_isolation(session, subscriber_id=subscriber.id, deferred_until=deferred_until)
+        defer_isolation(
+            session, subscriber_id=subscriber.id, deferred_until=deferred_until, now=now
+        )
     create_missed_invoices(session, subscriber_id=subscriber.id, now=now)
     close_pending_restores(session, subscriber_id=subscriber.id, status=RestoreStatus.DONE)

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, BackgroundTasks, Query
 from sqlalchemy.orm import Session
 
 from sambung.auth.dependencies import Admin, AdminOrCollector
@@ -33,6 +33,7 @@ from sambung.models.user import Role
 from sambung.periods import format_period
 from sambung.schemas import Identifier, Period
 from sambung.subscribers.access import get_visible_subscriber
+from sambung.workflows.payment_restores import restore_after_response
 
 router = APIRouter(prefix="/invoices", tags=["invoices"])
 
@@ -154,6 +155,7 @@ def void_invoice(
     actor: Admin,
     context: Context,
     idempotent: Idempotent,
+    tasks: BackgroundTasks,
 ) -> InvoiceDetail:
     def write_void(session: Session) -> InvoiceDetail:
         now = context.clock.now()
@@ -164,4 +166,7 @@ def void_invoice(
         publish_billing_change(session, [invoice.collector_id])
         return queries.get_invoice_detail(session, actor=actor, invoice_id=invoice_id, now=now)
 
-    return idempotent.write(InvoiceDetail, body, write_void)
+    detail = idempotent.write(InvoiceDetail, body, write_void)
+    if detail.is_restore_pending:
+        restore_after_response(tasks, context, detail.subscriber_id)
+    return detail

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, BackgroundTasks, Query
 from sqlalchemy.orm import Session
 
 from sambung.auth.dependencies import Admin, AdminOrCollector
@@ -22,7 +22,9 @@ from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.lookups import get_entity
 from sambung.models.billing import Payment
+from sambung.models.isolation import RestoreStatus
 from sambung.schemas import Identifier
+from sambung.workflows.payment_restores import restore_after_response
 
 router = APIRouter(prefix="/payments", tags=["payments"])
 
@@ -45,7 +47,12 @@ def get_payment_summary(
 
 @router.post("", status_code=201)
 def create_payment(
-    body: PaymentCreate, actor: AdminOrCollector, timing: Timing, idempotent: Idempotent
+    body: PaymentCreate,
+    actor: AdminOrCollector,
+    context: Context,
+    timing: Timing,
+    idempotent: Idempotent,
+    tasks: BackgroundTasks,
 ) -> Receipt:
     def write_payment(session: Session) -> Receipt:
         payment, invoice = record_payment(
@@ -54,7 +61,10 @@ def create_payment(
         publish_billing_change(session, [invoice.collector_id, payment.collected_by])
         return queries.get_receipt(session, actor=actor, payment_id=payment.id)
 
-    return idempotent.write(Receipt, body, write_payment)
+    receipt = idempotent.write(Receipt, body, write_payment)
+    if receipt.restore_status is RestoreStatus.PENDING:
+        restore_after_response(tasks, context, receipt.subscriber_id)
+    return receipt
 
 
 @router.get("/{payment_id}")

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, BackgroundTasks, Depends, Query
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
@@ -26,6 +26,7 @@ from sambung.lookups import get_entity
 from sambung.models.billing import CashAccount, Invoice, Payment, UnappliedPayment
 from sambung.models.user import Role
 from sambung.schemas import Identifier
+from sambung.workflows.payment_restores import restore_after_response
 
 router = APIRouter(prefix="/unapplied-payments", tags=["payments"])
 
@@ -89,6 +90,7 @@ def apply_unapplied_payment(
     actor: Admin,
     context: Context,
     idempotent: Idempotent,
+    tasks: BackgroundTasks,
 ) -> UnappliedPaymentDetail:
     """The new payment is the first of `payments` in the response."""
 
@@ -108,7 +110,9 @@ def apply_unapplied_payment(
             session, actor=actor, unapplied_payment_id=unapplied_payment_id, now=now
         )
 
-    return idempotent.write(UnappliedPaymentDetail, body, write_payment)
+    detail = idempotent.write(UnappliedPaymentDetail, body, write_payment)
+    restore_after_response(tasks, context, detail.payments[0].subscriber_id)
+    return detail
 
 
 @router.post("/{unapplied_payment_id}/refund")

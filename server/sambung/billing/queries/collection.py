@@ -8,7 +8,7 @@ from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
 from sambung.billing.cash import get_cash_balance
-from sambung.billing.queries.columns import fetch_amount_total
+from sambung.billing.queries.columns import build_day_condition, fetch_amount_total
 from sambung.billing.queries.invoices import OLDEST_INVOICE_FIRST
 from sambung.billing.queries.payments import IS_EFFECTIVE
 from sambung.billing.queries.totals import get_open_unapplied_total
@@ -25,7 +25,7 @@ from sambung.models.billing import (
 )
 from sambung.models.subscriber import Subscriber
 from sambung.pagination import PageQuery, fetch_page
-from sambung.periods import get_day_bounds, get_local_date
+from sambung.periods import get_local_date
 from sambung.settings.queries import get_company_settings, get_time_zone
 
 SUBSCRIBER_COLUMNS = [getattr(Subscriber, name) for name in BilledSubscriber.model_fields]
@@ -87,13 +87,11 @@ def get_collection_summary(
     settings = get_company_settings(session)
     time_zone = get_time_zone(session)
     today = get_local_date(now, time_zone)
-    start, end = get_day_bounds(today, time_zone)
     payments = fetch_amount_total(
         session,
         select(Payment.amount).where(
             Payment.collected_by == collector_id,
-            Payment.collected_at >= start,
-            Payment.collected_at < end,
+            build_day_condition(Payment.collected_at, today, time_zone),
             IS_EFFECTIVE,
         ),
     )
@@ -101,8 +99,7 @@ def get_collection_summary(
     unapplied_payments = get_open_unapplied_total(
         session,
         is_own_unapplied,
-        UnappliedPayment.collected_at >= start,
-        UnappliedPayment.collected_at < end,
+        build_day_condition(UnappliedPayment.collected_at, today, time_zone),
     )
     return CollectionSummary(
         date=today,

@@ -1,18 +1,35 @@
 """Column expressions that several billing queries share."""
 
+from datetime import date, datetime
 from typing import Any
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import Label, Select, func, select
+from sqlalchemy import ColumnElement, Label, Select, and_, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from sambung.billing.schemas.common import AmountTotal
 from sambung.models.user import User
+from sambung.periods import get_day_bounds, get_period_bounds
 
 Statement = Select[*tuple[Any, ...]]
 
 
 def select_user_name(user_id: InstrumentedAttribute[Any], label: str) -> Label[str]:
     return select(User.display_name).where(User.id == user_id).scalar_subquery().label(label)
+
+
+def build_day_condition(
+    column: InstrumentedAttribute[datetime], day: date, time_zone: ZoneInfo
+) -> ColumnElement[bool]:
+    start, end = get_day_bounds(day, time_zone)
+    return and_(column >= start, column < end)
+
+
+def build_month_condition(
+    column: InstrumentedAttribute[datetime], month: str, time_zone: ZoneInfo
+) -> ColumnElement[bool]:
+    start, end = get_period_bounds(month, time_zone)
+    return and_(column >= start, column < end)
 
 
 def fetch_amount_total(session: Session, amounts: Select[int]) -> AmountTotal:

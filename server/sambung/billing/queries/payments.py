@@ -3,7 +3,12 @@ from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
 from sambung.billing.queries.access import build_owner_condition
-from sambung.billing.queries.columns import fetch_amount_total, select_user_name
+from sambung.billing.queries.columns import (
+    build_day_condition,
+    build_month_condition,
+    fetch_amount_total,
+    select_user_name,
+)
 from sambung.billing.schemas.payments import (
     PaymentFilter,
     PaymentPage,
@@ -18,7 +23,6 @@ from sambung.models.isolation import RestoreRequest
 from sambung.models.settings import CompanySettings
 from sambung.models.subscriber import Subscriber
 from sambung.pagination import fetch_page
-from sambung.periods import get_day_bounds, get_period_bounds
 from sambung.settings.queries import get_time_zone
 
 IS_EFFECTIVE = Payment.reversed_at.is_(None)
@@ -74,11 +78,13 @@ def build_payment_conditions(
 ) -> list[ColumnElement[bool]]:
     conditions = [build_owner_condition(actor, Payment.collected_by)]
     if query.date is not None:
-        start, end = get_day_bounds(query.date, get_time_zone(session))
-        conditions += [Payment.collected_at >= start, Payment.collected_at < end]
+        conditions.append(
+            build_day_condition(Payment.collected_at, query.date, get_time_zone(session))
+        )
     if query.month is not None:
-        start, end = get_period_bounds(query.month, get_time_zone(session))
-        conditions += [Payment.collected_at >= start, Payment.collected_at < end]
+        conditions.append(
+            build_month_condition(Payment.collected_at, query.month, get_time_zone(session))
+        )
     if query.method is not None:
         conditions.append(Payment.method == query.method)
     if query.collected_by is not None:

@@ -1,0 +1,73 @@
+"""The texts of the billing export, as (English, Indonesian)."""
+
+LANGUAGE_INDEX = {"en": 0, "id": 1}
+LABELS = {
+    # Sheets
+    "summary": ("Summary", "Ringkasan"),
+    "collectors": ("Collectors", "Kolektor"),
+    "invoices": ("Invoices", "Tagihan"),
+    "payments": ("Payments", "Pembayaran"),
+    "outstanding": ("Outstanding", "Belum lunas"),
+    "unapplied_payments": ("Unapplied payments", "Pembayaran tak teralokasi"),
+    "remittances": ("Hand-overs", "Setoran"),
+    # Summary rows
+    "billed_total": ("Billed", "Ditagihkan"),
+    "paid_total": ("Paid", "Dibayar"),
+    "outstanding_total": ("Not yet paid", "Belum dibayar"),
+    "collected_total": ("Collected in the month", "Diterima pada bulan ini"),
+    "cash_total": ("Cash", "Tunai"),
+    "transfer_total": ("Transfer", "Transfer"),
+    "unapplied_total": ("Not yet applied", "Belum dialokasikan"),
+    "refunded_total": ("Refunded", "Dikembalikan"),
+    "not_due": ("Outstanding, not yet overdue", "Belum lunas, belum terlambat"),
+    "days_1_to_30": ("Overdue 1-30 days", "Terlambat 1-30 hari"),
+    "days_31_to_60": ("Overdue 31-60 days", "Terlambat 31-60 hari"),
+    "days_61_to_90": ("Overdue 61-90 days", "Terlambat 61-90 hari"),
+    "over_90_days": ("Overdue over 90 days", "Terlambat lebih dari 90 hari"),
+    # Columns
+    "description": ("Description", "Keterangan"),
+    "amount": ("Amount (Rp)", "Jumlah (Rp)"),
+    "balance": ("Balance (Rp)", "Sisa (Rp)"),
+    "balance_after": ("Carried forward (Rp)", "Sisa dibawa (Rp)"),
+    "collected_at": ("Date", "Tanggal"),
+    "collected_by_name": ("Collected by", "Diterima oleh"),
+    "collector_name": ("Collector", "Kolektor"),
+    "due_date": ("Due date", "Jatuh tempo"),
+    "expected_amount": ("Expected (Rp)", "Seharusnya (Rp)"),
+    "kind": ("Type", "Jenis"),
+    "method": ("Method", "Metode"),
+    "note": ("Note", "Catatan"),
+    "overdue_days": ("Days overdue", "Hari terlambat"),
+    "payer_name": ("Payer", "Pembayar"),
+    "payment_count": ("Payments", "Pembayaran"),
+    "period": ("Period", "Periode"),
+    "receipt_no": ("Receipt no.", "No. kuitansi"),
+    "received_at": ("Date", "Tanggal"),
+    "received_by_name": ("Received by", "Diterima oleh"),
+    "remaining_amount": ("Not yet applied (Rp)", "Belum dialokasikan (Rp)"),
+    "remitted_total": ("Handed over", "Disetor"),
+    "reversal_reason": ("Reason for reversal", "Alasan pembatalan"),
+    "reversed_amount": ("Reversed (Rp)", "Dibatalkan (Rp)"),
+    "status": ("Status", "Status"),
+    "subscriber_name": ("Subscriber", "Pelanggan"),
+    "subscriber_number": ("Subscriber number", "Nomor pelanggan"),
+    "total": ("Total", "Total"),
+    "verified_at": ("Checked on", "Diperiksa pada"),
+    "void_amount": ("Voided (Rp)", "Dibatalkan (Rp)"),
+    "void_reason": ("Reason for voiding", "Alasan pembatalan"),
+    # Enum values
+    "monthly": ("Monthly", "Bulanan"),
+    "installation": ("Installation", "Pemasangan"),
+    "arrears": ("Arrears", "Tunggakan"),
+    "other": ("Other", "Lainnya"),
+    "unpaid": ("Unpaid", "Belum dibayar"),
+    "partial": ("Partial", "Sebagian"),
+    "paid": ("Paid", "Lunas"),
+    "void": ("Void", "Batal"),
+    "cash": ("Cash", "Tunai"),
+    "transfer": ("Transfer", "Transfer"),
+}
+
+
+def get_label(key: str, language: str) -> str:
+    return LABELS[key][LANGUAGE_INDEX[language]]
