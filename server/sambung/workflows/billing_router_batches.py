@@ -7,9 +7,14 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
 
 from sambung.errors import ApiError, InternalError
+from sambung.models.router import RouterFailureReason
 from sambung.routers.errors import RouterCommandRefusedError, RouterUnreachableError
 
 MAX_PARALLEL_ROUTER_COUNT = 32
+ACCOUNT_FAILURE_REASONS = (
+    RouterFailureReason.LOGIN_REJECTED,
+    RouterFailureReason.PERMISSION_DENIED,
+)
 
 # Takes a subscriber id, and returns whether it changed the subscriber.
 ConnectionChange = Callable[[str], bool]
@@ -23,6 +28,13 @@ class BatchResult:
     error_code_by_subscriber_id: dict[str, str] = field(default_factory=dict)
 
 
+def affects_whole_router(error: ApiError) -> bool:
+    """Return whether each remaining subscriber would get the same timeout or refusal."""
+    if isinstance(error, RouterCommandRefusedError):
+        return error.reason in ACCOUNT_FAILURE_REASONS
+    return isinstance(error, RouterUnreachableError)
+
+
 def change_on_one_router(subscriber_ids: list[str], change: ConnectionChange) -> BatchResult:
     result = BatchResult()
     error_codes = result.error_code_by_subscriber_id
@@ -30,13 +42,10 @@ def change_on_one_router(subscriber_ids: list[str], change: ConnectionChange) ->
         try:
             if change(subscriber_id):
                 result.changed_ids.append(subscriber_id)
-        except RouterCommandRefusedError as error:
-            error_codes[subscriber_id] = error.code
-        except RouterUnreachableError as error:
-            # Each remaining subscriber of this router would wait for the same timeout.
-            error_codes.update(dict.fromkeys(subscriber_ids[index:], error.code))
-            break
         except ApiError as error:
+            if affects_whole_router(error):
+                error_codes.update(dict.fromkeys(subscriber_ids[index:], error.code))
+                break
             error_codes[subscriber_id] = error.code
         except Exception:
             logger.exception("The connection change of subscriber %s failed", subscriber_id)

@@ -48,3 +48,11 @@ def list_values(client, path, field_name, **params):
 
 def select_fields(body, *field_names):
     return tuple(body[field_name] for field_name in field_names)
+
+
+def get_subscriber_status(admin, invoice):
+    return admin.get(f"/subscribers/{invoice.subscriber_id}").json()["status"]
+
+
+def run_isolation(admin, **body):
+    return admin.post("/isolation-runs", body or None).raise_for_status().json()

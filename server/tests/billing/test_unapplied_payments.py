@@ -37,7 +37,7 @@ def test_unapplied_cash_counts_in_the_collectors_summary(collector, path):
         {"subscriberId": "unknown"},
         {"proofUrl": "/uploads/missing.jpg"},
         {"proofUrl": "x" * 5000},
-        {"capturedAt": "1970-01-01T00:00:00Z"},
+        {"capturedAt": "not a time"},
     ],
 )
 def test_unusable_reference_is_dropped(collector, fields):

@@ -1,7 +1,13 @@
 from datetime import datetime
 from typing import Annotated, Literal
 
-from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from pydantic import (
+    AwareDatetime,
+    Field,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
 
 from sambung.billing.schemas.common import PositiveRupiah
 from sambung.billing.schemas.invoices import InvoiceResponse
@@ -11,7 +17,6 @@ from sambung.models.billing import PaymentMethod, RefundSource
 from sambung.pagination import Page, PageQuery
 from sambung.schemas import (
     Identifier,
-    Instant,
     Name,
     Reason,
     RequestModel,
@@ -43,7 +48,7 @@ class UnappliedPaymentCreate(QueuedRequest):
     payer_name: Annotated[Name | None, NullIfInvalid] = None
     proof_url: Annotated[ProofUrl | None, NullIfInvalid] = None
     refusal_code: Annotated[Identifier | None, NullIfInvalid] = None
-    captured_at: Annotated[Instant | None, NullIfInvalid] = None
+    captured_at: Annotated[AwareDatetime | None, NullIfInvalid] = None
 
 
 class UnappliedPaymentApplication(RequestModel):

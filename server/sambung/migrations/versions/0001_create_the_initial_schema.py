@@ -364,6 +364,7 @@ def upgrade() -> None:
                 "completed",
                 "held",
                 "superseded",
+                "interrupted",
                 name="isolationrunstatus",
                 native_enum=False,
                 length=40,
@@ -374,7 +375,7 @@ def upgrade() -> None:
         sa.Column("started_at", sa.DateTime(), nullable=False),
         sa.Column("due_count", sa.BigInteger(), nullable=False),
         sa.Column("isolated_count", sa.BigInteger(), nullable=False),
-        sa.Column("failed_count", sa.BigInteger(), nullable=False),
+        sa.Column("failure_counts", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["started_by"], ["users.id"], name=op.f("fk_isolation_runs_started_by")
         ),
@@ -798,6 +799,7 @@ def upgrade() -> None:
         sa.Column("subscriber_id", sa.Text(), nullable=False),
         sa.Column("is_exempt", sa.Boolean(), nullable=False),
         sa.Column("deferred_until", sa.Date(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["subscriber_id"], ["subscribers.id"], name=op.f("fk_isolation_policies_subscriber_id")
         ),
