@@ -25,14 +25,15 @@ from sambung.periods import get_day_bounds, get_local_date, get_period_bounds
 from sambung.settings.queries import get_time_zone
 from sambung.tickets.access import build_author_condition
 from sambung.tickets.query_schemas import TicketDateField, TicketFilter
-from sambung.tickets.search import plan_search
+from sambung.tickets.search import Condition, count_rows, plan_search, select_ticket_ids
 
-Condition = ColumnElement[bool]
 # Half-open.
 Interval = tuple[datetime, datetime]
 
 EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 LATEST_TIME = datetime(2200, 1, 1, tzinfo=UTC)
+SAMPLE_SIZE = 800
+FREQUENT_MATCH_COUNT = 4
 
 
 @dataclass
@@ -61,7 +62,7 @@ def match_interval(
 
 
 def match_by_id(condition: Condition) -> Condition:
-    return Ticket.id.in_(select(Ticket.id).where(condition).correlate(None))
+    return Ticket.id.in_(select_ticket_ids(condition))
 
 
 def match_reopening(interval: Interval) -> Condition:
@@ -134,6 +135,32 @@ def add_actor_condition(conditions: Conditions, actor: Actor, filters: TicketFil
         conditions.ordered.append(build_author_condition(actor))
 
 
+def is_frequent(session: Session, conditions: Conditions, condition: Condition) -> bool:
+    """Estimate from the newest tickets whether a scan for `condition` fills a page soon."""
+    sample_ids = (
+        select(Ticket.id)
+        .where(*conditions.ordered)
+        .order_by(Ticket.created_at.desc())
+        .limit(SAMPLE_SIZE)
+        .correlate(None)
+    )
+    sample = Conditions([Ticket.id.in_(sample_ids)], residual=[*conditions.residual, condition])
+    matches = select(Ticket.id).where(sample.combine())
+    return count_rows(session, matches, FREQUENT_MATCH_COUNT) == FREQUENT_MATCH_COUNT
+
+
+def add_search_condition(session: Session, conditions: Conditions, search: str) -> None:
+    """Call this last: the cheaper form of a search depends on the other conditions."""
+    plan = plan_search(session, search)
+    scan_condition = plan.build_scan_condition()
+    if conditions.selective or (
+        not plan.is_rare and is_frequent(session, conditions, scan_condition)
+    ):
+        conditions.residual.append(scan_condition)
+    else:
+        conditions.selective.append(plan.build_lookup_condition())
+
+
 def build_filter_condition(
     session: Session, *, actor: Actor, filters: TicketFilter, now: datetime
 ) -> Condition:
@@ -147,9 +174,6 @@ def build_filter_condition(
         time_zone = get_time_zone(session)
         today = get_day_bounds(get_local_date(now, time_zone), time_zone)
         conditions.selective.append(match_by_id(match_interval(Ticket.scheduled_at, today)))
-    if filters.search:
-        plan = plan_search(session, filters.search)
-        (conditions.selective if plan.is_selective else conditions.residual).append(plan.condition)
     if interval := get_interval(session, filters):
         add_interval_conditions(session, conditions, filters, interval)
     if filters.router_id:
@@ -160,4 +184,6 @@ def build_filter_condition(
         conditions.residual.append(Ticket.type == filters.type)
     if filters.priority:
         conditions.residual.append(Ticket.priority == filters.priority)
+    if filters.search:
+        add_search_condition(session, conditions, filters.search)
     return conditions.combine()

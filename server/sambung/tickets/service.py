@@ -11,7 +11,7 @@ from sambung.errors import ForbiddenError, ValidationFailedError
 from sambung.lookups import get_entity
 from sambung.models.router import Router
 from sambung.models.ticket import Ticket, TicketEventKind, TicketStatus, TicketTerm, TicketType
-from sambung.models.user import Role, User
+from sambung.models.user import Role
 from sambung.notifications.service import list_administrator_ids, publish_invalidation
 from sambung.subscribers.access import get_visible_subscriber
 from sambung.tickets.assignment import assign_ticket
@@ -51,7 +51,6 @@ def index_title(session: Session, ticket: Ticket) -> None:
 
 def create_ticket(session: Session, *, values: TicketCreate, change: Change) -> Ticket:
     check_new_ticket(session, actor=change.actor, values=values)
-    change = change.clamp_to(session.get_one(User, change.actor.id).created_at)
     (number,) = allocate_numbers(session, "ticket")
     ticket = Ticket(
         **values.model_dump(exclude={"assignee_id", "captured_at"}),

@@ -53,3 +53,23 @@ def test_demo_has_no_event_in_the_future_just_after_midnight(context, clock):
 
     with context.database.read() as session:
         assert session.scalar(select(func.max(TicketEvent.created_at))) <= clock.now()
+
+
+def find_figures(value):
+    if isinstance(value, dict) and "filter" in value:
+        return [value]
+    if isinstance(value, dict):
+        return find_figures(list(value.values()))
+    if isinstance(value, list):
+        return [figure for item in value for figure in find_figures(item)]
+    return []
+
+
+def test_every_report_figure_equals_the_row_count_of_its_filter(sign_in_to_demo):
+    admin = sign_in_to_demo("dewi")
+
+    figures = find_figures(admin.get("/reports/tickets", params={"month": "2026-12"}).json())
+
+    row_counts = [len(list_ticket_ids(admin, limit=200, **item["filter"])) for item in figures]
+    assert row_counts == [figure["count"] for figure in figures]
+    assert any(row_counts)
