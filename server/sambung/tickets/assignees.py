@@ -4,9 +4,10 @@ import math
 from collections import Counter
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from sambung.attendance.records import is_open_at
 from sambung.lookups import get_entity
 from sambung.models.attendance import AttendanceRecord
 from sambung.models.subscriber import Subscriber
@@ -35,11 +36,7 @@ def compute_distance_m(position: StaffPosition | None, subscriber: Subscriber | 
 def get_check_in_times(session: Session, now: datetime) -> dict[str, datetime | None]:
     """Return the check-in time of each user who is at work."""
     rows = session.execute(
-        select(AttendanceRecord.user_id, AttendanceRecord.check_in_at).where(
-            AttendanceRecord.check_out_at.is_(None),
-            AttendanceRecord.check_in_at.is_not(None),
-            func.coalesce(AttendanceRecord.automatic_check_out_at > now, True),
-        )
+        select(AttendanceRecord.user_id, AttendanceRecord.check_in_at).where(is_open_at(now))
     )
     return {row.user_id: row.check_in_at for row in rows}
 

@@ -11,6 +11,7 @@ from sambung.models.router import Router
 from sambung.models.subscriber import Subscriber
 from sambung.models.ticket import Ticket, TicketTerm
 from sambung.names import normalize_name
+from sambung.routers.queries import IS_ROUTER_PRESENT
 
 MAX_TERM_LENGTH = 30
 MAX_SEARCH_TERM_COUNT = 5
@@ -112,7 +113,9 @@ def plan_search(session: Session, search: str) -> SearchPlan:
         plans.append(plan_lookup(Ticket.number == int(search)))
     else:
         name = normalize_name(search)
-        router_ids = select(Router.id).where(Router.normalized_name.contains(name, autoescape=True))
+        router_ids = select(Router.id).where(
+            IS_ROUTER_PRESENT, Router.normalized_name.contains(name, autoescape=True)
+        )
         plans += [plan_lookup(Ticket.router_id.in_(router_ids)), plan_name_search(session, name)]
         if terms := extract_terms(search)[:MAX_SEARCH_TERM_COUNT]:
             plans.append(plan_title_search(session, terms))

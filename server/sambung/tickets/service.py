@@ -8,11 +8,10 @@ from sqlalchemy.orm import Session
 from sambung.auth.actor import Actor
 from sambung.counters import allocate_numbers
 from sambung.errors import ForbiddenError, ValidationFailedError
-from sambung.lookups import get_entity
-from sambung.models.router import Router
 from sambung.models.ticket import Ticket, TicketEventKind, TicketStatus, TicketTerm, TicketType
 from sambung.models.user import Role
 from sambung.notifications.service import list_administrator_ids, publish_invalidation
+from sambung.routers.queries import get_router
 from sambung.subscribers.access import get_visible_subscriber
 from sambung.tickets.assignment import assign_ticket
 from sambung.tickets.errors import RouterTicketTypeError
@@ -36,7 +35,7 @@ def check_new_ticket(session: Session, *, actor: Actor, values: TicketCreate) ->
     if values.subscriber_id:
         get_visible_subscriber(session, actor=actor, subscriber_id=values.subscriber_id)
     elif values.router_id:
-        get_entity(session, Router, values.router_id)
+        get_router(session, values.router_id)
     else:
         raise ValidationFailedError({"subscriberId": "required"})
     check_router_ticket_type(values.router_id, values.type)

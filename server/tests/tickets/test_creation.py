@@ -141,3 +141,9 @@ def test_closed_ticket_cannot_be_edited(admin, factory):
     response = admin.patch(f"/tickets/{ticket.id}", {"priority": "high"})
 
     assert get_error(response) == (409, "ticket_closed")
+
+
+def test_deleted_router_cannot_get_a_ticket(admin, factory, clock):
+    router = factory.create_router(deleted_at=clock.now())
+
+    assert admin.post("/tickets", {**OUTAGE, "routerId": router.id}).status_code == 404
