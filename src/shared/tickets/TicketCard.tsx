@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TicketSummary } from '@/services/api';
+import { formatRelativeTime, formatTimeOrDateTime } from '@/shared/format/dates';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { Badge } from '@/shared/ui/Badge';
+import { Button, type ButtonProps } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { Icon } from '@/shared/ui/Icon';
+import { Row } from '@/shared/ui/Layout';
+import { Summary } from '@/shared/ui/ListRow';
+import { Text } from '@/shared/ui/Text';
+import { spacing } from '@/theme';
+
+import { describeTicket, getTicketSubjectName } from './describeTicket';
+import { TicketPriorityBadge } from './TicketPriorityBadge';
+import { TicketStatusBadge } from './TicketStatusBadge';
+import { isUnfinished } from './ticketStatuses';
+
+interface TicketCardProps {
+  ticket: TicketSummary;
+  /** Replaces the age after the subscriber's name, and the assignee at the bottom right. */
+  caption?: string;
+  /** Follows the status and priority. */
+  badge?: ReactNode;
+  /** A link at the bottom right, in place of the assignee. */
+  action?: Pick<ButtonProps, 'label' | 'accessibilityLabel' | 'onPress'>;
+  /** When defined, the card is a checkbox. */
+  isSelected?: boolean;
+  /** Defaults to opening the ticket. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function TicketCard({ ticket, caption, action, isSelected, ...props }: TicketCardProps) {
+  const navigation = useAppNavigation();
+  const openTicket = () => navigation.navigate('TicketDetail', { ticketId: ticket.id });
+  const age = caption === undefined && formatRelativeTime(ticket.createdAt);
+  const checkboxIcon = isSelected ? 'checkbox-marked' : 'checkbox-blank-outline';
+  return (
+    <Card
+      isSelected={isSelected}
+      onPress={props.onPress ?? openTicket}
+      onLongPress={props.onLongPress}
+      cornerAction={action && <Button variant="link" {...action} />}
+    >
+      <Summary
+        {...describeTicket(ticket, getTicketSubjectName(ticket), age)}
+        trailing={isSelected !== undefined && <Icon name={checkboxIcon} size={24} color="link" />}
+      />
+      <Row wrap style={[styles.badges, action && styles.besideAction]}>
+        <TicketStatusBadge status={ticket.status} />
+        {isUnfinished(ticket.status) && <TicketPriorityBadge priority={ticket.priority} />}
+        {isUnfinished(ticket.status) && ticket.scheduledAt ? (
+          <Badge
+            tone="neutral"
+            icon="calendar-clock-outline"
+            label={formatTimeOrDateTime(ticket.scheduledAt)}
+          />
+        ) : null}
+        {props.badge}
+        {!action && (
+          <View style={styles.caption}>
+            <Text variant="caption" align="right" numberOfLines={1}>
+              {caption ?? ticket.assigneeName}
+            </Text>
+          </View>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { gap: spacing.xs + 2 },
+  besideAction: { marginRight: '30%' },
+  caption: { flexGrow: 1, maxWidth: '100%' },
+});
