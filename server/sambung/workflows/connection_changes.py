@@ -10,6 +10,8 @@ Each function returns whether it changed the subscriber, and must be called outs
 from contextlib import suppress
 from datetime import date
 
+from sambung.billing.isolation_policies import check_deferral_date
+from sambung.billing.local_dates import get_company_date
 from sambung.context import AppContext
 from sambung.errors import NotFoundError
 from sambung.models.subscriber import IsolationReason, SubscriberEventKind, SubscriberStatus
@@ -63,6 +65,10 @@ def restore_subscriber(
     deferred_until: date | None = None,
     is_still_due: DueCheck | None = None,
 ) -> bool:
+    if deferred_until is not None:
+        with context.database.read() as session:
+            today = get_company_date(session, context.clock.now())
+        check_deferral_date(deferred_until, today=today)
     transition = Transition(
         subscriber_id=subscriber_id,
         actor_id=actor_id,

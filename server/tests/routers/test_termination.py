@@ -60,3 +60,12 @@ def test_restore_stores_the_promise_to_pay(change_connection, context, subscribe
 
     with context.database.read() as session:
         assert str(session.get(IsolationPolicy, subscriber.id).deferred_until) == "2027-01-20"
+
+
+def test_past_promise_to_pay_is_refused_before_the_router_is_written(change_connection, fake):
+    change_connection("isolate")
+
+    response = change_connection("restore", isolationDeferredUntil="2027-01-11")
+
+    assert response.json()["fieldErrors"] == {"isolationDeferredUntil": "too_small"}
+    assert fake.is_disabled("siti")
