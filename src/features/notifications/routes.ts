@@ -1,3 +1,7 @@
-import type { FeatureRoutes } from '@/shared/navigation/types';
+import { ALL_ROLES, type FeatureRoutes } from '@/shared/navigation/types';
 
-export const notificationsRoutes: FeatureRoutes = { screens: {} };
+import { NotificationsScreen } from './screens/NotificationsScreen';
+
+export const notificationsRoutes: FeatureRoutes = {
+  screens: { Notifications: { component: NotificationsScreen, roles: ALL_ROLES } },
+};

@@ -1,3 +1,7 @@
-import type { FeatureRoutes } from '@/shared/navigation/types';
+import { ALL_ROLES, type FeatureRoutes } from '@/shared/navigation/types';
 
-export const syncRoutes: FeatureRoutes = { screens: {} };
+import { SyncQueueScreen } from './screens/SyncQueueScreen';
+
+export const syncRoutes: FeatureRoutes = {
+  screens: { SyncQueue: { component: SyncQueueScreen, roles: ALL_ROLES } },
+};

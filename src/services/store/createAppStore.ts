@@ -9,7 +9,7 @@ import { createTokenStore } from '@/services/session/tokenStore';
 import { loadQueue } from '@/services/sync/commit';
 import { createQueueControl } from '@/services/sync/queueControl';
 
-import { createGuardedStorage } from './persistence';
+import { createGuardedStorage, guardSecureStore } from './persistence';
 import { reportFailure } from './reportFailure';
 import { createRootReducer } from './rootReducer';
 import type { ThunkExtra } from './thunkExtra';
@@ -17,9 +17,10 @@ import type { AppDispatch, RootState } from './types';
 
 /** Resolves when the persisted state has loaded. Actions dispatched earlier would be discarded. */
 export async function createAppStore(device: DeviceServices) {
+  const isSignedIn = (): boolean => store.getState().session.user !== null;
   const extra: ThunkExtra = {
     device,
-    tokens: createTokenStore(device.secureStore),
+    tokens: createTokenStore(guardSecureStore(device.secureStore, device.storage, isSignedIn)),
     queueControl: createQueueControl(),
   };
   const storage = createGuardedStorage(device.storage);

@@ -1,6 +1,6 @@
-import { FLUSH } from 'redux-persist';
+import { FLUSH, KEY_PREFIX } from 'redux-persist';
 
-import type { KeyValueStorage } from '@/services/device/types';
+import type { KeyValueStorage, SecureStore } from '@/services/device/types';
 
 import type { AppThunk } from './types';
 
@@ -34,6 +34,25 @@ export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
     },
     removeItem: key => storage.removeItem(key),
     unblockWrites: () => blockedKeys.clear(),
+  };
+}
+
+/**
+ * Removes the stored session before a sign-in stores its token. Otherwise, if the session's writes
+ * fail, the next launch would send the previous user's actions with the new user's token.
+ */
+export function guardSecureStore(
+  secureStore: SecureStore,
+  storage: KeyValueStorage,
+  isSignedIn: () => boolean,
+): SecureStore {
+  return {
+    getToken: () => secureStore.getToken(),
+    async setToken(token) {
+      if (!isSignedIn()) await storage.removeItem(`${KEY_PREFIX}session`);
+      await secureStore.setToken(token);
+    },
+    deleteToken: () => secureStore.deleteToken(),
   };
 }
 

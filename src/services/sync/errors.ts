@@ -21,6 +21,15 @@ export function createQueueError(code: QueueErrorCode): ActionError {
   return { status: null, code, fieldErrors: {}, details: {} };
 }
 
+/** Returns an action's last error in the form that `getErrorMessage` takes. */
+export function getActionError(action: {
+  errorCode: ActionErrorCode | null;
+  errorDetails?: ActionError['details'];
+}): ActionError | null {
+  const { errorCode: code, errorDetails: details = {} } = action;
+  return code && { status: null, code, fieldErrors: {}, details };
+}
+
 /** True for a business refusal, which no further attempt would change. */
 export function isRefusal({ status, code }: ActionError): boolean {
   if (code === 'photo_missing') return true;

@@ -1,3 +1,4 @@
+export { getActionError } from './errors';
 export * from './hooks';
 export * from './queueThunks';
 export * from './selectors';

@@ -18,7 +18,12 @@ type Outcome = 'settled' | 'failed';
 function recordFailure(queue: Queue, action: PendingAction, error: ActionError): Queue {
   // An error from the API shows that this attempt was not recorded, but not that no earlier one was.
   const doubt = error.status === null ? {} : { isInDoubt: action.isInDoubt };
-  const fields = { attempts: action.attempts + 1, errorCode: error.code, ...doubt };
+  const fields = {
+    attempts: action.attempts + 1,
+    errorCode: error.code,
+    errorDetails: error.details,
+    ...doubt,
+  };
   return updateAction(queue, action.id, fields);
 }
 

@@ -10,7 +10,7 @@ const RETAINED_DELIVERY_COUNT = 50;
 type InitialFields = Pick<PendingAction, 'id' | 'userId' | 'createdAt' | 'photoFileName'>;
 type AttemptFields = Pick<
   PendingAction,
-  'attempts' | 'errorCode' | 'isInDoubt' | 'photoFileName' | 'photoUrl'
+  'attempts' | 'errorCode' | 'errorDetails' | 'isInDoubt' | 'photoFileName' | 'photoUrl'
 >;
 
 export function createPendingAction(

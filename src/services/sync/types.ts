@@ -1,6 +1,6 @@
 import type { ActionInput } from './actionDefinition';
 import type { ActionKind, ActionTypes } from './actions';
-import type { ActionErrorCode } from './errors';
+import type { ActionError, ActionErrorCode } from './errors';
 
 /** `photoUri` may be temporary: the queue keeps its own copy of the file. */
 export type NewAction = ActionInput<ActionTypes> & { photoUri?: string };
@@ -15,6 +15,8 @@ interface ActionFields {
   attempts: number;
   /** Why the last attempt failed, or why the action is not sent. */
   errorCode: ActionErrorCode | null;
+  /** The placeholders of the error's text. */
+  errorDetails?: ActionError['details'];
   /** The write was sent without an answer, so the server may have recorded it. */
   isInDoubt: boolean;
   /** The durable copy of the photo. */

@@ -38,7 +38,7 @@ export function Photo({ uri, label, size = 72, isPending, onPress }: PhotoProps)
         />
         {isPending && (
           <View style={styles.pendingMark}>
-            <Icon name="clock-outline" size={14} tone="warning" />
+            <Icon name="cloud-upload-outline" size={14} tone="warning" />
           </View>
         )}
       </Touchable>

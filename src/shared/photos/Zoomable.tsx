@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -48,13 +48,11 @@ export function Zoomable({ children }: { children: ReactNode }) {
   }));
 
   return (
-    <GestureHandlerRootView style={styles.frame}>
-      <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-        <Animated.View style={styles.frame}>
-          <Animated.View style={[styles.content, transformStyle]}>{children}</Animated.View>
-        </Animated.View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+      <Animated.View style={styles.frame}>
+        <Animated.View style={[styles.content, transformStyle]}>{children}</Animated.View>
+      </Animated.View>
+    </GestureDetector>
   );
 }
 

@@ -5,5 +5,5 @@ import { Badge } from '@/shared/ui/Badge';
 /** Marks something that is on this phone but not yet on the server. */
 export function PendingBadge() {
   const { t } = useTranslation();
-  return <Badge tone="warning" icon="clock-outline" label={t('sync.pending')} />;
+  return <Badge tone="warning" icon="cloud-upload-outline" label={t('sync.pending')} />;
 }

@@ -1,7 +1,7 @@
 export const notifications = {
   title: 'Notifications',
   bellLabel: 'Notifications, {{count}} unread',
-  unread: 'Unread',
+  unread: 'New',
   unreadCount: '{{count}} unread',
   markAllRead: 'Mark all as read',
   emptyTitle: 'No notifications yet',

@@ -17,6 +17,8 @@ export const sync = {
     notSent: 'Not sent',
     sending: 'Sending',
     sendNow: 'Send now',
+    changeCount: '{{count}} changes',
+    changeCount_one: '1 change',
     stop: 'Move to Not sent',
     dismiss: 'Dismiss',
     failedAttempts: 'Tried {{count}} times.',

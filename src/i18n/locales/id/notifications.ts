@@ -4,9 +4,9 @@ import type { Translation } from '../types';
 export const notifications: Translation<typeof english> = {
   title: 'Notifikasi',
   bellLabel: 'Notifikasi, {{count}} belum dibaca',
-  unread: 'Belum dibaca',
+  unread: 'Baru',
   unreadCount: '{{count}} belum dibaca',
-  markAllRead: 'Tandai semua dibaca',
+  markAllRead: 'Tandai dibaca',
   emptyTitle: 'Belum ada notifikasi',
   emptyMessage: 'Hal yang perlu Anda perhatikan akan muncul di sini.',
   summaryTitle: '{{count}} notifikasi belum dibaca',

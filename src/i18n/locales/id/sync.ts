@@ -17,6 +17,7 @@ export const sync: Translation<typeof english> = {
     notSent: 'Tidak terkirim',
     sending: 'Mengirim',
     sendNow: 'Kirim sekarang',
+    changeCount: '{{count}} perubahan',
     stop: 'Pindahkan ke Tidak terkirim',
     dismiss: 'Buang',
     failedAttempts: 'Sudah dicoba {{count}} kali.',
