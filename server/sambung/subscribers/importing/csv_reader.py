@@ -5,6 +5,7 @@ from io import StringIO
 
 from charset_normalizer import from_bytes
 
+from sambung.errors import ImportTooLargeError
 from sambung.subscribers.importing.cells import (
     HEADER_SEARCH_ROW_COUNT,
     SourceRow,
@@ -20,6 +21,7 @@ ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "cp1252"]
 DELIMITERS = "\t;|,"
 SAMPLE_LENGTH = 20_000
 MAX_HEADER_LINE_LENGTH = 2000
+MAX_LINE_LENGTH = 100_000
 
 
 def decode_text(content: bytes) -> str:
@@ -41,10 +43,17 @@ def find_delimiter(text: str) -> str:
     return sniffer.sniff(sample, DELIMITERS).delimiter
 
 
+def iterate_lines(text: str) -> Iterator[str]:
+    for line in StringIO(text, newline=""):
+        if len(line) > MAX_LINE_LENGTH:
+            raise ImportTooLargeError(f"A line has over {MAX_LINE_LENGTH} characters")
+        yield line
+
+
 def iterate_rows(text: str) -> Iterator[SourceRow]:
     # Without `strict`, an unclosed quote would silently swallow the following rows.
     reader = csv.reader(
-        StringIO(text, newline=""),
+        iterate_lines(text),
         delimiter=find_delimiter(text),
         skipinitialspace=True,
         strict=True,

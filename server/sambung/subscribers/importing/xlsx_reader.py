@@ -26,9 +26,11 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 CHUNK_SIZE = 256 * 1024
 MAX_UNPACKED_SIZE = 64 * 1024 * 1024
 MAX_PART_COUNT = 1000
-# Parsing costs time and memory by XML tag, and far more in the parts that are not streamed.
+# Parsing takes time by XML tag.
 MAX_TAG_COUNT = 4_000_000
-MAX_STYLE_TAG_COUNT = 300_000
+# openpyxl frees memory after each row and shared string, and holds all other XML as objects.
+MAX_BUFFERED_TAG_COUNT = 500_000
+RECORD_END_PATTERN = re.compile(rb"[/:](?:row|si)>")
 MAX_SHEET_COUNT = 100
 # The last row of an Excel worksheet.
 MAX_ROW_NUMBER = 1_048_576
@@ -38,10 +40,17 @@ def copy_part(source: ZipFile, target: ZipFile, part: ZipInfo) -> int:
     """Copy `part` in chunks, which stops at its declared size, and return its XML tag count."""
     if part.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
         raise ImportUnreadableError(f"Compression method {part.compress_type} is not used by XLSX")
-    tag_count = 0
+    tag_count = buffered_tag_count = 0
     with source.open(part) as reader, target.open(part.filename, "w") as writer:
         while chunk := reader.read(CHUNK_SIZE):
-            tag_count += chunk.count(b"<")
+            chunk_tag_count = chunk.count(b"<")
+            tag_count += chunk_tag_count
+            has_record_end = RECORD_END_PATTERN.search(chunk) is not None
+            buffered_tag_count = 0 if has_record_end else buffered_tag_count + chunk_tag_count
+            if buffered_tag_count > MAX_BUFFERED_TAG_COUNT:
+                raise ImportTooLargeError(
+                    f"{part.filename} has over {MAX_BUFFERED_TAG_COUNT} XML tags in one element"
+                )
             writer.write(chunk)
     return tag_count
 
@@ -55,10 +64,8 @@ def unpack_archive(content: bytes) -> BytesIO:
             raise ImportTooLargeError(
                 f"The workbook unpacks to over {MAX_UNPACKED_SIZE} bytes or {MAX_PART_COUNT} parts"
             )
-        tag_counts = {part.filename: copy_part(source, target, part) for part in parts}
-    style_tag_count = tag_counts.get("xl/styles.xml", 0)
-    if sum(tag_counts.values()) > MAX_TAG_COUNT or style_tag_count > MAX_STYLE_TAG_COUNT:
-        raise ImportTooLargeError("The workbook has too many cells or styles")
+        if sum(copy_part(source, target, part) for part in parts) > MAX_TAG_COUNT:
+            raise ImportTooLargeError(f"The workbook has over {MAX_TAG_COUNT} XML tags")
     return unpacked
 
 

@@ -5,7 +5,11 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
-from sambung.subscribers.importing.xlsx_reader import MAX_TAG_COUNT, MAX_UNPACKED_SIZE
+from sambung.subscribers.importing.xlsx_reader import (
+    MAX_BUFFERED_TAG_COUNT,
+    MAX_TAG_COUNT,
+    MAX_UNPACKED_SIZE,
+)
 from tests.api_client import get_error
 from tests.subscribers.importing.support import (
     build_workbook,
@@ -124,12 +128,21 @@ def test_more_than_a_hundred_columns_are_refused(post_import):
     assert get_error(post_import("Nama\nSiti" + ",x" * 100)) == (413, "import_too_large")
 
 
+def test_overlong_line_is_refused(post_import):
+    assert get_error(post_import("Nama\nSiti" + "," * 100_000)) == (413, "import_too_large")
+
+
 def test_more_than_twenty_megabytes_are_refused(post_import):
     assert get_error(post_import(bytes(20 * 1024 * 1024 + 1))) == (413, "import_too_large")
 
 
 @pytest.mark.parametrize(
-    ("unit", "count"), [(b" ", MAX_UNPACKED_SIZE + 1), (b"<c/>", MAX_TAG_COUNT + 1)]
+    ("unit", "count"),
+    [
+        (b" ", MAX_UNPACKED_SIZE + 1),
+        (b"<row></row>", MAX_TAG_COUNT // 2 + 1),
+        (b"<c/>", MAX_BUFFERED_TAG_COUNT + 1),
+    ],
 )
 def test_small_workbook_that_unpacks_past_a_limit_is_refused(post_import, unit, count):
     buffer = BytesIO()
