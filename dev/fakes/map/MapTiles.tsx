@@ -1,6 +1,5 @@
-import { G, Path, Rect } from 'react-native-svg';
-
 import { useTheme } from '@/theme';
+import { G, Path, Rect } from 'react-native-svg';
 
 import type { Point, Size } from './camera';
 
