@@ -1,13 +1,19 @@
 /** The server's rules that the queue depends on: sessions, idempotency keys and refusals. */
+import type { NotificationResponse } from '@/services/api';
 
-export type Fault =
-  | 'lostRequest'
-  | 'lostResponse'
-  | 'loginPage'
-  | 'loginPageJson'
-  | 'serverError'
-  | 'rateLimit'
-  | 'requestTimeout';
+import { createErrorResponse, createJsonResponse } from '../fakeApi';
+
+export const FAULTS = [
+  'lostRequest',
+  'lostResponse',
+  'loginPage',
+  'loginPageJson',
+  'serverError',
+  'rateLimit',
+  'requestTimeout',
+] as const;
+
+export type Fault = (typeof FAULTS)[number];
 
 export interface RecordedWrite {
   userId: string;
@@ -23,14 +29,7 @@ const ROLES_BY_USER_ID: Record<string, string> = {
   dewi: 'collector',
 };
 
-function respond(body: unknown, status = 200): Response {
-  const headers = { 'Content-Type': 'application/json' };
-  return new Response(JSON.stringify(body), { status, headers });
-}
-
-function refuse(status: number, code: string): Response {
-  return respond({ code, message: code, fieldErrors: {} }, status);
-}
+const respond = (body: unknown) => createJsonResponse(200, body);
 
 const FAULT_RESPONSES: Record<Exclude<Fault, 'lostResponse'>, () => Response> = {
   lostRequest: () => {
@@ -38,14 +37,14 @@ const FAULT_RESPONSES: Record<Exclude<Fault, 'lostResponse'>, () => Response> = 
   },
   loginPage: () => new Response('<h1>Log in</h1>', { headers: { 'Content-Type': 'text/html' } }),
   loginPageJson: () => respond({ success: true }),
-  serverError: () => refuse(500, 'internal_error'),
-  rateLimit: () => refuse(429, 'too_many_attempts'),
+  serverError: () => createErrorResponse(500, 'internal_error'),
+  rateLimit: () => createErrorResponse(429, 'too_many_attempts'),
   requestTimeout: () => new Response('', { status: 408 }),
 };
 
 export function createFakeQueueServer() {
   const writes: RecordedWrite[] = [];
-  const notifications: { id: string }[] = [];
+  const notifications: NotificationResponse[] = [];
   const tickets = [
     { id: 't1', status: 'assigned' },
     { id: 't2', status: 'assigned' },
@@ -83,7 +82,7 @@ export function createFakeQueueServer() {
         return respond({ items: items.slice(0, limit), unreadCount: notifications.length });
       }
       default:
-        return refuse(404, 'not_found');
+        return createErrorResponse(404, 'not_found');
     }
   }
 
@@ -92,13 +91,13 @@ export function createFakeQueueServer() {
     if (path === '/unapplied-payments') return respond({ unappliedPayment: { id: 'u1' } });
     if (path === '/payments') {
       const paidTotal = invoice.paidTotal + Number(body.amount);
-      if (paidTotal > invoice.amount) return refuse(422, 'amount_exceeds_balance');
+      if (paidTotal > invoice.amount) return createErrorResponse(422, 'amount_exceeds_balance');
       invoice.paidTotal = paidTotal;
       return respond({ id: 'p1', invoiceId: invoice.id, receiptNo: '2027-01-00001' });
     }
     const ticket = tickets.find(({ id }) => path.startsWith(`/tickets/${id}/`));
-    if (!ticket) return refuse(404, 'not_found');
-    if (ticket.status === 'cancelled') return refuse(409, 'ticket_cancelled');
+    if (!ticket) return createErrorResponse(404, 'not_found');
+    if (ticket.status === 'cancelled') return createErrorResponse(409, 'ticket_cancelled');
     if (typeof body.status === 'string') ticket.status = body.status;
     return respond(ticket);
   }
@@ -109,7 +108,9 @@ export function createFakeQueueServer() {
     if (storedResponse) {
       const firstWrite = writes.find(({ key }) => key === write.key);
       const isRepeat = JSON.stringify(firstWrite) === JSON.stringify(write);
-      return isRepeat ? respond(JSON.parse(storedResponse)) : refuse(409, 'idempotency_key_reused');
+      return isRepeat
+        ? respond(JSON.parse(storedResponse))
+        : createErrorResponse(409, 'idempotency_key_reused');
     }
     const response = applyWrite(write.path, write.body);
     if (!response.ok) return response;
@@ -127,8 +128,8 @@ export function createFakeQueueServer() {
       return respond({ token, user: toUser(body.username) });
     }
     const userId = userIdsByToken.get(headers.Authorization?.replace('Bearer ', '') ?? '');
-    if (!userId) return refuse(401, 'session_expired');
-    if (disabledUserIds.has(userId)) return refuse(403, 'account_disabled');
+    if (!userId) return createErrorResponse(401, 'session_expired');
+    if (disabledUserIds.has(userId)) return createErrorResponse(403, 'account_disabled');
     if (init.method === 'GET') return handleRead(url, userId);
     return handleWrite({ userId, key: headers['Idempotency-Key'] ?? '', path: url.pathname, body });
   }

@@ -60,7 +60,7 @@ async function fetchSnapshot(store: StoreApi, name: SourceName): Promise<void> {
     userId,
     data,
     fetchedAt: Date.now(),
-    deliveryCount: selectDeliveryCount(state),
+    deliveryCount: state.queue.stored?.deliveryCount ?? null,
     inDoubtActionIds: ambiguousActions.map(action => action.id),
   };
   store.dispatch(snapshotFetched({ name, snapshot }));

@@ -11,8 +11,8 @@ export interface Snapshot {
   /** The server's response, with every action delivered since then applied. */
   data: unknown;
   fetchedAt: number;
-  /** The last delivery that `data` includes. */
-  deliveryCount: number;
+  /** The last delivery that `data` includes. Null if it was fetched while the queue was unreadable. */
+  deliveryCount: number | null;
   /** Actions that the server's response may or may not have included. They are never applied. */
   inDoubtActionIds: string[];
 }
@@ -38,9 +38,10 @@ function applyDeliveries(cache: OfflineCacheState, queue: Queue): OfflineCacheSt
   for (const name of SOURCE_NAMES) {
     const snapshot = cache[name];
     if (!snapshot || snapshot.deliveryCount === queue.deliveryCount) continue;
+    const includedCount = snapshot.deliveryCount ?? queue.deliveryCount;
     const newDeliveries = queue.actions
       .filter(action => action.status === 'delivered')
-      .filter(action => action.deliveryNumber > snapshot.deliveryCount);
+      .filter(action => action.deliveryNumber > includedCount);
     const data = applyActions(name, snapshot, newDeliveries);
     nextCache = { ...nextCache, [name]: { ...snapshot, data, deliveryCount: queue.deliveryCount } };
   }

@@ -3,3 +3,4 @@ export * from './hooks';
 export * from './queueThunks';
 export * from './selectors';
 export type * from './types';
+export { isRetryable } from './transitions';

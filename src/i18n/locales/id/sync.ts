@@ -2,7 +2,7 @@ import type { sync as english } from '../en/sync';
 import type { Translation } from '../types';
 
 export const sync: Translation<typeof english> = {
-  title: 'Antrean sinkronisasi',
+  title: 'Menunggu dikirim',
   pending: 'Menunggu',
   banner: {
     view: 'Lihat',
@@ -13,7 +13,7 @@ export const sync: Translation<typeof english> = {
     unreadable: 'Perubahan yang tersimpan di HP ini tidak bisa dibaca.',
   },
   queue: {
-    waiting: 'Menunggu dikirim',
+    waiting: 'Dalam antrean',
     notSent: 'Tidak terkirim',
     sending: 'Mengirim',
     sendNow: 'Kirim sekarang',
@@ -82,7 +82,7 @@ export const sync: Translation<typeof english> = {
     photo_missing: 'Foto sudah tidak ada di HP ini.',
     queue_full: 'Terlalu banyak perubahan menunggu. Sambungkan ke internet dulu untuk mengirimnya.',
     queue_unreadable:
-      'Tidak tersimpan: perubahan yang menunggu di HP ini tidak bisa dibaca. Buka Antrean sinkronisasi di Lainnya.',
+      'Tidak tersimpan: perubahan yang menunggu di HP ini tidak bisa dibaca. Buka Menunggu dikirim di Lainnya.',
     queue_write_failed: 'Tidak tersimpan. Kosongkan sebagian memori HP, lalu coba lagi.',
     stopped_by_user: 'Anda menghentikan pengirimannya.',
   },
