@@ -108,14 +108,15 @@ def build_event_rows(dataset: Dataset, subscriber: Row, admin_id: str) -> list[R
             age = timedelta(days=375 + number % 20)
             changes = {field_name: [previous_value, value]}
             events.append(build_event(SubscriberEventKind.UPDATED, age, changes=changes))
+    # Before this month's invoices were generated, since these subscribers have none.
+    age = timedelta(days=dataset.today.day + 3)
     changes = {"status": [SubscriberStatus.ACTIVE, subscriber["status"]]}
     if subscriber["status"] is SubscriberStatus.ISOLATED:
         changes["isolationReason"] = [None, subscriber["isolation_reason"]]
-        age = timedelta(days=1 + number % 3)
         events.append(build_event(SubscriberEventKind.ISOLATED, age, changes=changes))
     elif subscriber["status"] is SubscriberStatus.TERMINATED:
         reason = TERMINATION_REASONS[number % len(TERMINATION_REASONS)]
-        age = timedelta(days=5 + number % 20)
+        age += timedelta(days=number % 20)
         events.append(
             build_event(SubscriberEventKind.TERMINATED, age, changes=changes, reason=reason)
         )
