@@ -109,7 +109,7 @@ def build_event_rows(dataset: Dataset, subscriber: Row, admin_id: str) -> list[R
             changes = {field_name: [previous_value, value]}
             events.append(build_event(SubscriberEventKind.UPDATED, age, changes=changes))
     # Before this month's invoices were generated, since these subscribers have none.
-    age = timedelta(days=dataset.today.day + 3)
+    age = timedelta(days=dataset.today.day + 4)
     changes = {"status": [SubscriberStatus.ACTIVE, subscriber["status"]]}
     if subscriber["status"] is SubscriberStatus.ISOLATED:
         changes["isolationReason"] = [None, subscriber["isolation_reason"]]
