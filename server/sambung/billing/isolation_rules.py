@@ -8,10 +8,11 @@ from sqlalchemy.orm import Session
 from sambung.billing.grace_period import build_past_grace_condition, has_invoice_past_grace
 from sambung.billing.local_dates import get_company_date
 from sambung.billing.monthly_invoices import IS_ACTIVE
+from sambung.billing.queries.columns import exclude_from_index
 from sambung.billing.schemas.isolation import IsolationSkipReason
 from sambung.models.billing import Invoice, UnappliedPayment
 from sambung.models.isolation import IsolationPolicy
-from sambung.models.subscriber import Subscriber
+from sambung.models.subscriber import Subscriber, SubscriberStatus
 from sambung.settings.queries import get_company_settings
 
 MAX_UNCONFIRMED_COUNT = 20
@@ -43,8 +44,9 @@ def build_candidate_condition(
     debtor_ids = select(Invoice.subscriber_id).where(build_past_grace_condition(session, now))
     skip_reason = build_skip_reason(get_company_date(session, now))
     return and_(
-        IS_ACTIVE,
         Subscriber.id.in_(debtor_ids),
+        exclude_from_index(Subscriber.status) == SubscriberStatus.ACTIVE,
+        exclude_from_index(Subscriber.deleted_at).is_(None),
         skip_reason.is_not(None) if is_skipped else skip_reason.is_(None),
     )
 

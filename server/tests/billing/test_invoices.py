@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from sambung.billing.invoices import create_arrears_invoices
-from sambung.billing.queries import invoices as invoice_queries
+from sambung.billing.queries import invoice_list
 from tests.api_client import get_error
 from tests.billing.requests import (
     REASON,
@@ -122,6 +122,26 @@ def test_pages_list_the_newest_period_first(admin, factory):
     assert list_values(admin, "/invoices", "period", cursor=first_page["nextCursor"]) == ["2026-11"]
 
 
+def test_pages_interleave_the_statuses(admin, factory):
+    invoices = [factory.create_invoice(status=status) for status in ("unpaid", "void") * 2]
+
+    first_page = admin.get("/invoices", params={"limit": 3}).json()
+    last_page = admin.get("/invoices", params={"cursor": first_page["nextCursor"]}).json()
+
+    listed_ids = [item["id"] for item in first_page["items"] + last_page["items"]]
+    assert (listed_ids, last_page["nextCursor"]) == ([item.id for item in invoices[::-1]], None)
+
+
+def test_subscriber_filter_combines_with_status_and_role(factory, collector, invoice):
+    columns = {"subscriber_id": invoice.subscriber_id}
+    factory.create_invoice(period="2026-12", **columns)
+    factory.create_invoice(period="2026-11", status="void", collector_id=collector.id, **columns)
+    factory.create_invoice(collector_id=collector.id)
+
+    params = {"subscriberId": invoice.subscriber_id, "status": "unpaid"}
+    assert list_values(collector, "/invoices", "id", **params) == [invoice.id]
+
+
 @pytest.mark.parametrize(
     ("params", "expected_amounts"),
     [
@@ -146,7 +166,7 @@ def test_list_filter(admin, factory, collector, clock, params, expected_amounts)
 
 @pytest.mark.parametrize("max_id_count", [0, 100])
 def test_search_matches_the_subscriber_name(admin, factory, monkeypatch, max_id_count):
-    monkeypatch.setattr(invoice_queries, "MAX_SEARCH_ID_COUNT", max_id_count)
+    monkeypatch.setattr(invoice_list, "MAX_SEARCH_ID_COUNT", max_id_count)
     for name in ("Siti Rahayu", "Bambang Wijaya"):
         factory.create_invoice(subscriber_id=factory.create_subscriber(name=name).id)
 

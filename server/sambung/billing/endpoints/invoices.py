@@ -7,8 +7,8 @@ from sambung.auth.dependencies import Admin, AdminOrCollector
 from sambung.billing import invoices, monthly_invoices
 from sambung.billing.change_events import publish_billing_change, publish_bulk_billing_change
 from sambung.billing.local_dates import get_company_date
+from sambung.billing.queries import invoice_list, totals
 from sambung.billing.queries import invoices as queries
-from sambung.billing.queries import totals
 from sambung.billing.queries.access import get_invoiceable_subscriber
 from sambung.billing.schemas.common import BillingCorrection
 from sambung.billing.schemas.invoices import (
@@ -43,7 +43,9 @@ def list_invoices(
     query: Annotated[InvoiceQuery, Query()], actor: AdminOrCollector, context: Context
 ) -> InvoicePage:
     with context.database.read() as session:
-        return queries.list_invoices(session, actor=actor, query=query, now=context.clock.now())
+        return invoice_list.list_invoices(
+            session, actor=actor, query=query, now=context.clock.now()
+        )
 
 
 @router.get("/summary")

@@ -1,9 +1,12 @@
 """Which billing records a collector may use. An administrator may use all of them."""
 
-from sqlalchemy import ColumnElement, exists, or_, select, true
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, or_, select, true
+from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
+from sambung.billing.queries.columns import exclude_from_index
 from sambung.errors import NotFoundError
 from sambung.lookups import get_entity
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice
@@ -12,7 +15,7 @@ from sambung.models.user import Role
 
 
 def build_owner_condition(
-    actor: Actor, *owner_columns: InstrumentedAttribute[str] | InstrumentedAttribute[str | None]
+    actor: Actor, *owner_columns: SQLColumnExpression[Any]
 ) -> ColumnElement[bool]:
     """Match every row for an administrator, or else rows with `actor` in an owner column."""
     if actor.role is Role.ADMIN:
@@ -45,7 +48,7 @@ def get_invoiceable_subscriber(
     subscriber = get_entity(session, Subscriber, subscriber_id)
     has_current_invoice = exists().where(
         Invoice.subscriber_id == subscriber_id,
-        Invoice.collector_id == actor.id,
+        exclude_from_index(Invoice.collector_id) == actor.id,
         or_(Invoice.period >= current_period, Invoice.status.in_(OUTSTANDING_STATUSES)),
     )
     is_allowed = (

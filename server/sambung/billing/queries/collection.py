@@ -4,11 +4,15 @@ from collections import defaultdict
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import and_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sambung.billing.cash import get_cash_balance
-from sambung.billing.queries.columns import build_day_condition, fetch_amount_total
+from sambung.billing.queries.columns import (
+    build_day_condition,
+    exclude_from_index,
+    fetch_amount_total,
+)
 from sambung.billing.queries.invoices import OLDEST_INVOICE_FIRST
 from sambung.billing.queries.payments import IS_EFFECTIVE
 from sambung.billing.queries.totals import get_open_unapplied_total
@@ -50,13 +54,13 @@ def list_collection_accounts(
     session: Session, *, collector_id: str, query: PageQuery
 ) -> CollectionAccountPage:
     """Page by subscriber id, which no edit changes, so that a download skips no subscriber."""
-    is_collectable = and_(
-        Invoice.collector_id == collector_id, Invoice.status.in_(OUTSTANDING_STATUSES)
+    is_outstanding = Invoice.status.in_(OUTSTANDING_STATUSES)
+    debtor_ids = select(Invoice.subscriber_id).where(
+        Invoice.collector_id == collector_id, is_outstanding
     )
-    has_invoice = select(Invoice.id).where(Invoice.subscriber_id == Subscriber.id, is_collectable)
     subscribers, next_cursor = fetch_page(
         session,
-        select(*SUBSCRIBER_COLUMNS).where(has_invoice.exists()),
+        select(*SUBSCRIBER_COLUMNS).where(Subscriber.id.in_(debtor_ids)),
         query,
         sort_key=[Subscriber.id],
     )
@@ -65,7 +69,8 @@ def list_collection_accounts(
     invoices_by_subscriber_id = defaultdict(list)
     for invoice in session.execute(
         select(*INVOICE_COLUMNS, Invoice.subscriber_id, Invoice.created_at)
-        .where(Invoice.subscriber_id.in_(subscriber_ids), is_collectable)
+        .where(Invoice.subscriber_id.in_(subscriber_ids), is_outstanding)
+        .where(exclude_from_index(Invoice.collector_id) == collector_id)
         .order_by(*OLDEST_INVOICE_FIRST)
     ):
         invoices_by_subscriber_id[invoice.subscriber_id].append(invoice)
@@ -74,6 +79,9 @@ def list_collection_accounts(
     accounts = []
     for subscriber in subscribers:
         invoices = invoices_by_subscriber_id[subscriber.id]
+        if not invoices:
+            # On PostgreSQL, a payment can commit between the two queries.
+            continue
         visit = last_visit_by_subscriber_id.get(subscriber.id)
         if visit and all(visit.visited_at < invoice.created_at for invoice in invoices):
             visit = None

@@ -4,7 +4,7 @@ from datetime import date, datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Label, Select, and_, func, select
+from sqlalchemy import ColumnElement, Label, Select, Text, and_, cast, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from sambung.billing.schemas.common import AmountTotal
@@ -16,6 +16,14 @@ Statement = Select[*tuple[Any, ...]]
 
 def select_user_name(user_id: InstrumentedAttribute[Any], label: str) -> Label[str]:
     return select(User.display_name).where(User.id == user_id).scalar_subquery().label(label)
+
+
+def exclude_from_index(column: InstrumentedAttribute[Any]) -> ColumnElement[str]:
+    """Stop SQLite from searching an index by `column`, so that it uses a more selective one.
+
+    Without statistics, it cannot know that a subscriber has far fewer rows than a collector.
+    """
+    return cast(column, Text)
 
 
 def build_day_condition(

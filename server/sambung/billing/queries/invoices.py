@@ -1,29 +1,24 @@
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, select
+from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
 from sambung.billing.local_dates import get_company_date
 from sambung.billing.queries.access import build_owner_condition
-from sambung.billing.queries.columns import select_user_name
+from sambung.billing.queries.columns import exclude_from_index, select_user_name
 from sambung.billing.queries.payments import list_matching_payments
 from sambung.billing.queries.visits import list_recent_visits
 from sambung.billing.restore_requests import has_pending_restore
 from sambung.billing.schemas.invoices import (
     InvoiceDetail,
-    InvoicePage,
-    InvoiceQuery,
     InvoiceResponse,
 )
 from sambung.errors import NotFoundError
-from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, InvoiceStatus, Payment
+from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, Payment
 from sambung.models.subscriber import Subscriber
-from sambung.pagination import fetch_page
-from sambung.subscribers.search import build_search_condition
 
-MAX_SEARCH_ID_COUNT = 100
 OLDEST_INVOICE_FIRST = (Invoice.due_date, Invoice.id)
 INVOICE_ROWS = select(
     *Invoice.__table__.columns,
@@ -43,69 +38,13 @@ def get_invoice_fields(row: Row[*tuple[Any, ...]], today: date) -> dict[str, Any
     }
 
 
-def list_queried_statuses(query: InvoiceQuery) -> list[InvoiceStatus]:
-    if query.status is None:
-        statuses = list(InvoiceStatus)
-    elif query.status == "outstanding":
-        statuses = list(OUTSTANDING_STATUSES)
-    else:
-        statuses = [InvoiceStatus(query.status)]
-    return [status for status in statuses if not query.overdue or status in OUTSTANDING_STATUSES]
-
-
-def build_invoice_search_condition(session: Session, search: str) -> ColumnElement[bool]:
-    """Look up a rare term's invoices by subscriber; for a common term, filter the sorted scan."""
-    is_match = build_search_condition(search)
-    subscriber_ids = session.scalars(
-        select(Subscriber.id).where(is_match).limit(MAX_SEARCH_ID_COUNT + 1)
-    ).all()
-    if len(subscriber_ids) > MAX_SEARCH_ID_COUNT:
-        return is_match
-    return Invoice.subscriber_id.in_(subscriber_ids)
-
-
-def list_invoices(
-    session: Session, *, actor: Actor, query: InvoiceQuery, now: datetime
-) -> InvoicePage:
-    today = get_company_date(session, now)
-    # Naming the statuses, even all four, lets the status indexes supply the sort order.
-    conditions = [
-        build_owner_condition(actor, Invoice.collector_id),
-        Invoice.status.in_(list_queried_statuses(query)),
-    ]
-    if query.month is not None:
-        conditions.append(Invoice.period == query.month)
-    if query.subscriber_id is not None:
-        conditions.append(Invoice.subscriber_id == query.subscriber_id)
-    if query.collector_id is not None:
-        conditions.append(Invoice.collector_id == query.collector_id)
-    if query.unassigned:
-        conditions.append(Invoice.collector_id.is_(None))
-    if query.overdue:
-        conditions.append(Invoice.due_date < today)
-    if query.reminded is not None:
-        conditions.append(Invoice.reminded_at.is_not(None) == query.reminded)
-    if query.search:
-        conditions.append(build_invoice_search_condition(session, query.search))
-    rows, next_cursor = fetch_page(
-        session,
-        INVOICE_ROWS.where(*conditions),
-        query,
-        sort_key=[Invoice.period, Invoice.id],
-        descending=True,
-    )
-    return InvoicePage(
-        items=[get_invoice_fields(row, today) for row in rows], next_cursor=next_cursor
-    )
-
-
 def list_outstanding_invoices(
     session: Session, *, actor: Actor, subscriber_id: str, today: date
 ) -> list[InvoiceResponse]:
     statement = INVOICE_ROWS.where(
         Invoice.subscriber_id == subscriber_id,
         Invoice.status.in_(OUTSTANDING_STATUSES),
-        build_owner_condition(actor, Invoice.collector_id),
+        build_owner_condition(actor, exclude_from_index(Invoice.collector_id)),
     )
     rows = session.execute(statement.order_by(*OLDEST_INVOICE_FIRST))
     return [InvoiceResponse(**get_invoice_fields(row, today)) for row in rows]

@@ -6,6 +6,7 @@ from sambung.billing.queries.access import build_owner_condition
 from sambung.billing.queries.columns import (
     build_day_condition,
     build_month_condition,
+    exclude_from_index,
     fetch_amount_total,
     select_user_name,
 )
@@ -76,7 +77,10 @@ def list_matching_payments(
 def build_payment_conditions(
     session: Session, *, actor: Actor, query: PaymentFilter
 ) -> list[ColumnElement[bool]]:
-    conditions = [build_owner_condition(actor, Payment.collected_by)]
+    collected_by = Payment.collected_by.expression
+    if query.subscriber_id is not None or query.unverified:
+        collected_by = exclude_from_index(Payment.collected_by)
+    conditions = [build_owner_condition(actor, collected_by)]
     if query.date is not None:
         conditions.append(
             build_day_condition(Payment.collected_at, query.date, get_time_zone(session))
@@ -88,7 +92,7 @@ def build_payment_conditions(
     if query.method is not None:
         conditions.append(Payment.method == query.method)
     if query.collected_by is not None:
-        conditions.append(Payment.collected_by == query.collected_by)
+        conditions.append(collected_by == query.collected_by)
     if query.subscriber_id is not None:
         invoice_ids = select(Invoice.id).where(Invoice.subscriber_id == query.subscriber_id)
         conditions.append(Payment.invoice_id.in_(invoice_ids.correlate(None)))
