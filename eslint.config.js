@@ -37,7 +37,7 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
     rules: {
       // TypeScript checks these, and much faster.
       'import/namespace': 'off',

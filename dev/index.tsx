@@ -1,9 +1,10 @@
 /** The browser preview: the real app, with fakes in place of the phone's services. */
-import { App } from '@/app/App';
-import { type Runtime, startRuntime } from '@/app/runtime';
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
+
+import { App } from '@/app/App';
+import { type Runtime, startRuntime } from '@/app/runtime';
 
 import { type BrowserDevice, createBrowserDevice } from './fakes/browser/createBrowserDevice';
 

@@ -42,7 +42,7 @@ const { result } = concurrently(
     {
       name: 'metro',
       command: `expo start --dev-client --port ${options['metro-port']}`,
-      env: { ...EXPO_ENVIRONMENT, SAMBUNG_SERVER_URL: serverUrl },
+      env: EXPO_ENVIRONMENT,
     },
     {
       name: 'preview',

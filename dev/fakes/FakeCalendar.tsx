@@ -1,7 +1,8 @@
-import { createStyleHook, radius, TOUCH_TARGET_SIZE, typography } from '@/theme';
 import type { Moment } from 'moment';
 import { useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
+
+import { createStyleHook, radius, TOUCH_TARGET_SIZE, typography } from '@/theme';
 
 const DAYS_PER_WEEK = 7;
 const WEEK_COUNT = 6;

@@ -1,8 +1,9 @@
-import type { DatePickerProps } from '@/services/device/types';
-import { createStyleHook, radius, spacing, TOUCH_TARGET_SIZE, typography } from '@/theme';
 import moment, { type Moment } from 'moment';
 import { useState } from 'react';
 import { Modal, Pressable, Text, TextInput, View } from 'react-native';
+
+import type { DatePickerProps } from '@/services/device/types';
+import { createStyleHook, radius, spacing, TOUCH_TARGET_SIZE, typography } from '@/theme';
 
 import { FakeCalendar } from './FakeCalendar';
 

@@ -14,6 +14,7 @@ from dev.server.clock import FakeRunningClock
 from dev.server.controls import create_control_router
 from dev.server.demo.dataset import DemoScale
 from dev.server.demo.seed import seed_administrator, seed_demo_isp
+from dev.server.fake_phones import start_fake_phones
 from dev.server.fake_routers import start_fake_routers
 from sambung.app import create_app
 from sambung.config import Config
@@ -42,6 +43,7 @@ def serve(arguments: argparse.Namespace, data_directory: Path) -> None:
         seed_administrator(context)
     else:
         seed_demo_isp(context, DemoScale())
+        start_fake_phones(context)
 
     app = create_app(context)
     app.include_router(create_control_router(context, clock))

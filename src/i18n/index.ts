@@ -22,6 +22,7 @@ void i18next.use(initReactI18next).init({
   // Values are rendered as text, never as markup.
   interpolation: { escapeValue: false },
 });
+i18next.services.formatter?.add('wholeMinutes', seconds => String(Math.ceil(seconds / 60)));
 moment.locale('en');
 
 export const i18n = i18next;

@@ -1,8 +1,9 @@
-import type { Coordinates } from '@/services/device/location';
-import type { MapProps } from '@/services/device/map';
 import { useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
+
+import type { Coordinates } from '@/services/device/location';
+import type { MapProps } from '@/services/device/map';
 
 import { fitCamera, panCamera, type Point, projectCoordinates, type Size } from './camera';
 import { MapTiles } from './MapTiles';

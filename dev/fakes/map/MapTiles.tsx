@@ -1,5 +1,6 @@
-import { useTheme } from '@/theme';
 import { G, Path, Rect } from 'react-native-svg';
+
+import { useTheme } from '@/theme';
 
 import type { Point, Size } from './camera';
 

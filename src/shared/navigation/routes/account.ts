@@ -3,5 +3,6 @@ export type AccountRoutes = {
   ChangePassword: undefined;
   Company: undefined;
   StaffList: undefined;
-  StaffForm: { userId?: string } | undefined;
+  StaffDetail: { userId: string };
+  StaffForm: { userId: string } | undefined;
 };
