@@ -18,7 +18,7 @@ def select_user_name(user_id: InstrumentedAttribute[Any], label: str) -> Label[s
     return select(User.display_name).where(User.id == user_id).scalar_subquery().label(label)
 
 
-def exclude_from_index(column: InstrumentedAttribute[Any]) -> ColumnElement[str]:
+def exclude_from_index(column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
     """Stop SQLite from searching an index by `column`, so that it uses a more selective one.
 
     Without statistics, it cannot know that a subscriber has far fewer rows than a collector.
