@@ -4,4 +4,8 @@ export type RouterRoutes = {
   RouterList: { status: RouterStatus } | undefined;
   RouterDetail: { routerId: string };
   RouterForm: { routerId: string } | undefined;
+  RouterOutages: { routerId: string };
+  RouterMismatches: { routerId: string };
+  PppSecretForm: { subscriberId: string };
+  PppProfileForm: { subscriberId: string };
 };
