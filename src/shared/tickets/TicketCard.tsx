@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TicketSummary } from '@/services/api';
-import { formatRelativeTime, formatTimeOrDateTime } from '@/shared/format/dates';
+import { formatRelativeTime } from '@/shared/format/dates';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
-import { Badge } from '@/shared/ui/Badge';
 import { Button, type ButtonProps } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
@@ -14,14 +13,14 @@ import { Text } from '@/shared/ui/Text';
 import { spacing } from '@/theme';
 
 import { describeTicket, getTicketSubjectName } from './describeTicket';
-import { TicketPriorityBadge } from './TicketPriorityBadge';
-import { TicketStatusBadge } from './TicketStatusBadge';
-import { isUnfinished } from './ticketStatuses';
+import { TicketBadges } from './TicketBadges';
 
 interface TicketCardProps {
   ticket: TicketSummary;
   /** Replaces the age after the subscriber's name, and the assignee at the bottom right. */
   caption?: string;
+  /** A short text above the badges, such as the resolution note. */
+  note?: string;
   /** Follows the status and priority. */
   badge?: ReactNode;
   /** A link at the bottom right, in place of the assignee. */
@@ -49,16 +48,13 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
         {...describeTicket(ticket, getTicketSubjectName(ticket), age)}
         trailing={isSelected !== undefined && <Icon name={checkboxIcon} size={24} color="link" />}
       />
+      {props.note ? (
+        <Text variant="caption" color="text" numberOfLines={2}>
+          {props.note}
+        </Text>
+      ) : null}
       <Row wrap style={[styles.badges, action && styles.besideAction]}>
-        <TicketStatusBadge status={ticket.status} />
-        {isUnfinished(ticket.status) && <TicketPriorityBadge priority={ticket.priority} />}
-        {isUnfinished(ticket.status) && ticket.scheduledAt ? (
-          <Badge
-            tone="neutral"
-            icon="calendar-clock-outline"
-            label={formatTimeOrDateTime(ticket.scheduledAt)}
-          />
-        ) : null}
+        <TicketBadges ticket={ticket} />
         {props.badge}
         {!action && (
           <View style={styles.caption}>

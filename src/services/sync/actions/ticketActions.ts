@@ -2,6 +2,7 @@ import { i18n } from '@/i18n';
 import type {
   SubscriberPinUpdate,
   SubscriberResponse,
+  TicketCreate,
   TicketDetail,
   TicketNoteRequest,
   TicketPhotoRequest,
@@ -10,13 +11,17 @@ import type {
 
 import type { ActionDefinitions, ActionDescription } from '../actionDefinition';
 
-interface TicketReference {
+export interface TicketReference {
   ticketId: string;
   ticketNumber: number;
   ticketTitle: string;
 }
 
 export type TicketActionTypes = {
+  ticketCreation: {
+    payload: { subscriberName: string; ticket: Omit<TicketCreate, 'capturedAt'> };
+    response: TicketDetail;
+  };
   ticketStatus: {
     payload: TicketReference & Omit<TicketStatusRequest, 'capturedAt'>;
     response: TicketDetail;
@@ -43,6 +48,15 @@ function describeTicketAction(
 }
 
 export const ticketActions: ActionDefinitions<TicketActionTypes> = {
+  ticketCreation: {
+    tags: ['tickets'],
+    describe: ({ subscriberName, ticket }) => ({
+      title: i18n.t('tickets.form.addTitle'),
+      subject: subscriberName,
+      content: ticket.description,
+    }),
+    send: ({ ticket }, client) => client.submit<TicketCreate>({ url: '/tickets', body: ticket }),
+  },
   ticketStatus: {
     tags: ['tickets'],
     describe: payload =>

@@ -5,5 +5,6 @@ export type TicketRoutes = {
   TicketList: { title: string; filters: ListTicketsApiArg };
   TicketDetail: { ticketId: string };
   TicketForm: { subscriber?: Selection; router?: Selection } | undefined;
+  TicketEdit: { ticketId: string };
   TicketReport: undefined;
 };

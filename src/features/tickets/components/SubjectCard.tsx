@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TicketDetail, TicketSubscriber } from '@/services/api';
+import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { ContactActions } from '@/shared/contact/ContactActions';
+import { EMPTY_VALUE } from '@/shared/format/text';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
+import { Card } from '@/shared/ui/Card';
+import { Icon } from '@/shared/ui/Icon';
+import { Avatar } from '@/shared/ui/IconSquare';
+import { Column } from '@/shared/ui/Layout';
+import { ListGroup, ListRow, Summary } from '@/shared/ui/ListRow';
+import { Stats } from '@/shared/ui/Stats';
+
+/** The subscriber or router that the ticket is about. */
+export function SubjectCard({ ticket }: { ticket: TicketDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isAdministrator = useCurrentUser().role === 'admin';
+  const { subscriber, routerId, routerName } = ticket;
+  if (subscriber) return <SubscriberCard subscriber={subscriber} canOpen={isAdministrator} />;
+  if (!routerId) return null;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="router-network"
+        tone="info"
+        title={routerName ?? ''}
+        subtitle={t('tickets.fields.router')}
+        onPress={
+          isAdministrator ? () => navigation.navigate('RouterDetail', { routerId }) : undefined
+        }
+      />
+    </ListGroup>
+  );
+}
+
+interface SubscriberCardProps {
+  subscriber: TicketSubscriber;
+  canOpen: boolean;
+}
+
+function SubscriberCard({ subscriber, canOpen }: SubscriberCardProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isLink = canOpen && !subscriber.deleted;
+  const openSubscriber = () =>
+    navigation.navigate('SubscriberDetail', { subscriberId: subscriber.id });
+  return (
+    <Card
+      onPress={isLink ? openSubscriber : undefined}
+      footer={
+        <Column gap="md">
+          <Stats
+            items={[
+              { label: t('tickets.site.plan'), value: subscriber.planName },
+              { label: t('tickets.site.odp'), value: subscriber.odp || EMPTY_VALUE },
+            ]}
+          />
+          <ContactActions phone={subscriber.phone} destination={subscriber} />
+        </Column>
+      }
+    >
+      <Summary
+        leading={<Avatar name={subscriber.name} />}
+        title={subscriber.name}
+        subtitle={subscriber.address}
+        trailing={
+          subscriber.status === 'active' ? (
+            isLink && <Icon name="chevron-right" color="secondaryText" />
+          ) : (
+            <SubscriberStatusBadge status={subscriber.status} />
+          )
+        }
+      />
+    </Card>
+  );
+}

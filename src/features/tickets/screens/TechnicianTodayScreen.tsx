@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { EMPTY_VALUE } from '@/shared/format/text';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { SyncBanner } from '@/shared/sync/SyncBanner';
+import { Hero, HeroTiles } from '@/shared/ui/Hero';
+import { Column } from '@/shared/ui/Layout';
+import { QueryFallback } from '@/shared/ui/QueryContent';
+import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
+import { Section } from '@/shared/ui/Section';
+
+import { CurrentJobCard } from '../components/CurrentJobCard';
+import { NoTasks } from '../components/NoTasks';
+import { TaskCard } from '../components/TaskCard';
+import { useActiveTasks } from '../hooks/useActiveTasks';
+import { findCurrentJob, isStarted } from '../ticketRules';
+
+const MAX_OTHER_TASK_COUNT = 10;
+
+export function TechnicianTodayScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const user = useCurrentUser();
+  const { query, unfinishedTickets, position, now } = useActiveTasks();
+  const currentJob = findCurrentJob(unfinishedTickets, now);
+  const otherTickets = unfinishedTickets.filter(ticket => ticket !== currentJob);
+
+  function openTasks(segment: 'active' | 'history') {
+    navigation.navigate('Tabs', { screen: 'Tasks', params: { segment } });
+  }
+
+  const tiles = [
+    {
+      label: t('tickets.today.toDo'),
+      value: query.data?.toDoCount ?? EMPTY_VALUE,
+      onPress: () => openTasks('active'),
+    },
+    { label: t('tickets.today.resolvedToday'), value: query.data?.resolvedTodayCount ?? EMPTY_VALUE },
+    {
+      label: t('tickets.today.thisMonth'),
+      value: query.data?.resolvedThisMonthCount ?? EMPTY_VALUE,
+      onPress: () => openTasks('history'),
+    },
+  ];
+
+  return (
+    <Screen>
+      <ScrollContent
+        onRefresh={query.refetch}
+        hero={
+          <Hero name={user.displayName} subtitle={t('common.roles.technician')}>
+            <HeroTiles items={tiles} />
+          </Hero>
+        }
+      >
+        <SyncBanner query={query} />
+        {!query.data && <QueryFallback query={query} />}
+        {query.data && unfinishedTickets.length === 0 && <NoTasks />}
+        {currentJob && (
+          <Section
+            title={t(isStarted(currentJob.status) ? 'tickets.today.currentJob' : 'tickets.today.upNext')}
+          >
+            <CurrentJobCard key={currentJob.id} ticket={currentJob} position={position} />
+          </Section>
+        )}
+        {otherTickets.length > 0 && (
+          <Section
+            title={t(currentJob ? 'tickets.today.otherTasks' : 'tickets.today.laterTasks')}
+            action={{ label: t('tickets.today.allTasks'), onPress: () => openTasks('active') }}
+          >
+            <Column gap="sm">
+              {otherTickets.slice(0, MAX_OTHER_TASK_COUNT).map(ticket => (
+                <TaskCard key={ticket.id} ticket={ticket} position={position} now={now} />
+              ))}
+            </Column>
+          </Section>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

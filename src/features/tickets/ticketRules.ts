@@ -1,0 +1,59 @@
+import moment from 'moment';
+
+import type { TicketPriority, TicketStatus, TicketSummary, TicketType } from '@/services/api';
+
+export const TICKET_TYPES: TicketType[] = ['complaint', 'installation', 'maintenance'];
+export const TICKET_PRIORITIES: TicketPriority[] = ['low', 'normal', 'high'];
+export const MAX_PHOTO_COUNT = 5;
+export const MIN_RESOLUTION_NOTE_LENGTH = 10;
+
+/** The statuses that an assignee moves a ticket through, in order. */
+export const WORK_STEPS = ['assigned', 'on_the_way', 'in_progress', 'resolved'] as const;
+
+/** The status that the assignee may set next, if any. */
+export function getNextStatus(status: TicketStatus): TicketStatus | undefined {
+  const index = WORK_STEPS.findIndex(step => step === status);
+  return index === -1 ? undefined : WORK_STEPS[index + 1];
+}
+
+export function isStarted(status: TicketStatus): boolean {
+  return status === 'on_the_way' || status === 'in_progress';
+}
+
+export function isUnseen(ticket: TicketSummary): boolean {
+  return ticket.status === 'assigned' && ticket.seenAt === null;
+}
+
+function compareUpdateTimes(first: TicketSummary, second: TicketSummary): number {
+  return Date.parse(first.updatedAt) - Date.parse(second.updatedAt);
+}
+
+function compareUrgency(first: TicketSummary, second: TicketSummary): number {
+  const priorityDifference =
+    TICKET_PRIORITIES.indexOf(second.priority) - TICKET_PRIORITIES.indexOf(first.priority);
+  return priorityDifference || compareUpdateTimes(first, second);
+}
+
+/**
+ * Returns the started ticket that changed last. Without one, returns the assigned ticket of the
+ * highest priority that has waited longest, ignoring appointments over an hour after `now`.
+ */
+export function findCurrentJob<Ticket extends TicketSummary>(
+  tickets: Ticket[],
+  now: number,
+): Ticket | undefined {
+  const startedTickets = tickets.filter(ticket => isStarted(ticket.status));
+  if (startedTickets.length > 0) return startedTickets.sort(compareUpdateTimes).at(-1);
+
+  const latestDueTime = moment(now).add(1, 'hour');
+  return tickets
+    .filter(ticket => ticket.status === 'assigned')
+    .filter(ticket => !ticket.scheduledAt || latestDueTime.isSameOrAfter(ticket.scheduledAt))
+    .sort(compareUrgency)[0];
+}
+
+/** The half-open bounds of `period` (`YYYY-MM`) in the phone's time zone. */
+export function getMonthBounds(period: string): { startAt: string; endAt: string } {
+  const start = moment(period, 'YYYY-MM');
+  return { startAt: start.toISOString(), endAt: start.clone().add(1, 'month').toISOString() };
+}
