@@ -77,7 +77,8 @@ export function createPendingEntry(
     isPending: true,
   };
   if (action.kind === 'ticketPhoto') return { ...entry, kind: 'photo_added' };
-  if (action.kind === 'ticketNote') return { ...entry, kind: 'note_added', text: action.payload.text };
+  if (action.kind === 'ticketNote')
+    return { ...entry, kind: 'note_added', text: action.payload.text };
   const { status, resolutionNote, reason } = action.payload;
   const kind = status === 'assigned' ? 'handed_back' : 'status_changed';
   return { ...entry, kind, status, text: resolutionNote ?? reason ?? '' };

@@ -15,7 +15,11 @@ export function TicketBadges({ ticket }: { ticket: TicketSummary }) {
       <TicketStatusBadge status={status} />
       <TicketPriorityBadge priority={priority} />
       {scheduledAt ? (
-        <Badge tone="neutral" icon="calendar-clock-outline" label={formatTimeOrDateTime(scheduledAt)} />
+        <Badge
+          tone="neutral"
+          icon="calendar-clock-outline"
+          label={formatTimeOrDateTime(scheduledAt)}
+        />
       ) : null}
     </>
   );

@@ -63,7 +63,12 @@ export function ReviewButtons({ ticket }: TicketActionProps) {
   const { confirmClosing, confirmReopening } = useStatusDialogs(ticket);
   return (
     <Row gap="md">
-      <Button grow variant="neutral" label={t('tickets.reopen.action')} onPress={confirmReopening} />
+      <Button
+        grow
+        variant="neutral"
+        label={t('tickets.reopen.action')}
+        onPress={confirmReopening}
+      />
       <Button grow icon="check-all" label={t('tickets.close.action')} onPress={confirmClosing} />
     </Row>
   );

@@ -29,7 +29,10 @@ export function CurrentJobCard({ ticket, position }: CurrentJobCardProps) {
   const navigation = useAppNavigation();
   const openLink = useOpenLink();
   const navigationUrl = ticket.subscriber && buildNavigationUrl(ticket.subscriber);
-  const location = joinDetails(ticket.subscriber?.address, formatTaskDistance({ ticket, position }));
+  const location = joinDetails(
+    ticket.subscriber?.address,
+    formatTaskDistance({ ticket, position }),
+  );
   return (
     <Card
       onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}

@@ -50,6 +50,11 @@ function StepBar({ isFilled }: { isFilled: boolean }) {
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
   step: { flexGrow: 1, flexShrink: 1, minWidth: '20%', gap: spacing.xs + 2 },
-  track: { height: 5, borderRadius: radius.pill, backgroundColor: colors.track, overflow: 'hidden' },
+  track: {
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.track,
+    overflow: 'hidden',
+  },
   fill: { flex: 1, transformOrigin: 'left', backgroundColor: tones.brand.graphic },
 }));

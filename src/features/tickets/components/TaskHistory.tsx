@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { type TicketHistorySummary, type TicketSummary, useGetTicketHistorySummaryQuery } from '@/services/api';
+import {
+  type TicketHistorySummary,
+  type TicketSummary,
+  useGetTicketHistorySummaryQuery,
+} from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { formatDate, formatDuration } from '@/shared/format/dates';
 import { EMPTY_VALUE, joinDetails } from '@/shared/format/text';

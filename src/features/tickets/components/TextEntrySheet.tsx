@@ -21,7 +21,13 @@ interface TextEntrySheetProps {
 }
 
 /** Asks for one text, and closes itself once `onSubmit` has resolved. */
-export function TextEntrySheet({ label, hint, limits, suggestions, ...props }: TextEntrySheetProps) {
+export function TextEntrySheet({
+  label,
+  hint,
+  limits,
+  suggestions,
+  ...props
+}: TextEntrySheetProps) {
   const form = useAppForm({
     schema: z.object({ text: textRule(limits) }),
     defaultValues: { text: '' },

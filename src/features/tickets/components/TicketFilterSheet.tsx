@@ -35,7 +35,12 @@ export function TicketFilterSheet({ filters, onApply, onClose }: TicketFilterShe
       onClose={onClose}
       footer={
         <Row gap="md">
-          <Button grow variant="neutral" label={t('common.reset')} onPress={() => applyFilters({})} />
+          <Button
+            grow
+            variant="neutral"
+            label={t('common.reset')}
+            onPress={() => applyFilters({})}
+          />
           <Button grow label={t('common.apply')} onPress={() => applyFilters(draft)} />
         </Row>
       }

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TicketDetail } from '@/services/api';
-import { formatDuration, formatLongDate, formatTime, formatTimeOrDateTime } from '@/shared/format/dates';
+import {
+  formatDuration,
+  formatLongDate,
+  formatTime,
+  formatTimeOrDateTime,
+} from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { TicketPriorityBadge } from '@/shared/tickets/TicketPriorityBadge';

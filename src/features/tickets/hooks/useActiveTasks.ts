@@ -1,5 +1,6 @@
 import { useOfflineData } from '@/services/offline/useOfflineData';
 import { useNow } from '@/shared/hooks/useNow';
+import { useCurrentPosition } from '@/shared/location/useCurrentPosition';
 import { isUnfinished } from '@/shared/tickets/ticketStatuses';
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -12,7 +13,7 @@ export function useActiveTasks() {
     query,
     unfinishedTickets: tickets.filter(ticket => isUnfinished(ticket.status)),
     resolvedTickets: tickets.filter(ticket => ticket.status === 'resolved'),
-    position: null,
+    position: useCurrentPosition(),
     now: useNow(CLOCK_INTERVAL_MS),
   };
 }

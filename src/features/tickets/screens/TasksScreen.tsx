@@ -1,5 +1,5 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +29,10 @@ export function TasksScreen() {
         <>
           <SegmentedControl
             accessibilityLabel={t('common.tabs.Tasks')}
-            options={SEGMENTS.map(value => ({ value, label: t(`tickets.tasks.segments.${value}`) }))}
+            options={SEGMENTS.map(value => ({
+              value,
+              label: t(`tickets.tasks.segments.${value}`),
+            }))}
             value={segment}
             onChange={newSegment => tabNavigation.setParams({ segment: newSegment })}
           />
@@ -60,7 +63,8 @@ function TasksMenu() {
         {
           icon: 'ticket-account',
           title,
-          onPress: () => navigation.navigate('TicketList', { title, filters: { openedByMe: true } }),
+          onPress: () =>
+            navigation.navigate('TicketList', { title, filters: { openedByMe: true } }),
         },
       ]}
     />

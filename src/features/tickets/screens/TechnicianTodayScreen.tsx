@@ -37,7 +37,10 @@ export function TechnicianTodayScreen() {
       value: query.data?.toDoCount ?? EMPTY_VALUE,
       onPress: () => openTasks('active'),
     },
-    { label: t('tickets.today.resolvedToday'), value: query.data?.resolvedTodayCount ?? EMPTY_VALUE },
+    {
+      label: t('tickets.today.resolvedToday'),
+      value: query.data?.resolvedTodayCount ?? EMPTY_VALUE,
+    },
     {
       label: t('tickets.today.thisMonth'),
       value: query.data?.resolvedThisMonthCount ?? EMPTY_VALUE,
@@ -60,7 +63,9 @@ export function TechnicianTodayScreen() {
         {query.data && unfinishedTickets.length === 0 && <NoTasks />}
         {currentJob && (
           <Section
-            title={t(isStarted(currentJob.status) ? 'tickets.today.currentJob' : 'tickets.today.upNext')}
+            title={t(
+              isStarted(currentJob.status) ? 'tickets.today.currentJob' : 'tickets.today.upNext',
+            )}
           >
             <CurrentJobCard key={currentJob.id} ticket={currentJob} position={position} />
           </Section>

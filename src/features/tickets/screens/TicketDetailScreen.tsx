@@ -4,6 +4,7 @@ import type { TicketDetail } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { SyncBanner } from '@/shared/sync/SyncBanner';
+import { isFinal } from '@/shared/tickets/ticketStatuses';
 import { QueryContent, QueryGate } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
 
@@ -63,13 +64,22 @@ function TicketSections({ ticket }: { ticket: TicketDetail }) {
   const timeline = useTimeline(ticket);
   const { assigneeName, subscriber } = ticket;
   const isAssignee = ticket.assigneeId === user.id;
-  const siteDetails = subscriber && <SiteDetails subscriber={subscriber} />;
+  const siteDetails = subscriber && (
+    <SiteDetails
+      subscriber={subscriber}
+      canCorrectPin={isAssignee && !isFinal(ticket.status) && !subscriber.deleted}
+    />
+  );
   return (
     <>
       <TicketOverview ticket={ticket} timeline={timeline} />
       <ResolutionCard ticket={ticket} />
       {assigneeName && !isAssignee ? (
-        <AssigneeCard ticket={ticket} assigneeName={assigneeName} canManage={user.role === 'admin'} />
+        <AssigneeCard
+          ticket={ticket}
+          assigneeName={assigneeName}
+          canManage={user.role === 'admin'}
+        />
       ) : null}
       <SubjectCard ticket={ticket} />
       <TicketPhotos ticket={ticket} timeline={timeline} />

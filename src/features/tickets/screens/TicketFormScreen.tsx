@@ -31,7 +31,11 @@ export function TicketFormScreen({ route }: StackScreenProps<'TicketForm'>) {
   }
 
   return (
-    <FormScreen title={t('tickets.form.addTitle')} form={form} submitLabel={t('tickets.form.create')}>
+    <FormScreen
+      title={t('tickets.form.addTitle')}
+      form={form}
+      submitLabel={t('tickets.form.create')}
+    >
       {isAdministrator && (
         <SegmentedControl
           accessibilityLabel={t('tickets.form.subjectKind')}
