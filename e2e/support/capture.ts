@@ -25,7 +25,8 @@ const LAYOUT_SETTLE_MS = 200;
 
 /** Scales text like the phone's font setting. Icons, initials and tab labels do not scale. */
 function scaleFonts(fontScale: number) {
-  const selector = '[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *, [role="tab"] *)';
+  const selector =
+    '[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *, [role="tab"] *, [dir="auto"] *)';
   for (const element of document.querySelectorAll<HTMLElement>(selector)) {
     element.style.zoom = String(fontScale);
   }

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { Suspense, use } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -29,9 +29,7 @@ export function App({ device, runtime }: AppProps) {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <ErrorBoundary crashReporter={device.crashReporter}>
-            <Suspense fallback={<LaunchScreen />}>
-              <StartedApp runtime={runtime} />
-            </Suspense>
+            <RuntimeGate runtime={runtime} />
           </ErrorBoundary>
         </DeviceContext>
       </SafeAreaProvider>
@@ -39,8 +37,17 @@ export function App({ device, runtime }: AppProps) {
   );
 }
 
-function StartedApp({ runtime }: Pick<AppProps, 'runtime'>) {
-  const { store } = use(runtime);
+/** Waits in state, not in Suspense, which would hold the launch screen for at least 300 ms. */
+function RuntimeGate({ runtime }: Pick<AppProps, 'runtime'>) {
+  const [result, setResult] = useState<{ store?: Runtime['store']; error?: unknown }>({});
+  useEffect(() => {
+    runtime.then(setResult, error => setResult({ error }));
+  }, [runtime]);
+  if (result.error) throw result.error;
+  return result.store ? <StartedApp store={result.store} /> : <LaunchScreen />;
+}
+
+function StartedApp({ store }: Pick<Runtime, 'store'>) {
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };

@@ -1,3 +1,5 @@
 import type { FeatureRoutes } from '@/shared/navigation/types';
 
-export const dashboardRoutes: FeatureRoutes = { screens: {} };
+import { DashboardScreen } from './screens/DashboardScreen';
+
+export const dashboardRoutes: FeatureRoutes = { tabs: { Dashboard: DashboardScreen }, screens: {} };

@@ -37,7 +37,7 @@ export function Sheet({ title, onClose, hasList, hasInput, footer, children }: S
     >
       <GestureDetector gesture={swipeDown}>
         <Row collapsable={false} style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -67,7 +67,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   tall: { height: '88%' },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: {
     paddingHorizontal: spacing.lg,

@@ -103,7 +103,7 @@ export const account: Translation<typeof english> = {
       'Akun Sambung untuk {{name}}\nServer: {{address}}\nNama pengguna: {{username}}\nKata sandi: {{password}}',
   },
   staff: {
-    search: 'Nama, nama pengguna, atau HP',
+    search: 'Nama atau nomor HP',
     inactive: 'Nonaktif',
     lastSeen: 'aktif {{time}}',
     neverSeen: 'belum pernah masuk',

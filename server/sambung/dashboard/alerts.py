@@ -1,0 +1,62 @@
+"""What the administrator should act on."""
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from sambung.billing.queries import totals
+from sambung.dashboard.schemas import Alert, AlertKind
+from sambung.models.attendance import AttendanceRecord
+from sambung.models.router import Router, RouterStatus
+from sambung.models.subscriber import Subscriber, SubscriberStatus
+from sambung.models.ticket import Ticket, TicketStatus
+from sambung.routers.queries import select_router_rows
+
+
+def list_router_alerts(session: Session) -> list[Alert]:
+    statement = select_router_rows().where(Router.last_status == RouterStatus.OFFLINE)
+    return [
+        Alert(
+            kind=AlertKind.ROUTER_OFFLINE,
+            count=router.subscriber_count,
+            since=router.offline_since,
+            router_id=router.id,
+            router_name=router.name,
+        )
+        for router in session.execute(statement.order_by(Router.normalized_name))
+    ]
+
+
+def get_ticket_alert(session: Session, kind: AlertKind, status: TicketStatus) -> Alert:
+    waiting_since = func.min(func.coalesce(Ticket.resolved_at, Ticket.created_at))
+    count, since = session.execute(
+        select(func.count(), waiting_since).where(Ticket.status == status)
+    ).one()
+    return Alert(kind=kind, count=count, since=since)
+
+
+def count_unbilled_subscribers(session: Session, period: str) -> int:
+    if totals.is_period_billed(session, period):
+        return 0
+    return session.execute(
+        select(func.count()).where(
+            Subscriber.status == SubscriberStatus.ACTIVE, Subscriber.deleted_at.is_(None)
+        )
+    ).scalar_one()
+
+
+def list_alerts(session: Session, *, period: str) -> list[Alert]:
+    held_run = totals.find_held_run(session)
+    unapplied = totals.get_open_unapplied_total(session)
+    cash = totals.get_cash_to_remit(session)
+    review_count = session.scalar(select(func.count()).where(AttendanceRecord.needs_review))
+    candidates = [
+        Alert(kind=AlertKind.PENDING_RESTORES, count=totals.count_pending_restores(session)),
+        Alert(kind=AlertKind.ISOLATION_RUN_HELD, count=held_run.due_count if held_run else 0),
+        get_ticket_alert(session, AlertKind.UNASSIGNED_TICKETS, TicketStatus.OPEN),
+        Alert(kind=AlertKind.PERIOD_NOT_BILLED, count=count_unbilled_subscribers(session, period)),
+        Alert(kind=AlertKind.UNAPPLIED_PAYMENTS, count=unapplied.count, amount=unapplied.total),
+        get_ticket_alert(session, AlertKind.RESOLVED_TICKETS, TicketStatus.RESOLVED),
+        Alert(kind=AlertKind.CASH_TO_REMIT, count=cash.count, amount=cash.total),
+        Alert(kind=AlertKind.ATTENDANCE_TO_REVIEW, count=review_count),
+    ]
+    return [*list_router_alerts(session), *(alert for alert in candidates if alert.count > 0)]

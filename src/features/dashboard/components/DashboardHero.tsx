@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Dashboard } from '@/services/api';
+import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { formatLongDate, formatPeriod } from '@/shared/format/dates';
+import { formatRupiah } from '@/shared/format/money';
+import { useNow } from '@/shared/hooks/useNow';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { NotificationBell } from '@/shared/notifications/NotificationBell';
+import { Hero, HeroTiles } from '@/shared/ui/Hero';
+import { Icon } from '@/shared/ui/Icon';
+import { Column, Row } from '@/shared/ui/Layout';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+
+const DATE_UPDATE_INTERVAL_MS = 60_000;
+
+export function DashboardHero({ dashboard }: { dashboard?: Dashboard }) {
+  const { displayName } = useCurrentUser();
+  const now = useNow(DATE_UPDATE_INTERVAL_MS);
+  return (
+    <Hero name={displayName} subtitle={formatLongDate(now)} action={<NotificationBell />}>
+      {dashboard?.setup.subscribers && (
+        <>
+          <UnpaidSummary dashboard={dashboard} />
+          <StatusTiles dashboard={dashboard} />
+        </>
+      )}
+    </Hero>
+  );
+}
+
+function UnpaidSummary({ dashboard }: { dashboard: Dashboard }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { periodBilledTotal, periodPaidTotal } = dashboard;
+  // Rounded down, so that 100% means that nothing is left.
+  const percent = Math.floor((periodPaidTotal * 100) / periodBilledTotal);
+  const month = formatPeriod(dashboard.currentPeriod);
+  const progressLabel = t('dashboard.collected', { percent, month });
+  return (
+    <Column gap="sm">
+      <Touchable
+        onPress={() => navigation.navigate('InvoiceList', { filters: { status: 'outstanding' } })}
+      >
+        <Text variant="caption" color="heroSecondaryText">
+          {t('dashboard.unpaid', { count: dashboard.unpaidInvoiceCount })}
+        </Text>
+        <Row justify="space-between">
+          <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.2}>
+            {formatRupiah(dashboard.unpaidTotal)}
+          </Text>
+          <Icon name="chevron-right" color="onPrimary" />
+        </Row>
+      </Touchable>
+      {periodBilledTotal > 0 && (
+        <>
+          <ProgressBar tone="hero" fraction={percent / 100} label={progressLabel} />
+          <Text variant="caption" color="heroSecondaryText">
+            {progressLabel}
+          </Text>
+        </>
+      )}
+    </Column>
+  );
+}
+
+function StatusTiles({ dashboard }: { dashboard: Dashboard }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <HeroTiles
+      items={[
+        {
+          label: t('dashboard.staffCheckedIn'),
+          value: `${dashboard.staffCheckedInCount} / ${dashboard.staffCount}`,
+          onPress: () => navigation.navigate('AttendanceBoard', { filter: 'checked_in' }),
+        },
+        {
+          label: t('dashboard.routersOnline'),
+          value: `${dashboard.routersOnlineCount} / ${dashboard.routerCount}`,
+          onPress: () => navigation.navigate('RouterList'),
+        },
+      ]}
+    />
+  );
+}
