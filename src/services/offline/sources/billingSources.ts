@@ -4,7 +4,10 @@ import type {
   CollectionSummary,
   CompactInvoice,
 } from '@/services/api';
+import type { AppliedAction } from '@/services/sync/types';
+import { toLocalDate } from '@/shared/format/dates';
 
+import { advanceSummary, applyReminder, raisePaidTotal, toVisit } from './billingUpdates';
 import type { GetResource, OfflineSource } from '../sourceDefinition';
 
 const PAGE_SIZE = 200;
@@ -23,25 +26,30 @@ async function fetchAllAccounts(get: GetResource): Promise<CollectionAccount[]> 
   return accounts;
 }
 
-function addPayment(invoice: CompactInvoice, amount: number): CompactInvoice {
-  const paidTotal = invoice.paidTotal + amount;
-  return { ...invoice, paidTotal, status: paidTotal >= invoice.amount ? 'paid' : 'partial' };
+function applyToInvoice(invoice: CompactInvoice, action: AppliedAction): CompactInvoice {
+  if (action.kind === 'payment' && action.payload.invoiceId === invoice.id) {
+    return raisePaidTotal(invoice, invoice.paidTotal + action.payload.amount);
+  }
+  return applyReminder(invoice, action);
 }
 
+function applyToAccount(account: CollectionAccount, action: AppliedAction): CollectionAccount {
+  if (action.kind === 'visit') return { ...account, lastVisit: toVisit(action) };
+  return { ...account, invoices: account.invoices.map(invoice => applyToInvoice(invoice, action)) };
+}
+
+/** A paid invoice stays in its account until the next refresh, so that it still opens offline. */
 const collectionAccounts: OfflineSource<CollectionAccount[]> = {
   roles: ['collector'],
   tags: ['invoices', 'payments', 'isolation', 'subscribers'],
   fetch: fetchAllAccounts,
   applyAction(accounts, action) {
-    if (action.kind !== 'payment') return accounts;
-    const { subscriberId, invoiceId, amount } = action.payload;
-    return accounts.map(account => {
-      if (account.id !== subscriberId) return account;
-      const invoices = account.invoices.map(invoice =>
-        invoice.id === invoiceId ? addPayment(invoice, amount) : invoice,
-      );
-      return { ...account, invoices };
-    });
+    if (action.kind !== 'payment' && action.kind !== 'visit' && action.kind !== 'reminder') {
+      return accounts;
+    }
+    return accounts.map(account =>
+      account.id === action.payload.subscriberId ? applyToAccount(account, action) : account,
+    );
   },
 };
 
@@ -49,14 +57,18 @@ const collectionSummary: OfflineSource<CollectionSummary> = {
   roles: ['collector'],
   tags: ['cash', 'payments', 'settings'],
   fetch: get => get('/collection/summary'),
-  applyAction(summary, action) {
-    if (action.kind !== 'payment' && action.kind !== 'unappliedPayment') return summary;
+  applyAction(previousSummary, action) {
+    if (action.kind !== 'payment' && action.kind !== 'unappliedPayment') return previousSummary;
     const { amount, method } = action.payload;
+    const date = toLocalDate(action.createdAt);
+    const summary = advanceSummary(previousSummary, date);
+    const isEarlierDay = date < summary.date;
     return {
       ...summary,
-      collectedToday: summary.collectedToday + amount,
-      paymentCountToday: summary.paymentCountToday + 1,
+      collectedToday: summary.collectedToday + (isEarlierDay ? 0 : amount),
+      paymentCountToday: summary.paymentCountToday + (isEarlierDay ? 0 : 1),
       cashBalance: summary.cashBalance + (method === 'cash' ? amount : 0),
+      openUnappliedCount: summary.openUnappliedCount + (action.kind === 'payment' ? 0 : 1),
     };
   },
 };

@@ -1,5 +1,7 @@
 import { i18n } from '@/i18n';
 import type {
+  BilledSubscriber,
+  CompactInvoice,
   PaymentCreate,
   Receipt,
   ReminderCreate,
@@ -19,7 +21,11 @@ interface SubscriberReference {
   subscriberName: string;
 }
 
-type PaymentPayload = SubscriberReference & Omit<PaymentCreate, 'capturedAt' | 'proofUrl'>;
+interface PaymentPayload
+  extends SubscriberReference, Omit<PaymentCreate, 'capturedAt' | 'proofUrl'> {
+  /** The state before this payment, from which its receipt and its invoice open offline. */
+  snapshot: { subscriber: BilledSubscriber; invoice: CompactInvoice };
+}
 
 export type BillingActionTypes = {
   /** `photoUri` is the transfer's proof. */

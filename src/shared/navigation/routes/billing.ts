@@ -5,5 +5,10 @@ export type BillingRoutes = {
   InvoiceDetail: { invoiceId: string };
   /** Without `invoiceId`, it offers all of the subscriber's outstanding invoices. */
   RecordPayment: { subscriberId: string; invoiceId?: string };
-  Receipt: { paymentId: string };
+  /** A recorded payment, or the queued payments of one submission. */
+  Receipt: { paymentId: string } | { actionIds: string[] };
+  /** The collector's own payments, with those in the queue. */
+  PaymentList: undefined;
+  /** Steps through the subscribers who match `filters` and were not reminded. */
+  Reminders: { filters: ListInvoicesApiArg };
 };

@@ -1,0 +1,31 @@
+import type { CompactInvoice } from '@/services/api';
+import { PendingBadge } from '@/shared/sync/PendingBadge';
+import { Column } from '@/shared/ui/Layout';
+import { ListRow } from '@/shared/ui/ListRow';
+
+import { formatInvoiceProgress, formatInvoiceTitle, getOverdueDays } from './invoices';
+import { InvoiceStatusBadge } from './InvoiceStatusBadge';
+import { useHasPendingPayment } from './useHasPendingPayment';
+
+interface InvoiceRowProps {
+  invoice: CompactInvoice;
+  onPress?: () => void;
+}
+
+/** One invoice of a known subscriber, for a `ListGroup`. */
+export function InvoiceRow({ invoice, onPress }: InvoiceRowProps) {
+  const hasPendingPayment = useHasPendingPayment([invoice.id]);
+  return (
+    <ListRow
+      title={formatInvoiceTitle(invoice)}
+      subtitle={formatInvoiceProgress(invoice)}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <InvoiceStatusBadge status={invoice.status} isOverdue={getOverdueDays(invoice) > 0} />
+          {hasPendingPayment && <PendingBadge />}
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
