@@ -2,5 +2,63 @@ import type { tracking as english } from '../en/tracking';
 import type { Translation } from '../types';
 
 export const tracking: Translation<typeof english> = {
+  service: {
+    title: 'Lokasi Anda dibagikan',
+    body: 'Kantor melihat posisi Anda sampai Anda absen pulang.',
+  },
+  statusLine: {
+    sharing: 'lokasi dibagikan',
+    whileOpen: 'lokasi dibagikan saat aplikasi dibuka',
+    notSharing: 'lokasi tidak dibagikan',
+  },
+  startFailed: 'Lokasi belum bisa dibagikan. Sambung terus mencoba.',
+  access: {
+    undetermined: {
+      title: 'Absensi perlu lokasi Anda',
+      message:
+        'Sambung mencatat tempat Anda absen, dan membagikan lokasi ke kantor hanya sampai Anda absen pulang.',
+      warning: 'Lokasi tidak dibagikan karena Sambung belum diberi izin.',
+      action: 'Izinkan lokasi',
+    },
+    denied: {
+      title: 'Izin lokasi mati',
+      message:
+        'Absen masuk dan pulang mencatat posisi Anda, jadi perlu izin lokasi. Izinkan Sambung di pengaturan.',
+      warning: 'Lokasi tidak dibagikan karena izin lokasi mati.',
+      action: 'Buka pengaturan',
+    },
+    serviceOff: {
+      title: 'GPS mati',
+      message: 'Absen masuk dan pulang mencatat posisi Anda. Nyalakan lokasi di HP ini.',
+      warning: 'Lokasi tidak dibagikan karena GPS di HP ini mati.',
+      action: 'Nyalakan',
+    },
+    approximate: {
+      title: 'Lokasi Anda hanya perkiraan',
+      message:
+        'Anda bisa absen, tetapi kantor tidak melihat Anda di peta. Aktifkan lokasi akurat untuk Sambung di pengaturan.',
+      warning: 'Lokasi perkiraan terlalu kasar untuk dibagikan. Aktifkan lokasi akurat.',
+      action: 'Buka pengaturan',
+    },
+    backgroundDenied: {
+      title: 'Lokasi latar belakang mati',
+      message: 'Pilih “Izinkan sepanjang waktu” untuk Sambung di pengaturan.',
+      warning: 'Lokasi latar belakang mati. Pelacakan hanya berjalan saat aplikasi dibuka.',
+      action: 'Izinkan',
+    },
+  },
+  backgroundRequest: {
+    title: 'Tetap bagikan lokasi dari saku',
+    message:
+      'Sambung mengirim lokasi Anda ke kantor selama jam kerja, juga saat aplikasi ditutup, dan berhenti saat Anda absen pulang. Di layar berikutnya, pilih izinkan sepanjang waktu.',
+    confirm: 'Lanjut',
+    cancel: 'Nanti saja',
+  },
+  gap: {
+    title: 'Pembagian lokasi sempat terhenti',
+    message:
+      'Penghemat baterai mungkin menghentikan Sambung. Di pengaturannya, atur Baterai ke Tidak dibatasi dan izinkan Mulai otomatis jika ada. Jangan tutup paksa aplikasi selama bekerja.',
+    dismiss: 'Mengerti',
+  },
   errors: {},
 };
