@@ -1,0 +1,227 @@
+import { expect, logins, test as base } from '../support/fixtures';
+
+const TITLE = 'No internet, red LOS light';
+const TICKET_CARD = new RegExp(TITLE);
+const RESOLUTION_NOTE = 'Cable joined';
+const WORK_STATUSES = ['on_the_way', 'in_progress', 'resolved'];
+
+/** Creates a ticket and moves it on to `status`, as the technician's. Returns its API path. */
+type CreateTicket = (status: string, description?: string) => Promise<string>;
+
+const test = base.extend<{ createTicket: CreateTicket }>({
+  createTicket: async ({ adminApi, server }, provide) => {
+    const { user: technician } = await adminApi('POST', '/users', {
+      username: logins.technician,
+      displayName: 'Agus Pratama',
+      role: 'technician',
+      phone: '081234567890',
+      password: logins.password,
+    });
+    const plan = await adminApi('POST', '/plans', {
+      name: 'Home 20',
+      speedMbps: 20,
+      monthlyPrice: 200_000,
+    });
+    const subscriber = await adminApi('POST', '/subscribers', {
+      name: 'Siti Rahayu',
+      address: 'Jl. Melati No. 12',
+      planId: plan.id,
+    });
+    const technicianApi = await server.signIn(logins.technician);
+
+    async function createTicket(status: string, description = TITLE) {
+      const { id } = await adminApi('POST', '/tickets', {
+        subscriberId: subscriber.id,
+        type: 'complaint',
+        description,
+        assigneeId: status === 'open' ? null : technician.id,
+      });
+      const stepCount = WORK_STATUSES.indexOf(status === 'closed' ? 'resolved' : status) + 1;
+      for (const step of WORK_STATUSES.slice(0, stepCount)) {
+        const body = { status: step, resolutionNote: RESOLUTION_NOTE };
+        await technicianApi('POST', `/tickets/${id}/status`, body);
+      }
+      if (status === 'closed') await adminApi('POST', `/tickets/${id}/status`, { status });
+      return `/tickets/${id}`;
+    }
+
+    await provide(createTicket);
+  },
+});
+
+test('acceptance check 3: a ticket moves through its states', async ({
+  openPhone,
+  createTicket,
+  adminApi,
+}) => {
+  const ticketPath = await createTicket('open');
+  const [administrator, technician] = [await openPhone(), await openPhone()];
+  await administrator.signIn(logins.admin);
+  await technician.signIn(logins.technician);
+  await technician.openTab('Today');
+
+  await administrator.openTab('Tickets');
+  await administrator.expectAccessible();
+  await administrator.tap(/^Assign ticket/);
+  await administrator.tap(/Agus Pratama/);
+  await expect(administrator.getButton(/Assigned.*Not seen yet/)).toBeVisible();
+  await technician.tap('Next: On the way');
+  await technician.tap('Next: In progress');
+  await technician.expectAccessible();
+  await technician.tap('Next: Resolved');
+  await technician.fill('Resolution note', RESOLUTION_NOTE);
+  await technician.tap('Mark as resolved');
+
+  await expect(administrator.getButton(new RegExp(`${TITLE}.*Resolved`))).toBeVisible();
+  await expect
+    .poll(() => administrator.page.evaluate(() => window.fakeDevice.notifications.getShown()))
+    .toContainEqual(expect.objectContaining({ title: expect.stringMatching(/was resolved$/) }));
+  expect(await adminApi('GET', ticketPath)).toMatchObject({
+    status: 'resolved',
+    resolutionNote: RESOLUTION_NOTE,
+  });
+});
+
+test('acceptance check 4: resolving without a note is refused', async ({
+  phone,
+  createTicket,
+  adminApi,
+}) => {
+  const ticketPath = await createTicket('in_progress');
+  await phone.signIn(logins.technician);
+  await phone.openTab('Tasks');
+  await phone.tap(TICKET_CARD);
+  await phone.expectAccessible();
+
+  await phone.tap('Next: Resolved');
+  await phone.tap('Mark as resolved');
+
+  await phone.expectText('Fill this in');
+  await phone.tap('Close');
+  await expect(phone.getButton('Next: Resolved')).toBeVisible();
+  expect((await adminApi('GET', ticketPath)).status).toBe('in_progress');
+});
+
+test.describe('around the end of a month', () => {
+  test.use({ startTime: '2027-01-30T09:00:00+07:00' });
+
+  test("acceptance check 5: the history lists one month's tickets, newest first", async ({
+    openPhone,
+    createTicket,
+    server,
+  }) => {
+    await createTicket('closed', 'Older January task');
+    await server.setTime('2027-01-31T23:30:00+07:00');
+    await createTicket('closed', 'Newer January task');
+    await server.setTime('2027-02-01T00:30:00+07:00');
+    await createTicket('closed', 'February task');
+    const phone = await openPhone();
+    await phone.signIn(logins.technician);
+    await phone.openTab('Tasks');
+    await phone.choose('History');
+    await expect(phone.getButton(/Siti Rahayu/)).toHaveText([/February task/]);
+
+    await phone.tap('Previous month');
+
+    await expect(phone.getButton(/Siti Rahayu/)).toHaveText([/Newer January/, /Older January/]);
+  });
+});
+
+test('acceptance check 10: an offline status change is pending until the phone reconnects', async ({
+  phone,
+  createTicket,
+  adminApi,
+}) => {
+  const ticketPath = await createTicket('assigned');
+  await phone.signIn(logins.technician);
+  await phone.openTab('Tasks');
+  await phone.tap(TICKET_CARD);
+  await phone.setOffline(true);
+
+  await phone.tap('Next: On the way');
+
+  await phone.expectText('Pending');
+  expect((await adminApi('GET', ticketPath)).status).toBe('assigned');
+  await phone.setOffline(false);
+  await expect(phone.getText('Pending')).toHaveCount(0);
+  await expect(phone.getButton('Next: In progress')).toBeVisible();
+  expect((await adminApi('GET', ticketPath)).status).toBe('on_the_way');
+});
+
+test("an offline visit's photo, note, pin and hand-back survive a restart", async ({
+  phone,
+  createTicket,
+  adminApi,
+}) => {
+  const ticketPath = await createTicket('in_progress');
+  await phone.signIn(logins.technician);
+  await phone.openTab('Tasks');
+  await phone.tap(TICKET_CARD);
+  await phone.setOffline(true);
+
+  await phone.tap('Add a photo');
+  await phone.tap('Take a photo');
+  await phone.expectText('1 of 5');
+  await phone.tap('Add note');
+  await phone.fill('Note', 'The gate is locked');
+  await phone.tap('Save');
+  await phone.tap(/^Set the pin/);
+  await phone.fill('Coordinates or maps link', '-6.9312, 107.7178');
+  await phone.tap('Save pin');
+  await phone.tap('More actions');
+  await phone.tap(/^Hand back/);
+  await phone.page.getByRole('checkbox', { name: 'Nobody at home' }).click();
+  await phone.tap('Hand back');
+  await phone.expectText('Handed back: Nobody at home');
+  await phone.launch();
+  await phone.openTab('Tasks');
+  await phone.tap(TICKET_CARD);
+  await phone.expectText('The gate is locked');
+  await phone.setOffline(false);
+
+  await expect
+    .poll(() => adminApi('GET', ticketPath))
+    .toMatchObject({
+      status: 'assigned',
+      photoUrls: [expect.any(String)],
+      subscriber: { lat: -6.9312, lng: 107.7178 },
+      timeline: expect.arrayContaining([expect.objectContaining({ text: 'The gate is locked' })]),
+    });
+});
+
+test('several resolved tickets are closed at once', async ({ phone, createTicket, adminApi }) => {
+  await createTicket('resolved', 'First job');
+  await createTicket('resolved', 'Second job');
+  await createTicket('resolved', 'Third job');
+  await phone.signIn(logins.admin);
+  await phone.openTab('Tickets');
+  await phone.choose('Resolved 3');
+
+  await phone.tap('Close several');
+  await phone.tap('Select all');
+  await phone.page.getByRole('checkbox', { name: /Second job/ }).click();
+  await phone.tap('Close 2 tickets');
+  await phone.tap('Close');
+
+  await expect(phone.getButton(/Siti Rahayu/)).toHaveText([/Second job/]);
+  expect((await adminApi('GET', '/tickets?status=closed')).items).toHaveLength(2);
+});
+
+test('a technician opens a ticket while offline', async ({ phone, createTicket, adminApi }) => {
+  await createTicket('in_progress');
+  await phone.signIn(logins.technician);
+  await phone.openTab('Tasks');
+  await phone.tap(TICKET_CARD);
+  await phone.setOffline(true);
+
+  await phone.tap('More actions');
+  await phone.tap(/^New ticket/);
+  await phone.fill('Description', 'The pole is leaning');
+  await phone.tap('Create ticket');
+  await phone.expectText(/^Saved on this phone/);
+  await phone.setOffline(false);
+
+  await expect
+    .poll(async () => (await adminApi('GET', '/tickets?status=open')).items)
+    .toMatchObject([{ title: 'The pole is leaning', subscriberName: 'Siti Rahayu' }]);
+});

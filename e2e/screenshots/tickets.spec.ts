@@ -1,0 +1,131 @@
+import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
+import { logins, test } from '../support/fixtures';
+
+test('tickets on a new server', async ({ phone }) => {
+  await phone.signIn(logins.admin);
+  await captureLoadingAndError(phone, 'tickets-list', /\/tickets\?/, async () => {
+    await phone.launch();
+    await phone.openTab('Tickets');
+  });
+  await capture(phone, 'tickets-list-empty');
+  await phone.tap('New');
+  await phone.tap('Create ticket');
+  await capture(phone, 'tickets-form-invalid');
+  await phone.tap(/^Technician:/);
+  await capture(phone, 'tickets-assignees-empty');
+});
+
+test('tasks of a new technician', async ({ phone, adminApi }) => {
+  await adminApi('POST', '/users', {
+    username: logins.technician,
+    displayName: 'Agus Pratama',
+    role: 'technician',
+    password: logins.password,
+  });
+  await captureLoadingAndError(phone, 'tickets-today', /\/tickets\/active/, async () => {
+    await phone.signIn(logins.technician);
+    await phone.openTab('Today');
+  });
+  await capture(phone, 'tickets-today-empty');
+  await phone.openTab('Tasks');
+  await capture(phone, 'tickets-tasks-empty');
+  await phone.choose('History');
+  await capture(phone, 'tickets-history-empty');
+});
+
+test.describe('with demo data', () => {
+  test.use({ demo: true });
+
+  test('ticket list and form', async ({ phone, adminApi }) => {
+    await phone.signIn(logins.admin);
+    await phone.openTab('Tickets');
+    await capture(phone, 'tickets-list');
+    await phone.tap('Filters');
+    await capture(phone, 'tickets-filters');
+    await phone.tap('Close');
+    await phone.tap(/^Assign ticket/);
+    await capture(phone, 'tickets-assignees');
+    await phone.tap('Close');
+    await phone.search('zzz');
+    await phone.expectText('Nothing found');
+    await capture(phone, 'tickets-list-no-results');
+    await phone.tap('Reset');
+    await phone.choose(/^Resolved/);
+    await phone.tap('Close several');
+    await phone.page.getByRole('checkbox').first().click();
+    await capture(phone, 'tickets-list-selection');
+
+    const [ticket] = (await adminApi('GET', '/tickets?status=in_progress&type=complaint')).items;
+    await phone.tap('New');
+    await phone.tap(/^Subscriber:/);
+    await phone.search(ticket.subscriberName);
+    await phone.tap(new RegExp(ticket.subscriberName));
+    await capture(phone, 'tickets-form');
+    await phone.choose('Network');
+    await capture(phone, 'tickets-form-router');
+  });
+
+  test("an administrator's ticket detail", async ({ phone }) => {
+    await phone.signIn(logins.admin);
+    await phone.openTab('Tickets');
+    await phone.tap(/ago\s*Open/);
+    await capture(phone, 'tickets-detail-open');
+    await phone.tap('Back');
+    await phone.tap(/Not seen yet/);
+    await capture(phone, 'tickets-detail-unseen');
+    await phone.tap('Edit');
+    await capture(phone, 'tickets-form-edit');
+    await phone.tap('Close');
+    await phone.tap('More actions');
+    await phone.tap(/^Cancel ticket/);
+    await capture(phone, 'tickets-cancel');
+    await phone.tap('Keep');
+    await phone.tap('Back');
+    await phone.choose(/^Resolved/);
+    await phone.expectText('To review');
+    await phone.tap(/#\d+.*Resolved/);
+    await capture(phone, 'tickets-detail-resolved');
+    await scrollDown(phone);
+    await capture(phone, 'tickets-detail-timeline');
+    await phone.tap('Reopen');
+    await capture(phone, 'tickets-reopen');
+  });
+
+  test("a technician's tasks", async ({ phone }) => {
+    await phone.signIn(logins.technician);
+    await phone.openTab('Today');
+    await capture(phone, 'tickets-today');
+    await phone.openTab('Tasks');
+    await capture(phone, 'tickets-tasks');
+    await phone.choose('History');
+    await capture(phone, 'tickets-history');
+    await phone.choose('Active');
+    await phone.tap(/#\d+.*On the way/);
+    await capture(phone, 'tickets-task');
+    await scrollDown(phone);
+    await capture(phone, 'tickets-task-site');
+  });
+
+  test('an offline visit', async ({ phone }) => {
+    await phone.signIn(logins.technician);
+    await phone.openTab('Tasks');
+    await phone.tap(/#\d+.*On the way/);
+    await phone.setOffline(true);
+    await phone.tap('Next: In progress');
+    await phone.tap('More actions');
+    await phone.tap(/^Hand back/);
+    await capture(phone, 'tickets-hand-back');
+    await phone.tap('Close');
+    await capture(phone, 'tickets-task-offline');
+    await phone.tap('Add a photo');
+    await phone.tap('Take a photo');
+    await phone.tap('Add note');
+    await phone.fill('Note', 'Redaman -27 dBm di ODP, konektor kotor.');
+    await phone.tap('Save');
+    await scrollDown(phone);
+    await capture(phone, 'tickets-task-pending');
+    await phone.tap('Next: Resolved');
+    await phone.page.getByRole('checkbox').first().click();
+    await capture(phone, 'tickets-resolve');
+  });
+});
