@@ -10,7 +10,7 @@ type CreateTicket = (status: string, description?: string) => Promise<string>;
 
 const test = base.extend<{ createTicket: CreateTicket }>({
   createTicket: async ({ adminApi, server }, provide) => {
-    const { user: technician } = await adminApi('POST', '/users', {
+    const technician = await adminApi('POST', '/users', {
       username: logins.technician,
       displayName: 'Agus Pratama',
       role: 'technician',

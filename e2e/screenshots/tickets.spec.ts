@@ -1,12 +1,18 @@
 import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
 import { logins, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+
+/** A list with a further page always ends in a skeleton, so this waits for `text` instead. */
+async function captureLongList(phone: Phone, name: string, text: RegExp) {
+  await phone.expectText(text);
+  await capture(phone, name, { isLoading: true });
+}
 
 test('tickets on a new server', async ({ phone }) => {
   await phone.signIn(logins.admin);
-  await captureLoadingAndError(phone, 'tickets-list', /\/tickets\?/, async () => {
-    await phone.launch();
-    await phone.openTab('Tickets');
-  });
+  await captureLoadingAndError(phone, 'tickets-list', /\/tickets(\?|$)/, () =>
+    phone.openTab('Tickets'),
+  );
   await capture(phone, 'tickets-list-empty');
   await phone.tap('New');
   await phone.tap('Create ticket');
@@ -39,7 +45,7 @@ test.describe('with demo data', () => {
   test('ticket list and form', async ({ phone, adminApi }) => {
     await phone.signIn(logins.admin);
     await phone.openTab('Tickets');
-    await capture(phone, 'tickets-list');
+    await captureLongList(phone, 'tickets-list', /^Assign$/);
     await phone.tap('Filters');
     await capture(phone, 'tickets-filters');
     await phone.tap('Close');

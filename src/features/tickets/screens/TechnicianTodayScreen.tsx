@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { CheckInCard } from '@/shared/attendance/CheckInCard';
+import { TodayHero } from '@/shared/attendance/TodayHero';
 import { EMPTY_VALUE } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { SyncBanner } from '@/shared/sync/SyncBanner';
-import { Hero, HeroTiles } from '@/shared/ui/Hero';
+import { HeroTiles } from '@/shared/ui/Hero';
 import { Column } from '@/shared/ui/Layout';
 import { QueryFallback } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
@@ -22,7 +23,6 @@ const MAX_OTHER_TASK_COUNT = 10;
 export function TechnicianTodayScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const user = useCurrentUser();
   const { query, unfinishedTickets, position, now } = useActiveTasks();
   const currentJob = findCurrentJob(unfinishedTickets, now);
   const otherTickets = unfinishedTickets.filter(ticket => ticket !== currentJob);
@@ -53,12 +53,13 @@ export function TechnicianTodayScreen() {
       <ScrollContent
         onRefresh={query.refetch}
         hero={
-          <Hero name={user.displayName} subtitle={t('common.roles.technician')}>
+          <TodayHero>
             <HeroTiles items={tiles} />
-          </Hero>
+          </TodayHero>
         }
       >
         <SyncBanner query={query} />
+        <CheckInCard />
         {!query.data && <QueryFallback query={query} />}
         {query.data && unfinishedTickets.length === 0 && <NoTasks />}
         {currentJob && (
