@@ -33,5 +33,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows', timeout: 180_000 },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 900_000 },
+    { name: 'benchmark', testDir: 'e2e/benchmark', timeout: 900_000 },
   ],
 });

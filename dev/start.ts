@@ -41,7 +41,7 @@ const { result } = concurrently(
     { name: 'server', command: serverCommand, ...PYTHON_OPTIONS },
     {
       name: 'metro',
-      command: `expo start --dev-client --port ${options['metro-port']}`,
+      command: `expo start --port ${options['metro-port']}`,
       env: EXPO_ENVIRONMENT,
     },
     {

@@ -6,6 +6,7 @@ import sys
 from datetime import datetime
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from types import FrameType
 
 import uvicorn
 from starlette.middleware.cors import CORSMiddleware
@@ -24,11 +25,18 @@ from sambung.migrations.runner import migrate_database
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
+class DevelopmentServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Always shut down gracefully: Ctrl-C arrives from the terminal and from `npm run dev`."""
+        super().handle_exit(signal.SIGTERM, frame)
+
+
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--empty", action="store_true", help="create only the administrator")
+    parser.add_argument("--subscribers", type=int, default=DemoScale.subscriber_count)
     parser.add_argument("--time", type=datetime.fromisoformat, help="start the clock at this time")
     return parser.parse_args()
 
@@ -42,7 +50,7 @@ def serve(arguments: argparse.Namespace, data_directory: Path) -> None:
     if arguments.empty:
         seed_administrator(context)
     else:
-        seed_demo_isp(context, DemoScale())
+        seed_demo_isp(context, DemoScale(subscriber_count=arguments.subscribers))
         start_fake_phones(context)
 
     app = create_app(context)
@@ -51,7 +59,8 @@ def serve(arguments: argparse.Namespace, data_directory: Path) -> None:
     app_with_cors = CORSMiddleware(
         app, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
     )
-    uvicorn.run(app_with_cors, host=arguments.host, port=arguments.port, log_level="warning")
+    config = uvicorn.Config(app_with_cors, arguments.host, arguments.port, log_level="warning")
+    DevelopmentServer(config).run()
 
 
 def main() -> None:

@@ -27,6 +27,7 @@ interface Fixtures extends ServerOptions {
 
 export const test = base.extend<Fixtures, { previewUrl: string }>({
   demo: [false, { option: true }],
+  subscriberCount: [undefined, { option: true }],
   startTime: ['2027-01-12T09:41:00+07:00', { option: true }],
 
   previewUrl: [
@@ -41,8 +42,8 @@ export const test = base.extend<Fixtures, { previewUrl: string }>({
     { scope: 'worker' },
   ],
 
-  server: async ({ demo, startTime }, provide) => {
-    const server = await startServer({ demo, startTime });
+  server: async ({ demo, subscriberCount, startTime }, provide) => {
+    const server = await startServer({ demo, subscriberCount, startTime });
     await provide(server);
     await server.stop();
   },

@@ -10,6 +10,8 @@ import { getPythonPath, PYTHON_OPTIONS } from '../../scripts/serverEnvironment';
 export interface ServerOptions {
   /** Seeds the demo ISP. Otherwise only the administrator exists. */
   demo: boolean;
+  /** Overrides the size of the demo ISP. */
+  subscriberCount: number | undefined;
   /** The time at which the clocks of the server and the phones start. */
   startTime: string;
 }
@@ -43,10 +45,11 @@ function createApiCall(serverUrl: string, token?: string): ApiCall {
 }
 
 /** Starts the development server on a free loopback port, with a database of its own. */
-export async function startServer({ demo, startTime }: ServerOptions) {
+export async function startServer({ demo, subscriberCount, startTime }: ServerOptions) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const options = ['--port', String(port), '--time', startTime, ...(demo ? [] : ['--empty'])];
+  if (subscriberCount) options.push('--subscribers', String(subscriberCount));
   const child = spawn(getPythonPath(), ['-m', 'dev.server', ...options], {
     ...PYTHON_OPTIONS,
     stdio: ['ignore', 'inherit', 'inherit'],
