@@ -20,7 +20,7 @@ def create_scheduler(context: AppContext) -> BackgroundScheduler:
             "interval",
             args=[context],
             seconds=job.interval.total_seconds(),
-            next_run_time=datetime.now(UTC),
+            next_run_time=datetime.now(UTC) + job.startup_delay,
             misfire_grace_time=None,
             coalesce=True,
         )

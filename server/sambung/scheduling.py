@@ -7,7 +7,7 @@ from sambung.context import AppContext
 
 @dataclass(frozen=True)
 class Job:
-    """Runs at start-up and then every `interval`.
+    """Runs `startup_delay` after start-up and then every `interval`.
 
     `run` must be idempotent. It decides from the injected clock and the database what is due, so
     it catches up after downtime and follows a change of the company's time zone.
@@ -15,3 +15,4 @@ class Job:
 
     run: Callable[[AppContext], object]
     interval: timedelta
+    startup_delay: timedelta = timedelta()

@@ -1,5 +1,6 @@
 """What a process does before and while it serves: back up, migrate, listen."""
 
+import gc
 import logging
 
 import uvicorn
@@ -46,9 +47,13 @@ def run_server(context: AppContext, *, host: str, port: int) -> None:
             port,
             context.config.data_directory.resolve(),
         )
+        # Outside the app's own error middleware, so that a 500 has a request ID too.
+        app = RequestLogMiddleware(create_app(context))
+        # Modules and schemas are permanent; each full collection would otherwise traverse them.
+        gc.collect()
+        gc.freeze()
         uvicorn.run(
-            # Outside the app's own error middleware, so that a 500 has a request ID too.
-            RequestLogMiddleware(create_app(context)),
+            app,
             host=host,
             port=port,
             workers=1,

@@ -73,4 +73,5 @@ def run_scheduled_backup(context: AppContext) -> None:
         report_backup_failure(context, error=error, now=now)
 
 
-BACKUP_JOBS = [Job(run_scheduled_backup, timedelta(hours=1))]
+# After downtime, the first minutes belong to the phones that replay their queues.
+BACKUP_JOBS = [Job(run_scheduled_backup, timedelta(hours=1), startup_delay=timedelta(minutes=5))]

@@ -27,6 +27,10 @@ def adjust_cash_balance(session: Session, *, collector_id: str, difference: int)
         account.balance += difference
 
 
+def open_cash_account(session: Session, user_id: str) -> None:
+    adjust_cash_balance(session, collector_id=user_id, difference=0)
+
+
 def check_cash_holder(session: Session, collector_id: str) -> None:
     """Accept a collector, active or not, and a former collector who has a cash account."""
     user = session.get(User, collector_id)

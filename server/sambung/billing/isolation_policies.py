@@ -8,6 +8,9 @@ from sambung.billing.local_dates import get_company_date
 from sambung.billing.schemas.isolation import IsolationPolicyUpdate
 from sambung.errors import ValidationFailedError
 from sambung.models.isolation import IsolationPolicy
+from sambung.models.subscriber import SubscriberEventKind
+from sambung.subscribers.events import record_subscriber_event
+from sambung.subscribers.schemas import SubscriberChangeField
 
 MAX_DEFERRAL = timedelta(days=366)
 
@@ -21,25 +24,47 @@ def get_policy_for_update(session: Session, subscriber_id: str, now: datetime) -
     return policy
 
 
-def defer_isolation(
-    session: Session, *, subscriber_id: str, deferred_until: date, now: datetime
-) -> None:
-    get_policy_for_update(session, subscriber_id, now).deferred_until = deferred_until
-
-
-def check_deferral_date(deferred_until: date, *, today: date) -> None:
+def check_deferral_date(session: Session, deferred_until: date, now: datetime) -> None:
+    today = get_company_date(session, now)
     if deferred_until < today:
         raise ValidationFailedError({"isolationDeferredUntil": "too_small"})
     if deferred_until > today + MAX_DEFERRAL:
         raise ValidationFailedError({"isolationDeferredUntil": "too_large"})
 
 
+def describe_policy(policy: IsolationPolicy) -> dict[str, str | None]:
+    deferred_until = policy.deferred_until.isoformat() if policy.deferred_until else None
+    return {
+        SubscriberChangeField.ISOLATION_EXEMPT: "yes" if policy.is_exempt else "no",
+        SubscriberChangeField.ISOLATION_DEFERRED_UNTIL: deferred_until,
+    }
+
+
 def update_policy(
-    session: Session, *, subscriber_id: str, values: IsolationPolicyUpdate, now: datetime
+    session: Session,
+    *,
+    subscriber_id: str,
+    values: IsolationPolicyUpdate,
+    actor_id: str | None,
+    now: datetime,
 ) -> None:
-    if values.isolation_deferred_until is not None:
-        check_deferral_date(values.isolation_deferred_until, today=get_company_date(session, now))
+    """Apply `values` and log the difference. The caller has checked the deferral date."""
     policy = get_policy_for_update(session, subscriber_id, now)
-    changes = values.get_changes()
-    policy.is_exempt = changes.get("isolation_exempt", policy.is_exempt)
-    policy.deferred_until = changes.get("isolation_deferred_until", policy.deferred_until)
+    previous_description = describe_policy(policy)
+    new_values = values.get_changes()
+    policy.is_exempt = new_values.get("isolation_exempt", policy.is_exempt)
+    policy.deferred_until = new_values.get("isolation_deferred_until", policy.deferred_until)
+    changes = {
+        field: [previous_description[field], value]
+        for field, value in describe_policy(policy).items()
+        if value != previous_description[field]
+    }
+    if changes:
+        record_subscriber_event(
+            session,
+            subscriber_id=subscriber_id,
+            kind=SubscriberEventKind.UPDATED,
+            actor_id=actor_id,
+            changes=changes,
+            now=now,
+        )

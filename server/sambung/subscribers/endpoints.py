@@ -8,6 +8,7 @@ from sambung.capture_time import Timing
 from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.pagination import PageQuery
+from sambung.routers.threads import run_outside_request_pool
 from sambung.schemas import Identifier
 from sambung.spreadsheets import XlsxResponse, create_xlsx_response
 from sambung.subscribers import queries, service
@@ -30,6 +31,7 @@ from sambung.subscribers.schemas import (
     SubscriberUpdate,
 )
 from sambung.workflows import subscriber_import
+from sambung.workflows.subscriber_update import edit_subscriber
 
 router = APIRouter(prefix="/subscribers", tags=["subscribers"])
 
@@ -120,13 +122,12 @@ def get_subscriber(
 
 
 @router.patch("/{subscriber_id}")
+@run_outside_request_pool
 def update_subscriber(
     subscriber_id: Identifier, body: SubscriberUpdate, actor: Admin, context: Context
 ) -> SubscriberResponse:
-    with context.database.write() as session:
-        service.update_subscriber(
-            session, subscriber_id=subscriber_id, values=body, actor=actor, now=context.clock.now()
-        )
+    edit_subscriber(context, subscriber_id=subscriber_id, values=body, actor=actor)
+    with context.database.read() as session:
         return queries.get_subscriber_response(session, actor=actor, subscriber_id=subscriber_id)
 
 

@@ -23,6 +23,7 @@ from sambung.subscribers.schemas import (
     SubscriberAreaPage,
     SubscriberAreaQuery,
     SubscriberChange,
+    SubscriberChangeField,
     SubscriberCounts,
     SubscriberEventPage,
     SubscriberEventResponse,
@@ -140,10 +141,14 @@ def get_outstanding_balance(session: Session, subscriber_id: str) -> int:
 
 
 def convert_changes(changes: Mapping[str, list[Any]]) -> list[SubscriberChange]:
-    """Convert the stored form of `SubscriberEvent.changes` to the response's."""
+    """Convert the stored form of `SubscriberEvent.changes` to the response's.
+
+    A stored key that is not a `SubscriberChangeField` of this release is omitted.
+    """
     return [
         SubscriberChange(field=field, previous_value=previous_value, new_value=new_value)
         for field, (previous_value, new_value) in changes.items()
+        if field in list(SubscriberChangeField)
     ]
 
 

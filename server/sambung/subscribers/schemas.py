@@ -219,6 +219,9 @@ class SubscriberChangeField(StrEnum):
     ISOLATION_REASON = "isolationReason"
     ARREARS = "arrears"
     PROFILE = "profile"
+    # The values are "yes" and "no".
+    ISOLATION_EXEMPT = "isolationExempt"
+    ISOLATION_DEFERRED_UNTIL = "isolationDeferredUntil"
 
 
 class SubscriberChange(ResponseModel):

@@ -73,12 +73,18 @@ def create_subscriber(
 
 
 def update_subscriber(
-    session: Session, *, subscriber_id: str, values: SubscriberUpdate, actor: Actor, now: datetime
-) -> Subscriber:
+    session: Session,
+    *,
+    subscriber_id: str,
+    values: SubscriberUpdate,
+    actor: Actor,
+    is_secret_unblocked: bool,
+    now: datetime,
+) -> None:
     subscriber = get_visible_subscriber(session, actor=actor, subscriber_id=subscriber_id)
     changes = select_changed_values(subscriber, values.get_changes())
     if changes:
-        validate_changes(session, subscriber, changes)
+        validate_changes(session, subscriber, changes, is_secret_unblocked=is_secret_unblocked)
         record_subscriber_event(
             session,
             subscriber_id=subscriber.id,
@@ -87,7 +93,6 @@ def update_subscriber(
             changes=apply_changes(session, subscriber, changes),
             now=now,
         )
-    return subscriber
 
 
 def update_subscribers(

@@ -57,13 +57,19 @@ def check_ppp_username_available(
         raise PppUsernameTakenError(f"Router {router_id} already has PPP user {ppp_username!r}")
 
 
-def validate_changes(session: Session, subscriber: Subscriber, changes: Mapping[str, Any]) -> None:
+def validate_changes(
+    session: Session,
+    subscriber: Subscriber,
+    changes: Mapping[str, Any],
+    *,
+    is_secret_unblocked: bool = False,
+) -> None:
     """Raise unless `changes`, which holds only values that differ, may be set on `subscriber`."""
     check_references(session, changes)
     check_pin(subscriber, changes)
     if "number" in changes:
         check_number_available(session, number=changes["number"], subscriber_id=subscriber.id)
-    if unlinks_blocked_secret(subscriber, changes):
+    if unlinks_blocked_secret(subscriber, changes) and not is_secret_unblocked:
         raise SubscriberSecretBlockedError(
             f"Subscriber {subscriber.id} is {subscriber.status}; restore or reactivate it "
             "before changing routerId or pppUsername"

@@ -6,7 +6,6 @@ from sqlalchemy.orm import Session
 
 from sambung.auth.dependencies import AnyStaff
 from sambung.context import Context
-from sambung.errors import ApiError
 from sambung.idempotency import Idempotent
 from sambung.schemas import Identifier
 from sambung.uploads import queries, service
@@ -32,12 +31,13 @@ def create_upload(
 
     try:
         response = idempotent.write(UploadResponse, hashlib.sha256(content).digest(), write_upload)
-    except ApiError:
+    except Exception:
         path.unlink()
         raise
     is_replay = response.url != url
     if is_replay:
-        path.unlink()
+        # The content is identical. A commit that succeeded but raised has left no stored file.
+        path.replace(path.with_name(response.url.removeprefix(URL_PREFIX)))
     return response
 
 

@@ -11,7 +11,6 @@ from contextlib import suppress
 from datetime import date
 
 from sambung.billing.isolation_policies import check_deferral_date
-from sambung.billing.local_dates import get_company_date
 from sambung.context import AppContext
 from sambung.errors import NotFoundError
 from sambung.models.subscriber import IsolationReason, SubscriberEventKind, SubscriberStatus
@@ -67,8 +66,7 @@ def restore_subscriber(
 ) -> bool:
     if deferred_until is not None:
         with context.database.read() as session:
-            today = get_company_date(session, context.clock.now())
-        check_deferral_date(deferred_until, today=today)
+            check_deferral_date(session, deferred_until, context.clock.now())
     transition = Transition(
         subscriber_id=subscriber_id,
         actor_id=actor_id,

@@ -68,5 +68,9 @@ class Transition:
         )
         if self.status is SubscriberStatus.ACTIVE:
             resume_billing(
-                session, subscriber=subscriber, deferred_until=self.deferred_until, now=now
+                session,
+                subscriber=subscriber,
+                deferred_until=self.deferred_until,
+                actor_id=self.actor_id,
+                now=now,
             )

@@ -23,8 +23,9 @@ from sambung.routers.mismatch_schemas import (
 from sambung.routers.mismatches import SecretInventory
 from sambung.routers.secret_writer import open_secret
 from sambung.subscribers.schemas import MAX_TEXT_LENGTHS, SubscriberCreate, SubscriberUpdate
-from sambung.subscribers.service import create_subscriber, update_subscriber
+from sambung.subscribers.service import create_subscriber
 from sambung.subscribers.status import set_subscriber_status
+from sambung.workflows.subscriber_update import edit_subscriber
 
 REPLACEMENT_CHARACTER = "\ufffd"
 
@@ -47,14 +48,8 @@ def link_secret(
         raise ValidationFailedError({"pppUsername": "invalid"})
     with open_secret(context, router_id, values.ppp_username) as writer:
         secret = writer.get_secret()
-        with context.database.write() as session:
-            update_subscriber(
-                session,
-                subscriber_id=values.subscriber_id,
-                values=SubscriberUpdate(router_id=router_id, ppp_username=secret.name),
-                actor=actor,
-                now=context.clock.now(),
-            )
+    update = SubscriberUpdate(router_id=router_id, ppp_username=secret.name)
+    edit_subscriber(context, subscriber_id=values.subscriber_id, values=update, actor=actor)
 
 
 def build_subscriber_values(

@@ -7,12 +7,13 @@ from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
 from sambung.auth.sessions import revoke_user_sessions
+from sambung.billing.cash import open_cash_account
 from sambung.billing.change_events import publish_billing_change
 from sambung.billing.invoices import reassign_invoices
 from sambung.billing.schemas.invoices import InvoiceReassignment
 from sambung.lookups import get_entity
 from sambung.models.subscriber import Subscriber
-from sambung.models.user import User
+from sambung.models.user import Role, User
 from sambung.subscribers.schemas import MAX_BULK_SIZE, SubscriberBulkUpdate
 from sambung.subscribers.service import update_subscribers
 from sambung.tickets.assignment import release_unfinished_tickets
@@ -46,6 +47,9 @@ def update_account(
     update_user(session, user=user, values=values, now=now)
     if not user.active:
         revoke_user_sessions(session, user_id=user_id, now=now)
+    if user.role is Role.TECHNICIAN and previous_role is not Role.TECHNICIAN:
+        # The account permits `POST /unapplied-payments` for payments that are still queued.
+        open_cash_account(session, user_id)
     if not user.active or user.role != previous_role:
         release_unfinished_tickets(session, assignee_id=user_id, actor=actor, now=now)
         release_collection_work(session, collector_id=user_id, actor=actor, now=now)

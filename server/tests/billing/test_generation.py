@@ -128,7 +128,9 @@ def test_resumption_creates_generated_periods_from_the_current_one(admin, factor
     for _ in range(2):
         with context.database.write() as session:
             now = context.clock.now()
-            resume_billing(session, subscriber=subscriber, deferred_until=None, now=now)
+            resume_billing(
+                session, subscriber=subscriber, deferred_until=None, actor_id=None, now=now
+            )
 
     assert list_values(admin, "/invoices", "period") == ["2027-02", "2027-01"]
 

@@ -1,6 +1,7 @@
 from sambung.models.subscriber import (
     IsolationReason,
     Subscriber,
+    SubscriberEvent,
     SubscriberEventKind,
     SubscriberStatus,
 )
@@ -71,3 +72,43 @@ def test_status_change_is_stored_and_logged(admin, factory, context):
         {"field": "status", "previousValue": "active", "newValue": "isolated"},
         {"field": "isolationReason", "previousValue": None, "newValue": "unpaid"},
     ]
+
+
+def test_isolation_policy_change_is_logged_once(admin, factory):
+    subscriber = factory.create_subscriber()
+    body = {"isolationExempt": True, "isolationDeferredUntil": "2027-01-20"}
+
+    for _ in range(2):
+        admin.patch(f"/subscribers/{subscriber.id}/isolation-policy", body)
+
+    (event,) = list_events(admin, subscriber.id)
+    assert event["actorId"] == admin.id
+    assert event["changes"] == [
+        {"field": "isolationExempt", "previousValue": "no", "newValue": "yes"},
+        {"field": "isolationDeferredUntil", "previousValue": None, "newValue": "2027-01-20"},
+    ]
+
+
+def test_promise_to_pay_of_a_restore_is_logged(admin, factory):
+    subscriber = factory.create_subscriber(status=SubscriberStatus.ISOLATED)
+
+    admin.post(f"/subscribers/{subscriber.id}/restore", {"isolationDeferredUntil": "2027-01-20"})
+
+    assert list_events(admin, subscriber.id)[0]["changes"] == [
+        {"field": "isolationDeferredUntil", "previousValue": None, "newValue": "2027-01-20"}
+    ]
+
+
+def test_unknown_stored_field_is_omitted(admin, factory, clock):
+    subscriber = factory.create_subscriber()
+    factory.insert(
+        SubscriberEvent,
+        subscriber_id=subscriber.id,
+        kind=SubscriberEventKind.UPDATED,
+        changes={"removedField": [1, 2], "dueDay": [10, 5]},
+        created_at=clock.now(),
+    )
+
+    (event,) = list_events(admin, subscriber.id)
+
+    assert [change["field"] for change in event["changes"]] == ["dueDay"]

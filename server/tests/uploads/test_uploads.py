@@ -3,6 +3,8 @@ import struct
 import zlib
 
 import pytest
+from psycopg.errors import DiskFull
+from sqlalchemy.exc import OperationalError
 
 from sambung.models.billing import Payment
 from tests.api_client import get_error
@@ -137,3 +139,22 @@ def test_payment_proof_is_readable_by_the_collector_of_the_invoice(
 
     assert collector.get(url).status_code == 200
     assert other_collector.get(url).status_code == 404
+
+
+def test_database_failure_leaves_no_file(technician, config, monkeypatch):
+    def raise_disk_full(*_arguments, **_options):
+        raise OperationalError("INSERT", None, DiskFull())
+
+    monkeypatch.setattr("sambung.uploads.service.create_upload", raise_disk_full)
+
+    assert get_error(post_upload(technician, create_image())) == (507, "storage_full")
+    assert count_files(config) == 0
+
+
+def test_repeated_upload_replaces_a_missing_file(technician, config):
+    url = post_upload(technician, create_image(), headers=KEY_HEADERS).json()["url"]
+    next(config.uploads_directory.iterdir()).unlink()
+
+    post_upload(technician, create_image(), headers=KEY_HEADERS)
+
+    assert technician.get(url).content == create_image()

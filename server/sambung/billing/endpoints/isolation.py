@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from sambung.auth.dependencies import Admin
-from sambung.billing.isolation_policies import update_policy
+from sambung.billing.isolation_policies import check_deferral_date, update_policy
 from sambung.billing.queries import isolation as queries
 from sambung.billing.schemas.isolation import (
     IsolationCandidatePage,
@@ -86,5 +86,7 @@ def update_isolation_policy(
     now = context.clock.now()
     with context.database.write() as session:
         get_visible_subscriber(session, actor=actor, subscriber_id=subscriber_id)
-        update_policy(session, subscriber_id=subscriber_id, values=body, now=now)
+        if body.isolation_deferred_until is not None:
+            check_deferral_date(session, body.isolation_deferred_until, now)
+        update_policy(session, subscriber_id=subscriber_id, values=body, actor_id=actor.id, now=now)
         return queries.get_policy_response(session, subscriber_id=subscriber_id, now=now)
