@@ -30,7 +30,11 @@ const steps = fc.oneof(
   },
   {
     weight: 4,
-    arbitrary: fc.record({ type: fc.constant('fault'), fault: fc.constantFrom(...FAULTS) }),
+    arbitrary: fc.record({
+      type: fc.constant('fault'),
+      fault: fc.oneof(fc.constant('lostResponse'), fc.constantFrom(...FAULTS)),
+      pathPrefix: fc.constantFrom('/', '/tickets'),
+    }),
   },
   { weight: 2, arbitrary: fc.record({ type: fc.constant('setOnline'), isOnline: fc.boolean() }) },
   fc.record({ type: fc.constant('signIn'), userId: fc.constantFrom(...USER_IDS) }),
@@ -76,7 +80,7 @@ async function runStep(app: TestRuntime, history: History, step) {
   const retryableActions = app.getRejectedActions().filter(isRetryable);
   const handlers = {
     record: () => recordAction(app, history, step),
-    fault: () => app.server.injectFault(step.fault),
+    fault: () => app.server.injectFault(step.fault, step.pathPrefix),
     setOnline: () => app.setOnline(step.isOnline),
     signIn: () => switchUser(app, step.userId),
     cancelTicket: () => app.server.setTicketStatus(step.ticketId, 'cancelled'),
@@ -135,14 +139,17 @@ it('delivers each action once, in order and as its user, or lists it as not sent
   jest.spyOn(console, 'error').mockImplementation();
 
   await fc.assert(
-    fc.asyncProperty(fc.array(steps, { maxLength: 30, size: 'max' }), async scenario => {
-      const app = await startTestRuntime();
-      const history: History = { recordedActions: [], retriedIds: new Set() };
-      for (const step of scenario) await runStep(app, history, step);
-      await drainQueue(app);
-      checkOutcome(app, history);
-      app.kill();
-    }),
-    { seed: SEED, numRuns: 100 },
+    fc.asyncProperty(
+      fc.array(steps, { minLength: 10, maxLength: 30, size: 'max' }),
+      async scenario => {
+        const app = await startTestRuntime();
+        const history: History = { recordedActions: [], retriedIds: new Set() };
+        for (const step of scenario) await runStep(app, history, step);
+        await drainQueue(app);
+        checkOutcome(app, history);
+        app.kill();
+      },
+    ),
+    { seed: SEED, numRuns: 200 },
   );
 }, 180_000);

@@ -1,0 +1,70 @@
+import { capture, scrollDown } from '../support/capture';
+import { logins, test } from '../support/fixtures';
+import { seedQueue } from '../support/queue';
+
+const TICKET = { ticketId: 't1', ticketNumber: 1042, ticketTitle: 'No internet, red LOS light' };
+const PAYMENT = {
+  subscriberId: 's1',
+  subscriberName: 'Raden Mas Bambang Sutrisno Hadiwijaya Kusumaningrat Prawiro',
+  invoiceId: 'i1',
+  amount: 1_200_000,
+  method: 'cash',
+};
+const NOTE = {
+  ...TICKET,
+  text: 'Drop cable was cut at pole 14. Spliced it, signal is now -19 dBm.',
+};
+
+test.use({ demo: true });
+
+test('the queue', async ({ phone }) => {
+  await phone.signIn(logins.technician);
+  await phone.openFromMore('Pending sync');
+  await capture(phone, 'sync-queue-empty');
+
+  await phone.setOffline(true);
+  await seedQueue(phone, [
+    {
+      kind: 'ticketStatus',
+      payload: { ...TICKET, status: 'in_progress' },
+      fields: { attempts: 3, errorCode: 'timeout' },
+    },
+    { kind: 'ticketNote', payload: NOTE },
+    { kind: 'ticketPhoto', payload: TICKET, hasPhoto: true },
+  ]);
+  await capture(phone, 'sync-banner-offline');
+  await phone.openFromMore('Pending sync');
+  await capture(phone, 'sync-queue-pending');
+  await phone.tap('Photo');
+  await capture(phone, 'sync-photo-viewer');
+
+  const followUp = { id: 'f1', relation: 'followUp' };
+  await seedQueue(phone, [
+    {
+      kind: 'ticketNote',
+      payload: NOTE,
+      fields: { status: 'rejected', errorCode: 'ticket_cancelled', replacedBy: null },
+    },
+    {
+      kind: 'payment',
+      payload: PAYMENT,
+      fields: { status: 'rejected', errorCode: 'invoice_void', replacedBy: followUp },
+    },
+    { kind: 'unappliedPayment', payload: PAYMENT },
+  ]);
+  await capture(phone, 'sync-banner-not-sent');
+  await phone.openFromMore('Pending sync');
+  await capture(phone, 'sync-queue-not-sent');
+  await phone.tap('Dismiss');
+  await capture(phone, 'sync-queue-dismiss');
+  await phone.tap('Cancel');
+  await scrollDown(phone);
+  await capture(phone, 'sync-queue-not-sent-end');
+
+  await phone.page.evaluate(() => window.fakeDevice.storage.setItem('persist:queue', '{'));
+  await phone.launch();
+  await phone.openFromMore('Pending sync');
+  await capture(phone, 'sync-queue-unreadable');
+  await phone.tap('Start an empty list');
+  await capture(phone, 'sync-queue-reset');
+});
