@@ -37,4 +37,5 @@ export async function seedQueue(phone: Phone, actions: SeededAction[]) {
     await storage.setItem('persist:queue', JSON.stringify(queue));
   }, actions);
   await phone.launch();
+  await phone.page.getByRole('tab', { name: 'More' }).waitFor();
 }

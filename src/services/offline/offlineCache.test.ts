@@ -68,12 +68,22 @@ describe('refreshing', () => {
     ['invalidation', app => app.store.dispatch(api.util.invalidateTags(['tickets']))],
   ])('happens on %s', async (_name, trigger) => {
     const app = await startTestRuntime();
+    await jest.advanceTimersByTimeAsync(15 * 60_000);
     app.server.setTicketStatus('t1', 'in_progress');
 
     await trigger(app);
     await settle();
 
     expect(getStatus(app)).toBe('in_progress');
+  });
+
+  it('does not download recent data again in the background', async () => {
+    const app = await startTestRuntime('dewi');
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    await app.device.lifecycle.triggerBackgroundFetch();
+
+    expect(app.server.requestPaths.filter(path => path === '/collection/accounts')).toHaveLength(1);
   });
 
   it('does not go back to a response that was requested before a delivery', async () => {

@@ -84,13 +84,13 @@ export const offlineCacheApi = api.injectEndpoints({
   }),
 });
 
-/** Refreshes the signed-in user's sources, joining any request that is already running. */
-export function refreshOfflineCache(): AppThunk<Promise<void>> {
+/** Refreshes the user's sources, or those older than `maxAgeSec`. Joins any running request. */
+export function refreshOfflineCache(maxAgeSec?: number): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { initiate } = offlineCacheApi.endpoints.refreshOfflineSource;
     await Promise.all(
       listSourceNames(getState()).map(name =>
-        dispatch(initiate(name, { subscribe: false, forceRefetch: true })),
+        dispatch(initiate(name, { subscribe: false, forceRefetch: maxAgeSec ?? true })),
       ),
     );
   };

@@ -6,6 +6,9 @@ import type { AppThunk } from '@/services/store/types';
 import { loadQueue } from './commit';
 import { replayQueue } from './replay';
 
+/** Location tracking synchronizes far more often than a collector's list should be downloaded. */
+const MAX_CACHE_AGE_SEC = 600;
+
 /**
  * Replays the queue, shows missed notifications and refreshes the offline cache, whatever the
  * connectivity state says. Resolves when the results are on disk, and never rejects.
@@ -15,7 +18,7 @@ export function synchronize(): AppThunk<Promise<void>> {
     await dispatch(loadQueue());
     await Promise.all([
       dispatch(fetchMissedNotifications()),
-      dispatch(replayQueue()).then(() => dispatch(refreshOfflineCache())),
+      dispatch(replayQueue()).then(() => dispatch(refreshOfflineCache(MAX_CACHE_AGE_SEC))),
     ]);
     await dispatch(flushPersistedState());
   };

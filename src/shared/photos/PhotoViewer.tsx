@@ -31,7 +31,10 @@ export function PhotoViewer({ uris, initialIndex = 0, onClose, onDelete }: Photo
   const uri = uris[index];
   if (uri === undefined) return null;
 
-  const title = t('sync.photos.title', { number: index + 1, count: uris.length });
+  const title =
+    uris.length === 1
+      ? t('sync.photos.single')
+      : t('sync.photos.title', { number: index + 1, count: uris.length });
   return (
     <Overlay label={title} position="center" onClose={onClose} style={styles.viewer}>
       <StatusBar barStyle="light-content" />

@@ -45,9 +45,7 @@ export function ActionSummary({ action, tone }: ActionSummaryProps) {
       />
       {content || photoUri ? (
         <Row gap="md">
-          {photoUri && (
-            <Photo key={action.id} uri={photoUri} label={t('sync.actions.ticketPhoto')} />
-          )}
+          {photoUri && <Photo key={action.id} uri={photoUri} label={t('sync.photos.single')} />}
           <Text selectable style={styles.content}>
             {content}
           </Text>

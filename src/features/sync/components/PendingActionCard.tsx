@@ -7,6 +7,7 @@ import { useToast } from '@/shared/overlay/ToastProvider';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
+import { Text } from '@/shared/ui/Text';
 
 import { ActionSummary } from './ActionSummary';
 
@@ -19,13 +20,15 @@ export function PendingActionCard({ action }: PendingActionCardProps) {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const error = getActionError(action);
-  const attemptsText = t('sync.queue.failedAttempts', { count: action.attempts });
   return (
     <Card>
       <ActionSummary action={action} tone="warning" />
       {error && (
         <>
-          <Banner tone="warning" message={`${getErrorMessage(error)} ${attemptsText}`} />
+          <Banner tone="warning" message={getErrorMessage(error)} />
+          <Text variant="caption">
+            {t('sync.queue.failedAttempts', { count: action.attempts })}
+          </Text>
           <Button
             compact
             variant="neutral"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '@/services/store/hooks';
 import { dismissAction, getActionError, type RejectedAction, retryAction } from '@/services/sync';
+import { getActionDefinition } from '@/services/sync/actions';
 import { getErrorMessage } from '@/shared/format/errors';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { useToast } from '@/shared/overlay/ToastProvider';
@@ -29,10 +30,11 @@ export function RejectedActionCard({ action }: RejectedActionCardProps) {
   function handleDismiss() {
     // The follow-up holds everything that this action did, so nothing is lost.
     if (replacedBy?.relation === 'followUp') return void dismiss().catch(toast.showError);
+    const { title } = getActionDefinition(action.kind).describe(action.payload);
     confirm({
       icon: 'trash-can-outline',
       tone: 'danger',
-      title: t('sync.queue.dismissTitle'),
+      title: t('sync.queue.dismissTitle', { title }),
       message: t(isMoney ? 'sync.queue.dismissMoneyMessage' : 'sync.queue.dismissMessage'),
       confirmLabel: t('sync.queue.dismiss'),
       onConfirm: dismiss,
