@@ -17,9 +17,14 @@ test.describe('with demo data', () => {
     test(`notifications of the ${role}`, async ({ phone }) => {
       await phone.signIn(logins[role]);
       await phone.tap(/^Notifications/);
-      await capture(phone, `notifications-${role}`);
+      await phone
+        .getButton(/ticket #/i)
+        .first()
+        .waitFor();
+      // A list with a further page always ends in a skeleton.
+      await capture(phone, `notifications-${role}`, { isLoading: true });
       await phone.setOffline(true);
-      await capture(phone, `notifications-${role}-offline`);
+      await capture(phone, `notifications-${role}-offline`, { isLoading: true });
     });
   }
 });

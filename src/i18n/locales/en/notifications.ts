@@ -8,7 +8,7 @@ export const notifications = {
   emptyMessage: 'You are told here when something needs your attention.',
   summaryTitle: '{{count}} unread notifications',
   summaryBody: 'Open Sambung to see them all.',
-  permissionDenied: 'Notifications are off on this phone, so you only see them here.',
+  permissionDenied: 'Notifications are off on this phone.',
   tickets: {
     created: 'New ticket #{{number}}',
     updated: 'Ticket #{{number}} was edited',

@@ -11,7 +11,7 @@ export const notifications: Translation<typeof english> = {
   emptyMessage: 'Hal yang perlu Anda perhatikan akan muncul di sini.',
   summaryTitle: '{{count}} notifikasi belum dibaca',
   summaryBody: 'Buka Sambung untuk melihat semuanya.',
-  permissionDenied: 'Notifikasi dimatikan di HP ini, jadi hanya terlihat di sini.',
+  permissionDenied: 'Notifikasi dimatikan di HP ini.',
   tickets: {
     created: 'Tiket baru #{{number}}',
     updated: 'Tiket #{{number}} diubah',
