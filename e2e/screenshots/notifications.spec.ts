@@ -22,9 +22,9 @@ test.describe('with demo data', () => {
         .first()
         .waitFor();
       // A list with a further page always ends in a skeleton.
-      await capture(phone, `notifications-${role}`, { isLoading: true });
+      await capture(phone, `notifications-${role}`);
       await phone.setOffline(true);
-      await capture(phone, `notifications-${role}-offline`, { isLoading: true });
+      await capture(phone, `notifications-${role}-offline`);
     });
   }
 });

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type Role, useGetSessionQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import type { FeatureRoutes, TabRoutes } from '@/shared/navigation/types';
+import { useNotificationPresses } from '@/shared/notifications/useOpenNotification';
 
 import { FEATURE_ROUTES } from './featureRoutes';
 import { TabBar } from './TabBar';
@@ -23,6 +24,7 @@ export function TabNavigator() {
   const { role } = useCurrentUser();
   // This subscription checks the session on launch, on foreground and on reconnect.
   useGetSessionQuery();
+  useNotificationPresses();
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>

@@ -4,18 +4,14 @@ import { useGetUnreadNotificationCountQuery } from '@/services/api';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { IconButton } from '@/shared/ui/IconButton';
 
-import { useNotificationPresses } from './useOpenNotification';
-
 interface NotificationBellProps {
   variant?: 'hero' | 'plain';
 }
 
-/** Each role's home tab has one. It stays mounted, so it also handles presses in the tray. */
 export function NotificationBell({ variant = 'hero' }: NotificationBellProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const count = useGetUnreadNotificationCountQuery().data?.unreadCount ?? 0;
-  useNotificationPresses();
   return (
     <IconButton
       variant={variant}

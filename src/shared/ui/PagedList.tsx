@@ -53,7 +53,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const nextPageStatus = query.error ? (
     <ErrorState compact error={query.error} onRetry={() => query.fetchNextPage?.()} />
   ) : (
-    <Skeleton cardCount={1} />
+    <View aria-hidden>
+      <Skeleton cardCount={1} />
+    </View>
   );
   return (
     <FlashList
