@@ -10,8 +10,6 @@ import { useAppForm } from '@/shared/form/useAppForm';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { ListGroup } from '@/shared/ui/ListRow';
 
-import { getActiveDeferral } from './isolationPolicy';
-
 const schema = z.object({
   isolationDeferredUntil: optionalRule(z.string()),
   isolationExempt: z.boolean(),
@@ -30,7 +28,7 @@ export function IsolationPolicySheet({ subscriberId, policy, onClose }: Isolatio
   const form = useAppForm({
     schema,
     defaultValues: {
-      isolationDeferredUntil: getActiveDeferral(policy) ?? '',
+      isolationDeferredUntil: policy.isolationDeferredUntil ?? '',
       isolationExempt: policy.isolationExempt,
     },
     async onSubmit(_values, { changes }) {

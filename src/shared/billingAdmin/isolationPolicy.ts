@@ -1,5 +1,4 @@
 import type { IsolationPolicyResponse } from '@/services/api';
-import { toLocalDate } from '@/shared/format/dates';
 import type { IconName } from '@/shared/ui/Icon';
 import type { Tone } from '@/theme';
 
@@ -12,16 +11,10 @@ export const POLICY_APPEARANCE = {
   standard: { icon: 'shield-outline', tone: 'brand' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
-/** Returns `isolationDeferredUntil`, or null once that date has passed. */
-export function getActiveDeferral({ isolationDeferredUntil }: IsolationPolicyResponse) {
-  const isActive = isolationDeferredUntil !== null && isolationDeferredUntil >= toLocalDate();
-  return isActive ? isolationDeferredUntil : null;
-}
-
 export function getPolicyState(policy: IsolationPolicyResponse): keyof typeof POLICY_APPEARANCE {
   if (policy.isRestorePending) return 'restorePending';
   if (policy.isolationExempt) return 'exempt';
-  if (getActiveDeferral(policy)) return 'deferred';
+  if (policy.isolationDeferredUntil) return 'deferred';
   if (!policy.automaticIsolationEnabled) return 'disabled';
   return policy.isPastGracePeriod ? 'pastGracePeriod' : 'standard';
 }

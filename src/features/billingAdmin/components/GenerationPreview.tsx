@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import type { InvoiceGenerationPreview } from '@/services/api';
+import { formatPeriod, toPeriod } from '@/shared/format/dates';
+import { formatInteger } from '@/shared/format/money';
+import { Banner } from '@/shared/ui/Banner';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { ListGroup, ListRow } from '@/shared/ui/ListRow';
+
+import { Figure } from './Figure';
+import { TotalCard } from './TotalCard';
+
+const COUNT_ROWS = [
+  { name: 'invoiceCount', icon: 'receipt-text-plus-outline', tone: 'brand' },
+  { name: 'skippedCount', icon: 'receipt-text-check-outline', tone: 'success' },
+  { name: 'unbillableCount', icon: 'account-clock-outline', tone: 'neutral' },
+] as const;
+
+export function GenerationPreview({ preview }: { preview: InvoiceGenerationPreview }) {
+  const { t } = useTranslation();
+  const month = formatPeriod(preview.period);
+
+  if (preview.invoiceCount === 0) {
+    return preview.skippedCount > 0 ? (
+      <EmptyState
+        icon="receipt-text-check-outline"
+        tone="success"
+        title={t('billingAdmin.generate.billedTitle', { month })}
+        message={t('billingAdmin.generate.billedMessage', { count: preview.skippedCount })}
+      />
+    ) : (
+      <EmptyState
+        icon="receipt-text-outline"
+        title={t('billingAdmin.generate.emptyTitle', { month })}
+        message={t('billingAdmin.generate.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <>
+      {preview.period < toPeriod() && (
+        <Banner tone="warning" message={t('billingAdmin.generate.pastMonth')} />
+      )}
+      <TotalCard
+        label={t('billingAdmin.generate.total', { month })}
+        amount={preview.totalAmount}
+        caption={t('billing.invoiceCount', { count: preview.invoiceCount })}
+      />
+      <ListGroup>
+        {COUNT_ROWS.map(({ name, icon, tone }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`billingAdmin.generate.counts.${name}`)}
+            subtitle={t(`billingAdmin.generate.countHints.${name}`)}
+            trailing={<Figure value={formatInteger(preview[name])} />}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

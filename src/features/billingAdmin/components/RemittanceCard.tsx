@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CashRemittanceResponse } from '@/services/api';
+import { formatDateTime } from '@/shared/format/dates';
+import { formatRupiah } from '@/shared/format/money';
+import { joinDetails } from '@/shared/format/text';
+import { Badge } from '@/shared/ui/Badge';
+import { Card } from '@/shared/ui/Card';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Row } from '@/shared/ui/Layout';
+import { Summary } from '@/shared/ui/ListRow';
+import { Stats } from '@/shared/ui/Stats';
+import { Text } from '@/shared/ui/Text';
+
+import { describeRemittanceOutcome } from '../cash';
+
+interface RemittanceCardProps {
+  remittance: CashRemittanceResponse;
+  onReverse?: () => void;
+}
+
+export function RemittanceCard({ remittance, onReverse }: RemittanceCardProps) {
+  const { t } = useTranslation();
+  const { amount, expectedAmount, reversedAt, note } = remittance;
+  const kind = amount < 0 ? 'reimbursement' : 'remittance';
+  const outcome = describeRemittanceOutcome(remittance.balanceAfter);
+  const sign = Math.sign(amount);
+  return (
+    <Card>
+      <Summary
+        icon={kind === 'remittance' ? 'cash-check' : 'cash-refund'}
+        tone={reversedAt ? 'neutral' : outcome.tone}
+        title={formatDateTime(remittance.receivedAt)}
+        subtitle={t(`billingAdmin.cash.${kind}.actor`, { name: remittance.receivedByName })}
+        trailing={
+          onReverse &&
+          !reversedAt && (
+            <IconButton icon="undo" label={t('billingAdmin.cash.reverse')} onPress={onReverse} />
+          )
+        }
+      />
+      <Stats
+        items={[
+          {
+            label: t(`billingAdmin.cash.${kind}.expected`),
+            value: formatRupiah(sign * expectedAmount),
+          },
+          {
+            label: t(`billingAdmin.cash.${kind}.amount`),
+            value: formatRupiah(sign * amount),
+            tone: reversedAt ? 'neutral' : undefined,
+          },
+        ]}
+      />
+      <Row>
+        {reversedAt ? (
+          <Badge tone="neutral" icon="undo" label={t('billing.payment.reversed')} />
+        ) : (
+          <Badge
+            tone={outcome.tone}
+            label={t(`billingAdmin.cash.outcomes.${outcome.kind}`, { amount: outcome.amount })}
+          />
+        )}
+      </Row>
+      {reversedAt && (
+        <Text variant="caption">
+          {joinDetails(formatDateTime(reversedAt), remittance.reversalReason)}
+        </Text>
+      )}
+      {note !== '' && <Text color="secondaryText">{note}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import type { UnappliedPaymentDetail } from '@/services/api';
+import { formatInvoiceTitle } from '@/shared/billing/invoices';
+import { PaymentRow } from '@/shared/billing/PaymentRow';
+import { formatDateTime } from '@/shared/format/dates';
+import { formatRupiah } from '@/shared/format/money';
+import { joinDetails } from '@/shared/format/text';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { ListGroup, ListRow } from '@/shared/ui/ListRow';
+import { Section } from '@/shared/ui/Section';
+
+import { Figure } from './Figure';
+
+/** The payments and refunds that were made from an unapplied payment. */
+export function SettlementHistory({ payment }: { payment: UnappliedPaymentDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { payments, refunds } = payment;
+  if (payments.length === 0 && refunds.length === 0) return null;
+  return (
+    <Section title={t('billingAdmin.unapplied.history')}>
+      <ListGroup>
+        {payments.map(application => (
+          <PaymentRow
+            key={application.id}
+            payment={application}
+            title={joinDetails(
+              application.subscriberId !== payment.subscriberId && application.subscriberName,
+              formatInvoiceTitle({ kind: application.invoiceKind, period: application.period }),
+            )}
+            onPress={() => navigation.navigate('Receipt', { paymentId: application.id })}
+          />
+        ))}
+        {refunds.map(refund => (
+          <ListRow
+            key={refund.id}
+            icon="cash-refund"
+            tone="accent"
+            title={t(`billingAdmin.unapplied.refundedBy.${refund.source}`)}
+            subtitle={joinDetails(
+              refund.reason,
+              refund.refundedByName,
+              formatDateTime(refund.refundedAt),
+            )}
+            trailing={<Figure value={formatRupiah(refund.amount)} />}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

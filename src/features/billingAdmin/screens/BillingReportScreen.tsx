@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type BillingReport, useGetBillingReportQuery } from '@/services/api';
+import { toPeriod } from '@/shared/format/dates';
+import { useSpreadsheetExport } from '@/shared/hooks/useSpreadsheetExport';
+import type { StackScreenProps } from '@/shared/navigation/types';
+import { Button } from '@/shared/ui/Button';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { MonthPicker } from '@/shared/ui/MonthPicker';
+import { QueryContent } from '@/shared/ui/QueryContent';
+import { Screen } from '@/shared/ui/Screen';
+
+import { ReportArrears } from '../components/ReportArrears';
+import { ReportBilled } from '../components/ReportBilled';
+import { ReportChart } from '../components/ReportChart';
+import { ReportCollected } from '../components/ReportCollected';
+
+function hasFigures({ months, arrears, collectors, ...report }: BillingReport): boolean {
+  return (
+    months.some(month => month.billedTotal > 0 || month.collectedTotal > 0) ||
+    arrears.some(bucket => bucket.total > 0) ||
+    collectors.length > 0 ||
+    report.unappliedTotal + report.refundedTotal > 0
+  );
+}
+
+export function BillingReportScreen({ navigation }: StackScreenProps<'BillingReport'>) {
+  const { t } = useTranslation();
+  const [month, setMonth] = useState(() => toPeriod());
+  const query = useGetBillingReportQuery({ month });
+  const spreadsheetExport = useSpreadsheetExport();
+
+  function exportReport() {
+    const fileName = t('billingAdmin.report.fileName', { month });
+    void spreadsheetExport.run({ url: '/reports/billing/export', params: { month }, fileName });
+  }
+
+  return (
+    <Screen
+      title={t('billingAdmin.report.title')}
+      actions={
+        <Button
+          variant="secondary"
+          icon="tray-arrow-down"
+          label="Excel"
+          accessibilityLabel={t('common.exportSpreadsheet')}
+          isLoading={spreadsheetExport.isRunning}
+          onPress={exportReport}
+        />
+      }
+      toolbar={<MonthPicker value={month} onChange={setMonth} />}
+    >
+      <QueryContent query={query}>
+        {report =>
+          hasFigures(report) ? (
+            <>
+              <ReportBilled report={report} />
+              <ReportCollected report={report} />
+              <ReportChart months={report.months} />
+              <ReportArrears buckets={report.arrears} />
+            </>
+          ) : (
+            <EmptyState
+              icon="chart-line"
+              title={t('billingAdmin.report.emptyTitle')}
+              message={t('billingAdmin.report.emptyMessage')}
+            >
+              <Button
+                label={t('billingAdmin.generate.title')}
+                onPress={() => navigation.navigate('GenerateInvoices')}
+              />
+            </EmptyState>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
