@@ -1,3 +1,16 @@
-import type { FeatureRoutes } from '@/shared/navigation/types';
+import { ALL_ROLES, type FeatureRoutes } from '@/shared/navigation/types';
 
-export const subscribersRoutes: FeatureRoutes = { screens: {} };
+import { SubscriberActivityScreen } from './screens/SubscriberActivityScreen';
+import { SubscriberDetailScreen } from './screens/SubscriberDetailScreen';
+import { SubscriberFormScreen } from './screens/SubscriberFormScreen';
+import { SubscriberListScreen, SubscribersTab } from './screens/SubscriberListScreen';
+
+export const subscribersRoutes: FeatureRoutes = {
+  tabs: { Subscribers: SubscribersTab },
+  screens: {
+    SubscriberList: { component: SubscriberListScreen, roles: ['admin'] },
+    SubscriberDetail: { component: SubscriberDetailScreen, roles: ALL_ROLES },
+    SubscriberActivity: { component: SubscriberActivityScreen, roles: ['admin'] },
+    SubscriberForm: { component: SubscriberFormScreen, roles: ['admin'] },
+  },
+};

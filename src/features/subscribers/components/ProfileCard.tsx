@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SubscriberResponse } from '@/services/api';
+import { ContactActions } from '@/shared/contact/ContactActions';
+import { formatRupiah } from '@/shared/format/money';
+import { joinDetails } from '@/shared/format/text';
+import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
+import { Card } from '@/shared/ui/Card';
+import { Avatar } from '@/shared/ui/IconSquare';
+import { Divider } from '@/shared/ui/Layout';
+import { Summary } from '@/shared/ui/ListRow';
+import { Stats } from '@/shared/ui/Stats';
+import { Text } from '@/shared/ui/Text';
+
+interface ProfileCardProps {
+  subscriber: SubscriberResponse;
+  showsBilling: boolean;
+}
+
+export function ProfileCard({ subscriber, showsBilling }: ProfileCardProps) {
+  const { t } = useTranslation();
+  const { name, address, status, outstandingBalance } = subscriber;
+  const debtTone = status === 'active' ? 'warning' : 'danger';
+  return (
+    <Card>
+      <Summary
+        leading={<Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />}
+        title={name}
+        subtitle={joinDetails(subscriber.number, subscriber.planName)}
+        trailing={<SubscriberStatusBadge status={status} />}
+      />
+      {address !== '' && (
+        <Text selectable color="secondaryText">
+          {address}
+        </Text>
+      )}
+      <ContactActions phone={subscriber.phone} destination={subscriber} />
+      {showsBilling && (
+        <>
+          <Divider />
+          <Stats
+            items={[
+              {
+                label: t('subscribers.detail.monthly'),
+                value: formatRupiah(subscriber.effectivePrice),
+              },
+              {
+                label: t('subscribers.detail.due'),
+                value: t('subscribers.detail.dueDayValue', { day: subscriber.dueDay }),
+              },
+              {
+                label: t('subscribers.detail.balance'),
+                value: formatRupiah(outstandingBalance),
+                tone: outstandingBalance > 0 ? debtTone : undefined,
+              },
+            ]}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { SubscriberListItem } from '@/services/api';
+import { formatRupiah } from '@/shared/format/money';
+import { joinDetails } from '@/shared/format/text';
+import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
+import { Card } from '@/shared/ui/Card';
+import { Icon } from '@/shared/ui/Icon';
+import { Avatar } from '@/shared/ui/IconSquare';
+import { Column, Row } from '@/shared/ui/Layout';
+import { Text } from '@/shared/ui/Text';
+
+interface SubscriberCardProps {
+  subscriber: SubscriberListItem;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function SubscriberCard({ subscriber, ...cardProps }: SubscriberCardProps) {
+  const { t } = useTranslation();
+  const { name, number, planName, address, area, status, outstandingBalance } = subscriber;
+  const { isSelected } = cardProps;
+  const location = address.includes(area) ? address : joinDetails(area, address);
+  return (
+    <Card {...cardProps}>
+      <Row gap="md" align="flex-start">
+        {isSelected === undefined ? (
+          <Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />
+        ) : (
+          <Column align="center" justify="center" style={styles.checkbox}>
+            <Icon
+              name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              color={isSelected ? 'link' : 'secondaryText'}
+              size={28}
+            />
+          </Column>
+        )}
+        <Column grow style={styles.texts}>
+          <Row align="flex-start">
+            <Text variant="strong" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <SubscriberStatusBadge status={status} />
+          </Row>
+          <Text variant="caption">
+            {joinDetails(number, planName)}
+            {outstandingBalance > 0 && (
+              <>
+                {' · '}
+                <Text
+                  variant="caption"
+                  tone={status === 'active' ? 'warning' : 'danger'}
+                  style={styles.balance}
+                >
+                  {t('subscribers.list.owes', { amount: formatRupiah(outstandingBalance) })}
+                </Text>
+              </>
+            )}
+          </Text>
+          {location !== '' && (
+            <Text variant="caption" numberOfLines={1}>
+              {location}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { width: 40, height: 40 },
+  texts: { gap: 2 },
+  name: { flex: 1 },
+  balance: { fontWeight: '700' },
+});
