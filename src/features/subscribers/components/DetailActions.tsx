@@ -12,7 +12,6 @@ export function DetailActions({ subscriber }: { subscriber: SubscriberResponse }
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const actions = useSubscriberActions(subscriber);
-  const params = { subscriberId: subscriber.id };
   const isTerminated = subscriber.status === 'terminated';
 
   return (
@@ -20,17 +19,11 @@ export function DetailActions({ subscriber }: { subscriber: SubscriberResponse }
       <IconButton
         icon="pencil-outline"
         label={t('common.edit')}
-        onPress={() => navigation.navigate('SubscriberForm', params)}
+        onPress={() => navigation.navigate('SubscriberForm', { subscriberId: subscriber.id })}
       />
       <ActionMenu
         title={subscriber.name}
         actions={[
-          {
-            icon: 'receipt-text-plus-outline',
-            title: t('subscribers.detail.addInvoice'),
-            subtitle: t('subscribers.detail.addInvoiceHint'),
-            onPress: () => navigation.navigate('InvoiceForm', params),
-          },
           isTerminated && {
             icon: 'account-reactivate-outline',
             tone: 'success',

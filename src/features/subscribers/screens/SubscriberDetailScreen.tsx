@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SubscriberResponse } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { SubscriberInvoices } from '@/shared/billing/SubscriberInvoices';
 import { IsolationPolicyCard } from '@/shared/billingAdmin/IsolationPolicyCard';
 import { ConnectionCard } from '@/shared/connection/ConnectionCard';
 import type { StackScreenProps } from '@/shared/navigation/types';
@@ -57,6 +58,7 @@ function DetailContent({ subscriber }: { subscriber: SubscriberResponse }) {
     <>
       <ProfileCard subscriber={subscriber} showsBilling={showsBilling} />
       <ConnectionCard subscriber={subscriber} />
+      {showsBilling && <SubscriberInvoices subscriberId={subscriber.id} />}
       {isAdmin && subscriber.status !== 'terminated' && (
         <IsolationPolicyCard subscriberId={subscriber.id} />
       )}

@@ -98,8 +98,6 @@ export const subscribers = {
     customPriceValue: '{{price}} (plan: {{planPrice}})',
     added: 'Added',
     createTicket: 'Create ticket',
-    addInvoice: 'Add invoice',
-    addInvoiceHint: 'For an installation fee or another charge',
   },
   terminate: {
     action: 'Terminate',

@@ -96,8 +96,6 @@ export const subscribers: Translation<typeof english> = {
     customPriceValue: '{{price}} (paket: {{planPrice}})',
     added: 'Ditambahkan',
     createTicket: 'Buat tiket',
-    addInvoice: 'Tambah tagihan',
-    addInvoiceHint: 'Untuk biaya pasang atau biaya lain',
   },
   terminate: {
     action: 'Berhentikan',
