@@ -1,3 +1,7 @@
 import type { FeatureRoutes } from '@/shared/navigation/types';
 
-export const subscriberImportRoutes: FeatureRoutes = { screens: {} };
+import { SubscriberImportScreen } from './screens/SubscriberImportScreen';
+
+export const subscriberImportRoutes: FeatureRoutes = {
+  screens: { SubscriberImport: { component: SubscriberImportScreen, roles: ['admin'] } },
+};

@@ -1,0 +1,69 @@
+import { expect, logins, test } from '../support/fixtures';
+import { pickSpreadsheet } from '../support/subscriberImport';
+
+test.beforeEach(async ({ phone }) => {
+  await phone.signIn(logins.admin);
+  await phone.openTab('Subscribers');
+  await phone.tap('Import');
+});
+
+test('a spreadsheet is imported, and importing it again changes nothing', async ({ phone }) => {
+  await pickSpreadsheet(phone, 'Choose file');
+  await expect(phone.getButton(/Nama Pelanggan.*Name/)).toBeVisible();
+  await phone.expectAccessible();
+  await phone.tap('Continue');
+  await phone.expectText('Columns left out: No, Merk Modem');
+  await phone.expectAccessible();
+  await phone.tap('Import 9 subscribers');
+
+  await phone.expectText('9 subscribers imported');
+  await phone.expectText('Row 13 · Tarif Bulanan (Rp)');
+  await phone.expectText(/This is not an amount/);
+  await phone.tap('See subscribers');
+  await expect(phone.getButton(/Aan Suhendar.*Active.*SN-0101/)).toBeVisible();
+
+  await phone.tap('More actions');
+  await phone.tap(/^Import/);
+  await pickSpreadsheet(phone, 'Choose file');
+  await phone.tap('Continue');
+  await phone.expectText(/Nothing to import/);
+  await phone.tap('Done');
+  await phone.expectText('All 9');
+});
+
+test('a changed mapping and a default plan are applied', async ({ phone, adminApi }) => {
+  await adminApi('POST', '/plans', { name: 'Home 20', speedMbps: 20, monthlyPrice: 200_000 });
+  await pickSpreadsheet(phone, 'Choose file', 'Nama,Kampung Asal\nSiti Rahayu,Cibiru\n');
+
+  await phone.tap(/Kampung Asal/);
+  await phone.tap('Area');
+  await phone.tap('Choose');
+  await phone.tap(/Home 20/);
+  await phone.tap('Continue');
+  await phone.tap('Import 1 subscriber');
+
+  await phone.expectText('1 subscriber imported');
+  const { items } = await adminApi('GET', '/subscribers');
+  expect(items).toMatchObject([{ name: 'Siti Rahayu', area: 'Cibiru', planName: 'Home 20' }]);
+});
+
+test('a retry after a lost response reports the first import', async ({ phone }) => {
+  await pickSpreadsheet(phone, 'Choose file');
+  await phone.tap('Continue');
+  // The request reaches the server, and only its response is lost.
+  await phone.page.evaluate(() => {
+    const originalFetch = window.fetch;
+    window.fetch = async (url, init) => {
+      const response = await originalFetch(url, init);
+      if (!String(url).endsWith('/import')) return response;
+      window.fetch = originalFetch;
+      throw new TypeError('Network request failed');
+    };
+  });
+  await phone.tap('Import 9 subscribers');
+  await phone.expectText(/Cannot reach the server/);
+
+  await phone.tap('Import 9 subscribers');
+
+  await phone.expectText('9 subscribers imported');
+});

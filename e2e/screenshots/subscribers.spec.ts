@@ -1,0 +1,91 @@
+import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
+import { logins, test } from '../support/fixtures';
+
+const LONG_NAME = 'Yayasan Pendidikan Islam Nurul Hidayah Sukamaju Kidul Cibiru';
+
+test('subscribers on a new server', async ({ phone, adminApi }) => {
+  await phone.signIn(logins.admin);
+  await captureLoadingAndError(phone, 'subscribers-list', /\/subscribers/, () =>
+    phone.openTab('Subscribers'),
+  );
+  await capture(phone, 'subscribers-list-empty');
+  await adminApi('POST', '/plans', { name: 'Home 20', speedMbps: 20, monthlyPrice: 200_000 });
+  await phone.tap('Add');
+  await phone.tap('Save');
+  await capture(phone, 'subscribers-form-invalid');
+  await phone.fill('Name', LONG_NAME);
+  await phone.select('Plan', /Home 20/);
+
+  await phone.tap('Map or link');
+  await phone.page.evaluate(() => {
+    window.fakeDevice.location.setAccess({ foreground: 'denied' });
+    window.fakeDevice.location.setPromptAnswers({ foreground: 'denied' });
+  });
+  await phone.tap('Use my location');
+  await capture(phone, 'subscribers-pin-denied');
+  await phone.page.evaluate(() => window.fakeDevice.location.setAccess({ foreground: 'granted' }));
+  await phone.tap('Use my location');
+  await capture(phone, 'subscribers-pin');
+  await phone.tap('Close');
+  await phone.page.evaluate(() => Object.assign(window.fakeDevice, { MapView: null }));
+  await phone.tap('Map or link');
+  await capture(phone, 'subscribers-pin-without-map');
+  await phone.tap('Close');
+
+  await phone.tap('Save');
+  await phone.expectText('Create ticket');
+  await capture(phone, 'subscribers-detail-new');
+});
+
+test.describe('with demo data', () => {
+  test.use({ demo: true });
+  test.beforeEach(async ({ phone }) => {
+    await phone.signIn(logins.admin);
+    await phone.openTab('Subscribers');
+  });
+
+  test('subscriber list', async ({ phone }) => {
+    await capture(phone, 'subscribers-list');
+    await phone.tap('Filters');
+    await phone.select('Area', /Sukamaju/);
+    await capture(phone, 'subscribers-filters');
+    await phone.tap(/^Show/);
+    await phone.tap('More actions');
+    await capture(phone, 'subscribers-list-menu');
+    await phone.tap(/^Select several/);
+    await phone.page.getByRole('checkbox').first().click();
+    await capture(phone, 'subscribers-selection');
+    await phone.tap('Set area');
+    await capture(phone, 'subscribers-selection-area');
+    await phone.tap('Close');
+    await phone.tap('Cancel selection');
+    await phone.search('zzz');
+    await phone.expectText('Nothing found');
+    await capture(phone, 'subscribers-list-no-results');
+  });
+
+  test('subscriber detail', async ({ phone }) => {
+    await phone.choose(/^Isolated/);
+    await phone.tap(/Isolated.*owes/);
+    await capture(phone, 'subscribers-detail');
+    for (const pageNumber of [2, 3]) {
+      await scrollDown(phone);
+      await capture(phone, `subscribers-detail-${pageNumber}`);
+    }
+    await phone.tap('More actions');
+    await capture(phone, 'subscribers-detail-menu');
+    await phone.tap(/^Delete subscriber/);
+    await capture(phone, 'subscribers-delete-refused');
+    await phone.tap('Close');
+    await phone.tap('More actions');
+    await phone.tap(/^Terminate/);
+    await capture(phone, 'subscribers-terminate');
+    await phone.tap('Cancel');
+    await phone.tap('Edit');
+    await capture(phone, 'subscribers-form-edit');
+    for (const pageNumber of [2, 3]) {
+      await scrollDown(phone);
+      await capture(phone, `subscribers-form-edit-${pageNumber}`);
+    }
+  });
+});

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportErrorCode, SubscriberImportResult } from '@/services/api';
+import { isApiError } from '@/services/api/errors';
+import { getErrorMessage } from '@/shared/format/errors';
+import { PlanPicker } from '@/shared/pickers/PlanPicker';
+import { Banner } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
+
+import type { SubscriberImport } from '../hooks/useSubscriberImport';
+
+interface ColumnsFooterProps {
+  importer: SubscriberImport;
+  onPickFile: () => void;
+  onContinue: () => void;
+}
+
+function countErrors(preview: SubscriberImportResult | undefined, code: ImportErrorCode): number {
+  return preview?.errors.filter(error => error.code === code).length ?? 0;
+}
+
+/** Sending the same file again would give the same answer. */
+function isFileRefusal(error: unknown): boolean {
+  return isApiError(error) && error.code.startsWith('import_');
+}
+
+/** The next step, below whatever stands in its way. */
+export function ColumnsFooter({ importer, onPickFile, onContinue }: ColumnsFooterProps) {
+  const { t } = useTranslation();
+  const [isPlanPickerOpen, setIsPlanPickerOpen] = useState(false);
+  const { preview, previewError, isPreviewLoading } = importer;
+  const isNameUnmapped = countErrors(preview, 'missing_name_column') > 0;
+  const missingPlanCount = countErrors(preview, 'missing_plan');
+
+  if (previewError) {
+    return (
+      <>
+        {preview && <Banner tone="danger" message={getErrorMessage(previewError)} />}
+        {isFileRefusal(previewError) ? (
+          <Button label={t('subscriberImport.file.chooseAnother')} onPress={onPickFile} />
+        ) : (
+          <Button icon="refresh" label={t('common.retry')} onPress={importer.retryPreview} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      {isNameUnmapped && (
+        <Banner tone="warning" message={t('subscriberImport.rowErrors.missing_name_column')} />
+      )}
+      {missingPlanCount > 0 && (
+        <Banner
+          tone="warning"
+          message={t('subscriberImport.defaults.missingPlan', { count: missingPlanCount })}
+          action={{ label: t('common.choose'), onPress: () => setIsPlanPickerOpen(true) }}
+        />
+      )}
+      <Button
+        label={t(isPreviewLoading ? 'subscriberImport.checking' : 'subscriberImport.continue')}
+        isLoading={isPreviewLoading}
+        disabled={isNameUnmapped}
+        onPress={onContinue}
+      />
+      {isPlanPickerOpen && (
+        <PlanPicker
+          title={t('subscriberImport.defaults.plan')}
+          onSelect={({ id, name }) => importer.updateOptions({ defaultPlan: { id, name } })}
+          onClose={() => setIsPlanPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
