@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import type { IsolationReason, SubscriberChange, SubscriberStatus } from '@/services/api';
-import { formatPeriod } from '@/shared/format/dates';
+import { formatDate, formatPeriod } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
 
 function formatValue(field: SubscriberChange['field'], value: string | number): string {
@@ -10,6 +10,10 @@ function formatValue(field: SubscriberChange['field'], value: string | number): 
       return formatRupiah(Number(value));
     case 'billingStartPeriod':
       return formatPeriod(String(value));
+    case 'isolationDeferredUntil':
+      return formatDate(value);
+    case 'isolationExempt':
+      return i18n.t(value === 'yes' ? 'subscribers.activity.yes' : 'subscribers.activity.no');
     case 'status':
       return i18n.t(`common.subscriberStatuses.${value as SubscriberStatus}`);
     case 'isolationReason':

@@ -19,6 +19,8 @@ export const subscribers = {
     isolationReason: 'Isolation reason',
     arrears: 'Arrears',
     profile: 'Router profile',
+    isolationExempt: 'Exempt from automatic isolation',
+    isolationDeferredUntil: 'Promise to pay',
   },
   isolationReasons: {
     unpaid: 'Unpaid invoice',
@@ -130,6 +132,8 @@ export const subscribers = {
     done: 'Subscriber deleted',
   },
   activity: {
+    yes: 'Yes',
+    no: 'No',
     title: 'Activity',
     empty: 'No activity yet',
     automatic: 'Automatic',

@@ -22,6 +22,8 @@ export const subscribers: Translation<typeof english> = {
     isolationReason: 'Alasan isolir',
     arrears: 'Tunggakan',
     profile: 'Profil router',
+    isolationExempt: 'Bebas isolir otomatis',
+    isolationDeferredUntil: 'Janji bayar',
   },
   isolationReasons: {
     unpaid: 'Tagihan belum dibayar',
@@ -128,6 +130,8 @@ export const subscribers: Translation<typeof english> = {
     done: 'Pelanggan dihapus',
   },
   activity: {
+    yes: 'Ya',
+    no: 'Tidak',
     title: 'Aktivitas',
     empty: 'Belum ada aktivitas',
     automatic: 'Otomatis',
