@@ -66,6 +66,10 @@ class Database:
 
     def __init__(self, engine: Engine, *, on_commit: Callable[[Session], None]) -> None:
         self.engine = engine
+        self._read_engine = engine
+        if engine.dialect.name == "postgresql":
+            # By default each statement would see another state. SQLite always reads a snapshot.
+            self._read_engine = engine.execution_options(isolation_level="REPEATABLE READ")
         self._write_engine = engine.execution_options(is_write=True)
         self._on_commit = on_commit
         # Queues this process's writers, which would otherwise poll SQLite's file lock.
@@ -73,7 +77,8 @@ class Database:
 
     @contextmanager
     def read(self) -> Iterator[Session]:
-        with Session(self.engine, autoflush=False) as session:
+        """All queries of the block see one committed state."""
+        with Session(self._read_engine, autoflush=False) as session:
             yield session
 
     @contextmanager

@@ -8,6 +8,7 @@ from typing import Any
 
 from fastapi import Response
 from xlsxwriter import Workbook
+from xlsxwriter.exceptions import FileCreateError
 
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 COLUMN_WIDTH = 20
@@ -51,8 +52,12 @@ def write_sheet(workbook: Any, sheet: Sheet) -> None:
 def create_xlsx_response(file_name: str, sheets: Sequence[Sheet]) -> XlsxResponse:
     buffer = BytesIO()
     options = {"constant_memory": True, "default_date_format": "yyyy-mm-dd"}
-    with Workbook(buffer, options) as workbook:
-        for sheet in sheets:
-            write_sheet(workbook, sheet)
+    try:
+        with Workbook(buffer, options) as workbook:
+            for sheet in sheets:
+                write_sheet(workbook, sheet)
+    except FileCreateError as error:
+        # It wraps the `OSError` of a temporary file, by which a full disk is recognized.
+        raise error.args[0] from None
     headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return XlsxResponse(buffer.getvalue(), headers=headers)

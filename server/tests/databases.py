@@ -24,11 +24,10 @@ def execute_on_postgresql(statement):
 @contextmanager
 def create_database(data_directory, template=None):
     """Yield the `Config` of a new database: a copy of the `template` config's, or an empty one."""
+    if template:
+        shutil.copytree(template.data_directory, data_directory)
     if not POSTGRESQL_URL:
-        config = Config(data_directory=data_directory)
-        if template:
-            shutil.copytree(template.data_directory, data_directory)
-        yield config
+        yield Config(data_directory=data_directory)
         return
 
     data_directory.mkdir(exist_ok=True)

@@ -1,3 +1,5 @@
+import struct
+import zlib
 from io import BytesIO
 
 from PIL import Image
@@ -16,3 +18,9 @@ def post_upload(client, content, **options):
 def upload_image(client):
     """Upload an image as the user of `client` and return its URL."""
     return post_upload(client, create_image()).json()["url"]
+
+
+def create_png_claiming_size(width, height):
+    png = create_image("PNG")
+    header = b"IHDR" + struct.pack(">II", width, height) + png[24:29]
+    return png[:12] + header + struct.pack(">I", zlib.crc32(header)) + png[33:]

@@ -2,11 +2,13 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 
 import pytest
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from sambung.counters import allocate_numbers
 from sambung.errors import ServerBusyError
 from sambung.live_updates import SessionCheck, publish_after_commit
+from sambung.models.plan import Plan
 from sambung.models.user import InactiveInterval
 
 
@@ -73,3 +75,22 @@ def test_rollback_delivers_no_live_message(context):
         allocate_number(context)
 
     assert messages == []
+
+
+def test_read_does_not_see_a_write_that_commits_during_it(context, factory):
+    with context.database.read() as session:
+        session.scalars(select(Plan)).all()
+        factory.create_plan()
+
+        assert session.scalars(select(Plan)).all() == []
+
+
+def test_write_does_not_inherit_the_isolation_level_of_a_read(context):
+    """A snapshot would be taken before PostgreSQL grants the write lock."""
+    if context.config.uses_sqlite:
+        pytest.skip("SQLite has one isolation level")
+    with context.database.read() as session:
+        session.scalars(select(Plan)).all()
+
+    with context.database.write() as session:
+        assert session.connection().get_isolation_level() == "READ COMMITTED"

@@ -17,7 +17,7 @@ from tests.api_client import get_error
 LONG_SETTINGS = {"reminderTemplate": "\N{MONEY BAG}" * 1000, "bankDetails": "\N{MONEY BAG}" * 500}
 
 
-def raise_disk_full(*_arguments):
+def raise_disk_full(*_arguments, **_options):
     raise OSError(errno.ENOSPC, "No space left on device")
 
 
@@ -53,6 +53,17 @@ def test_full_database_keeps_serving_its_unchanged_data(admin):
     assert admin.get("/settings").json()["bankDetails"] == ""
 
 
+@pytest.mark.usefixtures("full_database")
+def test_import_into_a_full_database_stores_no_row(admin):
+    rows = [f"Subscriber {index},Home,200000" for index in range(500)]
+    content = "\n".join(["Name,Plan,Price", *rows]).encode()
+
+    response = admin.post("/subscribers/import", data={"dryRun": "false"}, files={"file": content})
+
+    assert get_error(response) == (507, "storage_full")
+    assert admin.get("/plans").json()["items"] == admin.get("/subscribers").json()["items"] == []
+
+
 def test_full_postgresql_disk_is_storage_full():
     error = OperationalError("INSERT", None, DiskFull())
 
@@ -64,6 +75,12 @@ def test_upload_to_a_full_disk_returns_507(technician, monkeypatch, failing_call
     monkeypatch.setattr(failing_call, raise_disk_full)
 
     assert get_error(upload_photo(technician)) == (507, "storage_full")
+
+
+def test_export_on_a_full_disk_returns_507(admin, monkeypatch):
+    monkeypatch.setattr("tempfile.mkstemp", raise_disk_full)
+
+    assert get_error(admin.get("/subscribers/export")) == (507, "storage_full")
 
 
 def test_health_reports_a_reachable_database(client):

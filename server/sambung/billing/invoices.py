@@ -25,11 +25,13 @@ from sambung.periods import format_period
 ID_BATCH_SIZE = 5000
 
 
+def is_active_collector(session: Session, user_id: str) -> bool:
+    user = session.get(User, user_id)
+    return user is not None and user.role is Role.COLLECTOR and user.active
+
+
 def check_collector(session: Session, collector_id: str | None) -> None:
-    if collector_id is None:
-        return
-    user = session.get(User, collector_id)
-    if user is None or user.role is not Role.COLLECTOR or not user.active:
+    if collector_id is not None and not is_active_collector(session, collector_id):
         raise CollectorUnavailableError(f"User {collector_id} is not an active collector")
 
 

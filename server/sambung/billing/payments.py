@@ -11,6 +11,7 @@ from sambung.billing.errors import (
     InvoiceVoidError,
     PaymentNotTransferError,
 )
+from sambung.billing.invoices import is_active_collector
 from sambung.billing.restore_requests import cancel_restore_of_invoice, request_restore_if_due
 from sambung.counters import allocate_numbers, get_counter_value
 from sambung.models.billing import Invoice, InvoiceStatus, Payment, PaymentMethod, UnappliedPayment
@@ -88,6 +89,9 @@ def reverse_payment(
     move_payment_funds(session, payment, -payment.amount)
     adjust_paid_total(invoice, -payment.amount)
     invoice.paid_at = None
+    # A collector who leaves keeps their paid invoices, but nobody would collect a reopened one.
+    if invoice.collector_id is not None and not is_active_collector(session, invoice.collector_id):
+        invoice.collector_id = None
     cancel_restore_of_invoice(session, invoice=invoice, now=now)
     return invoice
 

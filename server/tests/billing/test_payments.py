@@ -224,3 +224,12 @@ def test_payments_are_filtered_by_subscriber(admin, factory, invoice):
     post_payment(admin, factory.create_invoice(), 20)
 
     assert list_values(admin, "/payments", "amount", subscriberId=invoice.subscriber_id) == [10]
+
+
+def test_reversal_unassigns_the_invoice_of_a_deactivated_collector(admin, collector, invoice):
+    receipt = post_payment(collector, invoice).json()
+    admin.delete(f"/users/{collector.id}")
+
+    post_reversal(admin, receipt)
+
+    assert get_invoice(admin, invoice)["collectorId"] is None

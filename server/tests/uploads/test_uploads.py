@@ -1,6 +1,4 @@
 import re
-import struct
-import zlib
 
 import pytest
 from psycopg.errors import DiskFull
@@ -8,15 +6,9 @@ from sqlalchemy.exc import OperationalError
 
 from sambung.models.billing import Payment
 from tests.api_client import get_error
-from tests.images import create_image, post_upload, upload_image
+from tests.images import create_image, create_png_claiming_size, post_upload, upload_image
 
 KEY_HEADERS = {"Idempotency-Key": "upload-1"}
-
-
-def create_png_claiming_size(width, height):
-    png = create_image("PNG")
-    header = b"IHDR" + struct.pack(">II", width, height) + png[24:29]
-    return png[:12] + header + struct.pack(">I", zlib.crc32(header)) + png[33:]
 
 
 def count_files(config):

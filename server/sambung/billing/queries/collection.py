@@ -79,9 +79,6 @@ def list_collection_accounts(
     accounts = []
     for subscriber in subscribers:
         invoices = invoices_by_subscriber_id[subscriber.id]
-        if not invoices:
-            # On PostgreSQL, a payment can commit between the two queries.
-            continue
         visit = last_visit_by_subscriber_id.get(subscriber.id)
         if visit and all(visit.visited_at < invoice.created_at for invoice in invoices):
             visit = None

@@ -1,7 +1,7 @@
 import csv
 import re
 from collections.abc import Iterator
-from io import StringIO
+from io import BytesIO, TextIOWrapper
 
 from charset_normalizer import from_bytes
 
@@ -44,7 +44,8 @@ def find_delimiter(text: str) -> str:
 
 
 def iterate_lines(text: str) -> Iterator[str]:
-    for line in StringIO(text, newline=""):
+    # `StringIO` would hold four bytes for each character.
+    for line in TextIOWrapper(BytesIO(text.encode()), encoding="utf-8", newline=""):
         if len(line) > MAX_LINE_LENGTH:
             raise ImportTooLargeError(f"A line has over {MAX_LINE_LENGTH} characters")
         yield line
