@@ -21,7 +21,6 @@ test.describe('with demo data', () => {
         .getButton(/ticket #/i)
         .first()
         .waitFor();
-      // A list with a further page always ends in a skeleton.
       await capture(phone, `notifications-${role}`);
       await phone.setOffline(true);
       await capture(phone, `notifications-${role}-offline`);
