@@ -1,3 +1,7 @@
 import type { FeatureRoutes } from '@/shared/navigation/types';
 
-export const ticketReportRoutes: FeatureRoutes = { screens: {} };
+import { TicketReportScreen } from './screens/TicketReportScreen';
+
+export const ticketReportRoutes: FeatureRoutes = {
+  screens: { TicketReport: { component: TicketReportScreen, roles: ['admin'] } },
+};

@@ -6,11 +6,9 @@ import {
 import { hasErrorCode } from '@/services/api/errors';
 import { selectIsOnline } from '@/services/store/deviceStatusSlice';
 import { useAppSelector } from '@/services/store/hooks';
-import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 
 import { getFailureReason } from './failureReason';
-
-export const ROUTER_POLLING_INTERVAL_MS = 30_000;
+import { useRouterPolling } from './useRouterPolling';
 
 export type ConnectionState =
   | { status: 'checking' | 'unlinked' | 'deviceOffline' }
@@ -24,12 +22,9 @@ export type ConnectionState =
  */
 export function useConnection(subscriberId: string, { isLinked = true } = {}) {
   const isDeviceOnline = useAppSelector(selectIsOnline);
-  const isScreenActive = useIsScreenActive();
+  const polling = useRouterPolling();
   const skip = !isLinked || !isDeviceOnline;
-  const query = useGetSubscriberConnectionQuery(
-    { subscriberId },
-    { skip, pollingInterval: isScreenActive ? ROUTER_POLLING_INTERVAL_MS : 0 },
-  );
+  const query = useGetSubscriberConnectionQuery({ subscriberId }, { skip, ...polling });
 
   // An error takes precedence over cached data, which no longer describes the session.
   function getState(): ConnectionState {

@@ -2,5 +2,47 @@ import type { ticketReport as english } from '../en/ticketReport';
 import type { Translation } from '../types';
 
 export const ticketReport: Translation<typeof english> = {
+  title: 'Laporan tiket',
+  export: 'Ekspor',
+  fileName: 'laporan-tiket-{{month}}',
+  emptyTitle: 'Tidak ada tiket di bulan ini',
+  emptyMessage: 'Tidak ada tiket yang masuk atau selesai. Pilih bulan lain.',
+  counts: {
+    opened: 'Masuk',
+    resolved: 'Selesai',
+    reopened: 'Dibuka lagi',
+    unfinished: 'Belum selesai',
+    maintenance: 'Pemeliharaan',
+  },
+  medians: {
+    arrive: 'Waktu tiba',
+    resolve: 'Waktu selesai',
+    explanation: 'Waktu adalah median, dihitung sejak penugasan atau jadwal kunjungan.',
+  },
+  daily: {
+    title: 'Per hari',
+    showTable: 'Lihat angka',
+    chartLabel: 'Grafik batang tiket yang masuk, selesai, dan dibuka lagi setiap hari di bulan ini',
+  },
+  byType: 'Per jenis',
+  byTechnician: 'Per teknisi',
+  unfinishedCount: '{{count}} belum selesai',
+  byAge: 'Umur tiket berjalan',
+  asOfNow: 'Saat ini',
+  allTypes: 'Semua jenis',
+  ages: {
+    under_1_day: '< 1 hari',
+    from_1_to_3_days: '1–3 hari',
+    from_3_to_7_days: '3–7 hari',
+    over_7_days: '> 7 hari',
+    any: 'Total',
+  },
+  repeats: {
+    title: 'Keluhan berulang',
+    count: '{{count}} kali',
+    none: 'Tidak ada keluhan berulang bulan ini',
+    truncated:
+      'Ini {{listedCount}} pertama dari {{total}} pelanggan. Ekspor laporan untuk melihat sisanya.',
+  },
   errors: {},
 };

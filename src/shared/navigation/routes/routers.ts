@@ -6,6 +6,7 @@ export type RouterRoutes = {
   RouterForm: { routerId: string } | undefined;
   RouterOutages: { routerId: string };
   RouterMismatches: { routerId: string };
+  SecretImport: { routerId: string };
   PppSecretForm: { subscriberId: string };
   PppProfileForm: { subscriberId: string };
 };

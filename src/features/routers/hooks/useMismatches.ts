@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+
+import type { ListRouterMismatchesApiArg } from '@/services/api';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+
+/** Lists mismatches, each with the `id` that a list needs as its key. */
+export function useMismatches(args: ListRouterMismatchesApiArg) {
+  const query = usePagedQuery('listRouterMismatches', args);
+  const items = useMemo(
+    () => query.items?.map(item => ({ ...item, id: `${item.subscriber?.id}:${item.pppUsername}` })),
+    [query.items],
+  );
+  return { ...query, items };
+}

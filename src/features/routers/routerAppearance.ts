@@ -1,0 +1,21 @@
+import type { RouterStatus } from '@/services/api';
+import type { Tone } from '@/theme';
+
+const HIGH_CPU_LOAD = 80;
+
+export const MAX_CPU_LOAD = 100;
+
+export const ROUTER_STATUS_TONES: Record<RouterStatus, Tone> = {
+  online: 'success',
+  offline: 'danger',
+  unknown: 'neutral',
+};
+
+export function isCpuLoadHigh(cpuLoad: number | null): boolean {
+  return cpuLoad !== null && cpuLoad >= HIGH_CPU_LOAD;
+}
+
+/** `RB4011iGS+ · RouterOS 6.49.17`, without the release channel that follows the version. */
+export function formatHardware(boardName: string, version: string): string {
+  return `${boardName} · RouterOS ${version.split(' ')[0]}`;
+}
