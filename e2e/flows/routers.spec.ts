@@ -92,7 +92,7 @@ test('acceptance check 11: isolation with the router down', async ({ phone, netw
   await confirm(phone, 'Isolate');
 
   await expect(phone.page.getByRole('dialog').getByRole('alert')).toContainText(
-    'Router unreachable',
+    'Router unreachable. The server could not connect to it.',
   );
   await phone.tap('Cancel');
   await phone.expectText('Active');

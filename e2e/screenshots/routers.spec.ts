@@ -28,6 +28,8 @@ test('routers on a new server', async ({ phone, server }) => {
   await capture(phone, 'routers-form-profiles');
   await phone.choose('isolir');
   await phone.tap('Save');
+  await phone.getText('Router saved').waitFor();
+  await phone.getText('Router saved').waitFor({ state: 'hidden' });
   await phone.tap(/^Menara.*Online/);
   await capture(phone, 'routers-detail-new');
   await phone.tap('Check against router');

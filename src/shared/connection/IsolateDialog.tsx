@@ -6,6 +6,8 @@ import { ConfirmDialog } from '@/shared/overlay/ConfirmDialog';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 
+import { unwrapRouterCall } from './failureReason';
+
 const REASONS: IsolationReason[] = ['unpaid', 'other'];
 
 interface IsolateDialogProps {
@@ -20,7 +22,7 @@ export function IsolateDialog({ subscriber: { id, name }, onClose }: IsolateDial
   const [reason, setReason] = useState<IsolationReason>('unpaid');
 
   async function handleConfirm() {
-    await isolateSubscriber({ subscriberId: id, body: { reason } }).unwrap();
+    await unwrapRouterCall(isolateSubscriber({ subscriberId: id, body: { reason } }));
     toast.showSuccess(t('routers.isolate.done', { name }));
   }
 

@@ -7,6 +7,8 @@ import { DateInput } from '@/shared/form/DateInput';
 import { ConfirmDialog } from '@/shared/overlay/ConfirmDialog';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
+import { unwrapRouterCall } from './failureReason';
+
 interface RestoreDialogProps {
   subscriber: { id: string; name: string };
   onClose: () => void;
@@ -20,7 +22,7 @@ export function RestoreDialog({ subscriber: { id, name }, onClose }: RestoreDial
 
   async function handleConfirm() {
     const body = { isolationDeferredUntil: deferredUntil || null };
-    await restoreSubscriber({ subscriberId: id, body }).unwrap();
+    await unwrapRouterCall(restoreSubscriber({ subscriberId: id, body }));
     toast.showSuccess(t('routers.restore.done', { name }));
   }
 

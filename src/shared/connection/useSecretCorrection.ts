@@ -4,6 +4,8 @@ import { type MismatchSubscriber, useCorrectPppSecretMutation } from '@/services
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
+import { unwrapRouterCall } from './failureReason';
+
 /** Returns a function that confirms, then sets the PPP secret to match the subscriber's status. */
 export function useSecretCorrection() {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function useSecretCorrection() {
       message: t(`routers.correction.${direction}.message`),
       confirmLabel: t(`routers.correction.${direction}.action`),
       async onConfirm() {
-        await correctSecret({ subscriberId: id }).unwrap();
+        await unwrapRouterCall(correctSecret({ subscriberId: id }));
         toast.showSuccess(t('routers.correction.done'));
       },
     });

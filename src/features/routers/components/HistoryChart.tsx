@@ -59,12 +59,12 @@ export function HistoryChart({ metric, range, points }: HistoryChartProps) {
 
   return (
     <Card>
-      <Row wrap justify="space-between" style={styles.heading}>
+      <View>
         <Text role="heading" variant="strong">
           {t(`routers.${metric}`)}
         </Text>
         <Text variant="caption">{getCaption()}</Text>
-      </Row>
+      </View>
       <Row aria-hidden gap="xs" align="flex-start">
         <Column justify="space-between" align="flex-end" style={styles.valueAxis}>
           {[maxValue, maxValue / 2, 0].map(value => (
@@ -110,7 +110,6 @@ function AxisLabel({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { rowGap: 0 },
   // Centres the first and the last label on their grid lines.
   valueAxis: { minWidth: 32, height: PLOT_HEIGHT + spacing.sm, marginTop: -spacing.xs },
 });

@@ -6,6 +6,7 @@ import {
   type RouterMismatch,
   useLinkPppSecretMutation,
 } from '@/services/api';
+import { unwrapRouterCall } from '@/shared/connection/failureReason';
 import { IsolateDialog } from '@/shared/connection/IsolateDialog';
 import { RestoreDialog } from '@/shared/connection/RestoreDialog';
 import { useSecretCorrection } from '@/shared/connection/useSecretCorrection';
@@ -44,6 +45,7 @@ export function useMismatchFixes(routerId: string) {
   const navigation = useAppNavigation();
   const confirmCorrection = useSecretCorrection();
   const confirmLink = useLinkConfirmation(routerId);
+  const [selectedMismatch, setSelectedMismatch] = useState<RouterMismatch>();
   const [overlay, setOverlay] = useState<ReactNode>(null);
   const onClose = () => setOverlay(null);
 
@@ -116,12 +118,14 @@ export function useMismatchFixes(routerId: string) {
     ];
   }
 
-  function showFixes(mismatch: RouterMismatch) {
-    const { title } = describeMismatch(mismatch);
-    setOverlay(<ActionSheet title={title} actions={listFixes(mismatch)} onClose={onClose} />);
-  }
-
-  return { showFixes, overlay };
+  const fixSheet = selectedMismatch && (
+    <ActionSheet
+      title={describeMismatch(selectedMismatch).title}
+      actions={listFixes(selectedMismatch)}
+      onClose={() => setSelectedMismatch(undefined)}
+    />
+  );
+  return { showFixes: setSelectedMismatch, overlay: fixSheet ?? overlay };
 }
 
 function useLinkConfirmation(routerId: string) {
@@ -137,7 +141,9 @@ function useLinkConfirmation(routerId: string) {
       message: t('routers.link.message'),
       confirmLabel: t('routers.link.action'),
       async onConfirm() {
-        await linkSecret({ routerId, secretLinkRequest: { pppUsername, subscriberId } }).unwrap();
+        await unwrapRouterCall(
+          linkSecret({ routerId, secretLinkRequest: { pppUsername, subscriberId } }),
+        );
         toast.showSuccess(t('routers.link.done'));
       },
     });

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { explainRouterQuery } from '@/shared/connection/failureReason';
 import { useSearch } from '@/shared/hooks/useSearch';
 
 import { useListUnlinkedSecretsQuery } from '../secretImport';
@@ -41,7 +42,7 @@ export function useSecretSelection(routerId: string) {
   }
 
   return {
-    query: { ...query, items: matches },
+    query: { ...explainRouterQuery(query), items: matches },
     secretCount: secrets?.length ?? 0,
     countByProfile,
     profile,

@@ -6,6 +6,7 @@ import {
   useGetSubscriberConnectionQuery,
   useUpdatePppSecretMutation,
 } from '@/services/api';
+import { unwrapRouterCall, explainRouterQuery } from '@/shared/connection/failureReason';
 import { FormScreen } from '@/shared/form/FormScreen';
 import { useAppForm } from '@/shared/form/useAppForm';
 import type { StackScreenProps } from '@/shared/navigation/types';
@@ -51,7 +52,7 @@ export function PppProfileFormScreen({ navigation, route }: StackScreenProps<'Pp
   return (
     <SecretFormGate title={title} subscriberId={subscriberId}>
       {props => (
-        <QueryGate title={title} query={connectionQuery}>
+        <QueryGate title={title} query={explainRouterQuery(connectionQuery)}>
           {({ secret }) =>
             secret ? <PppProfileForm {...props} secret={secret} /> : missingSecretScreen
           }
@@ -74,7 +75,7 @@ function PppProfileForm(props: SecretFormProps & { secret: PppSecretResponse }) 
     async onSubmit(pppSecretUpdate, { changes }) {
       // The request ends the session even if the profile is the same.
       if (changes.profile) {
-        await updateSecret({ subscriberId: subscriber.id, pppSecretUpdate }).unwrap();
+        await unwrapRouterCall(updateSecret({ subscriberId: subscriber.id, pppSecretUpdate }));
         toast.showSuccess(t('routers.profile.changed'));
       }
       navigation.goBack();

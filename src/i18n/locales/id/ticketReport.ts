@@ -12,7 +12,7 @@ export const ticketReport: Translation<typeof english> = {
     resolved: 'Selesai',
     reopened: 'Dibuka lagi',
     unfinished: 'Belum selesai',
-    maintenance: 'Pemeliharaan',
+    maintenance: 'Perawatan',
   },
   medians: {
     arrive: 'Waktu tiba',
