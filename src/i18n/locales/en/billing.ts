@@ -21,7 +21,6 @@ export const billing = {
     overdue_one: '1 day overdue',
     paidOn: 'Paid {{date}}',
     dueDate: 'Due date',
-    note: 'Note',
     reminded: 'Reminded',
     payments: 'Payments',
     otherInvoices: 'Other unpaid invoices',
@@ -41,7 +40,6 @@ export const billing = {
     visitsLeft: 'Visits left',
     toCollect: 'To collect',
     sort: { distance: 'Nearest first', overdue: 'Most overdue first' },
-    sortTitle: 'Order of visits',
     noPosition: 'Your location is not known, so the most overdue come first.',
     area: 'Area',
     allAreas: 'All {{count}}',
@@ -70,6 +68,7 @@ export const billing = {
     emptyCollector: 'Invoices appear here when your administrator assigns them to you.',
     settledTitle: 'Nothing to collect',
     settledMessage: 'No invoice is waiting for payment.',
+    noneWithStatus: 'No invoice has this status',
     showAll: 'Show all invoices',
   },
   reassign: {
@@ -107,7 +106,7 @@ export const billing = {
   advance: {
     action: 'Pay ahead',
     title: 'Add an invoice to pay ahead?',
-    message: '{{name}} gets this month’s invoice now, and will not be billed for it again.',
+    message: '{{name}} gets the invoice for the month below now, and will not be billed for it again.',
   },
   payment: {
     listTitle: 'Receipts',
@@ -152,7 +151,7 @@ export const billing = {
     share: 'Share receipt',
     shareImage: 'Share as image',
     shareText: 'Share as text',
-    whatsApp: 'Send on WhatsApp',
+    whatsApp: 'WhatsApp',
     openInvoice: 'Open invoice',
     missingTitle: 'This receipt is no longer on this phone',
     missingMessage: 'If the payment was sent, you can open it from its invoice.',
@@ -176,8 +175,6 @@ export const billing = {
     next: 'Remind next',
     skip: 'Skip',
     message: 'WhatsApp message',
-    edit: 'Edit the message',
-    openedCount: '{{count}} reminded',
     doneTitle: 'Nobody left to remind',
     doneMessage: 'Everyone with a phone number has been reminded or skipped.',
     defaultTemplate:

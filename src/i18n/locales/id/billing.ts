@@ -22,7 +22,6 @@ export const billing: Translation<typeof english> = {
     overdue: 'Telat {{count}} hari',
     paidOn: 'Lunas {{date}}',
     dueDate: 'Jatuh tempo',
-    note: 'Catatan',
     reminded: 'Diingatkan',
     payments: 'Pembayaran',
     otherInvoices: 'Tagihan lain belum lunas',
@@ -42,7 +41,6 @@ export const billing: Translation<typeof english> = {
     visitsLeft: 'Sisa kunjungan',
     toCollect: 'Perlu ditagih',
     sort: { distance: 'Terdekat', overdue: 'Paling telat' },
-    sortTitle: 'Urutan kunjungan',
     noPosition: 'Lokasi Anda belum diketahui, jadi yang paling telat tampil dulu.',
     area: 'Wilayah',
     allAreas: 'Semua {{count}}',
@@ -69,6 +67,7 @@ export const billing: Translation<typeof english> = {
     emptyCollector: 'Tagihan muncul di sini setelah admin menugaskannya kepada Anda.',
     settledTitle: 'Tidak ada yang perlu ditagih',
     settledMessage: 'Tidak ada tagihan yang menunggu pembayaran.',
+    noneWithStatus: 'Tidak ada tagihan dengan status ini',
     showAll: 'Lihat semua tagihan',
   },
   reassign: {
@@ -105,7 +104,7 @@ export const billing: Translation<typeof english> = {
   advance: {
     action: 'Bayar di muka',
     title: 'Tambah tagihan untuk bayar di muka?',
-    message: 'Tagihan {{name}} untuk bulan berikut ini terbit sekarang, dan tidak ditagihkan lagi.',
+    message: 'Tagihan {{name}} untuk bulan di bawah ini terbit sekarang, dan tidak ditagihkan lagi.',
   },
   payment: {
     listTitle: 'Kuitansi',
@@ -151,7 +150,7 @@ export const billing: Translation<typeof english> = {
     share: 'Bagikan kuitansi',
     shareImage: 'Bagikan sebagai gambar',
     shareText: 'Bagikan sebagai teks',
-    whatsApp: 'Kirim lewat WhatsApp',
+    whatsApp: 'WhatsApp',
     openInvoice: 'Buka tagihan',
     missingTitle: 'Kuitansi ini sudah tidak ada di HP ini',
     missingMessage: 'Jika pembayarannya sudah terkirim, buka dari tagihannya.',
@@ -175,8 +174,6 @@ export const billing: Translation<typeof english> = {
     next: 'Ingatkan berikutnya',
     skip: 'Lewati',
     message: 'Pesan WhatsApp',
-    edit: 'Ubah pesan',
-    openedCount: '{{count}} diingatkan',
     doneTitle: 'Tidak ada lagi yang perlu diingatkan',
     doneMessage: 'Semua yang punya nomor HP sudah diingatkan atau dilewati.',
     defaultTemplate:

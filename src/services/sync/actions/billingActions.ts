@@ -15,6 +15,7 @@ import type { Tag } from '@/services/api/tags';
 import { formatRupiah } from '@/shared/format/money';
 
 import type { ActionDefinitions } from '../actionDefinition';
+import type { ActionErrorCode } from '../errors';
 
 interface SubscriberReference {
   subscriberId: string;
@@ -32,7 +33,7 @@ export type BillingActionTypes = {
   payment: { payload: PaymentPayload; response: Receipt };
   /** The follow-up of a refused payment: the money was received all the same. */
   unappliedPayment: {
-    payload: PaymentPayload & { paymentKey: string; refusalCode: string };
+    payload: PaymentPayload & { paymentKey: string; refusalCode: ActionErrorCode };
     response: UnappliedPaymentResult;
   };
   visit: {
@@ -66,7 +67,7 @@ export const billingActions: ActionDefinitions<BillingActionTypes> = {
     },
     createFollowUp: (payload, { actionId, code }) => ({
       kind: 'unappliedPayment',
-      payload: { ...payload, paymentKey: actionId, refusalCode: code },
+      payload: { ...payload, paymentKey: actionId, refusalCode: code as ActionErrorCode },
     }),
   },
   unappliedPayment: {

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '@/services/session/useCurrentUser';
+import {
+  formatDueStatus,
+  formatInvoiceTitle,
+  getBalance,
+  getOverdueDays,
+  isOutstanding,
+} from '@/shared/billing/invoices';
+import { InvoiceStatusBadge } from '@/shared/billing/InvoiceStatusBadge';
+import { useHasPendingPayment } from '@/shared/billing/useHasPendingPayment';
+import { joinDetails } from '@/shared/format/text';
+import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
+import { PendingBadge } from '@/shared/sync/PendingBadge';
+import { Badge } from '@/shared/ui/Badge';
+
+import { AccountCard } from './AccountCard';
+import type { InvoiceItem } from '../localInvoices';
+
+interface InvoiceCardProps {
+  invoice: InvoiceItem;
+  isSelected?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+/** Shows the balance of an outstanding invoice, and the amount of any other. */
+export function InvoiceCard({ invoice, ...cardProps }: InvoiceCardProps) {
+  const { t } = useTranslation();
+  const isAdmin = useCurrentUser().role === 'admin';
+  const hasPendingPayment = useHasPendingPayment([invoice.id]);
+  const isOwed = isOutstanding(invoice);
+  return (
+    <AccountCard
+      {...cardProps}
+      name={invoice.subscriberName}
+      details={joinDetails(
+        invoice.subscriberNumber,
+        formatInvoiceTitle(invoice),
+        isAdmin && isOwed && (invoice.collectorName ?? t('billing.noCollector')),
+      )}
+      amount={isOwed ? getBalance(invoice) : invoice.amount}
+      badges={
+        <>
+          <InvoiceStatusBadge status={invoice.status} />
+          {isOwed && (
+            <Badge
+              tone={getOverdueDays(invoice) > 0 ? 'danger' : 'neutral'}
+              label={formatDueStatus(invoice)}
+            />
+          )}
+          {isOwed && invoice.subscriberStatus !== 'active' && (
+            <SubscriberStatusBadge status={invoice.subscriberStatus} />
+          )}
+          {isOwed && invoice.remindedAt !== null && (
+            <Badge tone="neutral" icon="whatsapp" label={t('billing.invoice.reminded')} />
+          )}
+          {hasPendingPayment && <PendingBadge />}
+        </>
+      }
+    />
+  );
+}

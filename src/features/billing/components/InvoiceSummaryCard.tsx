@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  formatDueStatus,
+  formatInvoiceTitle,
+  getOverdueDays,
+  isOutstanding,
+} from '@/shared/billing/invoices';
+import { InvoiceStatusBadge } from '@/shared/billing/InvoiceStatusBadge';
+import { useHasPendingPayment } from '@/shared/billing/useHasPendingPayment';
+import { formatDate, formatDateTime } from '@/shared/format/dates';
+import { PendingBadge } from '@/shared/sync/PendingBadge';
+import { Card } from '@/shared/ui/Card';
+import { Column, Divider } from '@/shared/ui/Layout';
+import { Summary } from '@/shared/ui/ListRow';
+import { Stats } from '@/shared/ui/Stats';
+import { Text } from '@/shared/ui/Text';
+
+import { InvoiceProgress } from './InvoiceProgress';
+import type { InvoiceOverview } from '../hooks/useInvoiceDetail';
+
+export function InvoiceSummaryCard({ overview }: { overview: InvoiceOverview }) {
+  const { t } = useTranslation();
+  const { invoice, detail } = overview;
+  const hasPendingPayment = useHasPendingPayment([invoice.id]);
+  const isOverdue = getOverdueDays(invoice) > 0;
+
+  const facts = [{ label: t('billing.invoice.dueDate'), value: formatDate(invoice.dueDate) }];
+  if (detail) {
+    const value = detail.collectorName ?? t('billing.noCollector');
+    facts.push({ label: t('billing.collector'), value });
+  }
+  if (invoice.remindedAt) {
+    facts.push({ label: t('billing.invoice.reminded'), value: formatDateTime(invoice.remindedAt) });
+  }
+
+  return (
+    <Card>
+      <Summary
+        icon="receipt-text-outline"
+        title={formatInvoiceTitle(invoice)}
+        subtitle={
+          isOutstanding(invoice) && (
+            <Text variant="caption" tone={isOverdue ? 'danger' : undefined}>
+              {formatDueStatus(invoice)}
+            </Text>
+          )
+        }
+        trailing={
+          <Column gap="xs" align="flex-end">
+            <InvoiceStatusBadge status={invoice.status} isOverdue={isOverdue} />
+            {hasPendingPayment && <PendingBadge />}
+          </Column>
+        }
+      />
+      {invoice.note !== '' && <Text color="secondaryText">{invoice.note}</Text>}
+      <InvoiceProgress invoices={[invoice]} />
+      <Divider />
+      <Stats items={facts} />
+    </Card>
+  );
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { DateInput } from '@/shared/form/DateInput';
+import { PickerInput } from '@/shared/form/fields';
+import { SwitchRow } from '@/shared/form/SwitchRow';
+import { Sheet } from '@/shared/overlay/Sheet';
+import { CollectorPicker } from '@/shared/pickers/StaffPicker';
+import { Button } from '@/shared/ui/Button';
+import { Chips } from '@/shared/ui/Chips';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Row } from '@/shared/ui/Layout';
+import { SearchBar } from '@/shared/ui/SearchBar';
+
+import {
+  INVOICE_VIEWS,
+  type InvoiceFilters,
+  type InvoiceView,
+  NO_REFINEMENTS,
+} from '../hooks/useInvoiceFilters';
+
+interface FilterProps {
+  state: InvoiceFilters;
+}
+
+export function InvoiceToolbar({ state }: FilterProps) {
+  const { t } = useTranslation();
+
+  function getViewLabel(view: InvoiceView): string {
+    if (view === 'all') return t('common.all');
+    if (view === 'outstanding' || view === 'overdue') return t(`billing.list.views.${view}`);
+    return t(`billing.statuses.${view}`);
+  }
+
+  return (
+    <>
+      {!state.filters.subscriberId && (
+        <SearchBar placeholder={t('billing.list.search')} {...state.searchInput} />
+      )}
+      <Chips
+        accessibilityLabel={t('billing.list.status')}
+        options={INVOICE_VIEWS.map(value => ({ value, label: getViewLabel(value) }))}
+        value={state.view}
+        onChange={state.setView}
+      />
+    </>
+  );
+}
+
+function FilterSheet({ state, onClose }: FilterProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const isAdmin = useCurrentUser().role === 'admin';
+  const { refinements, setRefinements } = state;
+  return (
+    <Sheet
+      title={t('common.filters')}
+      onClose={onClose}
+      footer={
+        <Row gap="md">
+          <Button
+            grow
+            variant="neutral"
+            label={t('common.reset')}
+            onPress={() => setRefinements(NO_REFINEMENTS)}
+          />
+          <Button grow label={t('common.done')} onPress={onClose} />
+        </Row>
+      }
+    >
+      <DateInput
+        mode="month"
+        isOptional
+        label={t('billing.list.month')}
+        placeholder={t('billing.list.anyMonth')}
+        value={refinements.month}
+        onChange={month => setRefinements({ ...refinements, month })}
+      />
+      {isAdmin && (
+        <>
+          <PickerInput
+            isOptional
+            label={t('billing.collector')}
+            placeholder={t('billing.list.anyCollector')}
+            Picker={CollectorPicker}
+            value={refinements.collector}
+            onChange={collector => setRefinements({ ...refinements, collector, unassigned: false })}
+          />
+          <SwitchRow
+            label={t('billing.list.unassigned')}
+            value={refinements.unassigned}
+            onChange={unassigned => setRefinements({ ...refinements, collector: null, unassigned })}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+export function InvoiceFilterButton({ state }: FilterProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="filled"
+        icon="tune-variant"
+        label={t('common.filters')}
+        badgeCount={state.refinementCount}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <FilterSheet state={state} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

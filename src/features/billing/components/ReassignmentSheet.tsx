@@ -1,0 +1,117 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { i18n } from '@/i18n';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { type PickerProps, SegmentedField, SelectField } from '@/shared/form/fields';
+import { FormSheet } from '@/shared/form/FormSheet';
+import { optionalSelectionRule, requiredSelectionRule } from '@/shared/form/rules';
+import { useAppForm } from '@/shared/form/useAppForm';
+import { useSearch } from '@/shared/hooks/useSearch';
+import { SelectSheet } from '@/shared/overlay/SelectSheet';
+import { CollectorPicker } from '@/shared/pickers/StaffPicker';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Avatar } from '@/shared/ui/IconSquare';
+
+import { useReassignment } from '../hooks/useReassignment';
+
+const SOURCES = ['collector', 'area', 'unassigned'] as const;
+const choiceError = { error: () => i18n.t('common.fieldErrors.choose') };
+
+const schema = z
+  .object({
+    source: z.enum(SOURCES),
+    fromCollectorId: optionalSelectionRule,
+    area: optionalSelectionRule,
+    collectorId: requiredSelectionRule,
+  })
+  .refine(values => values.source !== 'collector' || values.fromCollectorId, {
+    path: ['fromCollectorId'],
+    ...choiceError,
+  })
+  .refine(values => values.source !== 'area' || values.area, { path: ['area'], ...choiceError });
+
+function AreaPicker(props: PickerProps) {
+  const { t } = useTranslation();
+  const { search, inputProps } = useSearch();
+  const query = usePagedQuery('listSubscriberAreas', { search });
+  return (
+    <SelectSheet
+      {...props}
+      query={{ ...query, items: query.items?.map(({ area }) => ({ id: area, name: area })) }}
+      searchInput={inputProps}
+      describeItem={({ name }) => ({ icon: 'map-marker-radius-outline', title: name })}
+      empty={<EmptyState icon="map-marker-radius-outline" title={t('billing.reassign.noAreas')} />}
+    />
+  );
+}
+
+/** Also offers deactivated collectors, whose invoices are the usual reason for a reassignment. */
+function FormerCollectorPicker(props: PickerProps) {
+  const { t } = useTranslation();
+  const query = usePagedQuery('listUsers', { role: 'collector' });
+  const items = query.items?.map(user => ({ id: user.id, name: user.displayName }));
+  return (
+    <SelectSheet
+      {...props}
+      query={{ ...query, items }}
+      describeItem={({ name }) => ({ leading: <Avatar name={name} />, title: name })}
+      empty={<EmptyState icon="account-multiple-outline" title={t('common.pickers.noStaff')} />}
+    />
+  );
+}
+
+export function ReassignmentSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const reassign = useReassignment();
+  const form = useAppForm({
+    schema,
+    defaultValues: { source: 'collector', fromCollectorId: null, area: null, collectorId: null },
+    async onSubmit({ source, fromCollectorId, area, collectorId }) {
+      const filters = {
+        collector: { fromCollectorId },
+        area: { area },
+        unassigned: { unassignedOnly: true },
+      };
+      await reassign({ collectorId, ...filters[source] });
+      onClose();
+    },
+  });
+  const { control } = form;
+  const source = useWatch({ control, name: 'source' });
+
+  return (
+    <FormSheet
+      title={t('billing.reassign.bulk')}
+      submitLabel={t('billing.reassign.submit')}
+      form={form}
+      onClose={onClose}
+    >
+      <SegmentedField
+        control={control}
+        name="source"
+        label={t('billing.reassign.source')}
+        hint={t('billing.reassign.hint')}
+        options={SOURCES.map(value => ({ value, label: t(`billing.reassign.sources.${value}`) }))}
+      />
+      {source === 'collector' && (
+        <SelectField
+          control={control}
+          name="fromCollectorId"
+          label={t('billing.reassign.from')}
+          Picker={FormerCollectorPicker}
+        />
+      )}
+      {source === 'area' && (
+        <SelectField control={control} name="area" label={t('billing.reassign.area')} Picker={AreaPicker} />
+      )}
+      <SelectField
+        control={control}
+        name="collectorId"
+        label={t('billing.reassign.to')}
+        Picker={CollectorPicker}
+      />
+    </FormSheet>
+  );
+}

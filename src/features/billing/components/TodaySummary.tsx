@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { TodayHero } from '@/shared/attendance/TodayHero';
+import { formatRupiah } from '@/shared/format/money';
+import { EMPTY_VALUE } from '@/shared/format/text';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { HeroTiles } from '@/shared/ui/Hero';
+import { Icon } from '@/shared/ui/Icon';
+import { Column, Row } from '@/shared/ui/Layout';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import type { CollectorToday } from '../hooks/useCollectorToday';
+
+export function TodaySummary({ today }: { today: CollectorToday }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id: collectorId } = useCurrentUser();
+  const { summary, query, dueCount } = today;
+  return (
+    <TodayHero>
+      <Touchable onPress={() => navigation.navigate('PaymentList')}>
+        <Row>
+          <Column grow>
+            <Text variant="caption" color="heroSecondaryText">
+              {t('billing.today.collected')}
+            </Text>
+            <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.2}>
+              {summary ? formatRupiah(summary.collectedToday) : EMPTY_VALUE}
+            </Text>
+          </Column>
+          <Row gap="none">
+            <Text variant="label" color="heroSecondaryText" maxFontSizeMultiplier={1.2}>
+              {t('billing.payment.listTitle')}
+            </Text>
+            <Icon name="chevron-right" color="heroSecondaryText" />
+          </Row>
+        </Row>
+      </Touchable>
+      <HeroTiles
+        items={[
+          {
+            label: t('billing.today.cashBalance'),
+            value: summary ? formatRupiah(summary.cashBalance) : EMPTY_VALUE,
+            onPress: () => navigation.navigate('CashHistory', { collectorId }),
+          },
+          { label: t('billing.today.visitsLeft'), value: query.items ? dueCount : EMPTY_VALUE },
+        ]}
+      />
+    </TodayHero>
+  );
+}
