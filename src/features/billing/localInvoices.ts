@@ -59,7 +59,9 @@ export function listLocalInvoices(
 
 /** True if only unpaid and partial invoices can match. */
 export function isOutstandingFilter({ status, overdue }: ListInvoicesApiArg): boolean {
-  return Boolean(overdue) || status === 'outstanding' || status === 'unpaid' || status === 'partial';
+  return (
+    Boolean(overdue) || status === 'outstanding' || status === 'unpaid' || status === 'partial'
+  );
 }
 
 function matchesSearch({ subscriber }: LocalInvoice, search: string): boolean {

@@ -2,8 +2,10 @@ import type { BilledSubscriber, CompactInvoice, PaymentCreate } from '@/services
 import type { NewAction } from '@/services/sync';
 import { getBalance, sortOldestFirst } from '@/shared/billing/invoices';
 
-export interface PaymentInput
-  extends Pick<PaymentCreate, 'amount' | 'method' | 'transferDate' | 'collectorId'> {
+export interface PaymentInput extends Pick<
+  PaymentCreate,
+  'amount' | 'method' | 'transferDate' | 'collectorId'
+> {
   photoUri?: string;
 }
 
@@ -12,7 +14,17 @@ function createSnapshot(subscriber: BilledSubscriber, invoice: CompactInvoice) {
   const { number, name, phone, address, area, lat, lng } = subscriber;
   const { id, kind, period, amount, paidTotal, dueDate, status, note, remindedAt } = invoice;
   return {
-    subscriber: { id: subscriber.id, status: subscriber.status, number, name, phone, address, area, lat, lng },
+    subscriber: {
+      id: subscriber.id,
+      status: subscriber.status,
+      number,
+      name,
+      phone,
+      address,
+      area,
+      lat,
+      lng,
+    },
     invoice: { id, kind, period, amount, paidTotal, dueDate, status, note, remindedAt },
   };
 }

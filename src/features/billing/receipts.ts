@@ -6,7 +6,8 @@ import type { PaymentEntry } from '@/shared/billing/payments';
 export type PaymentAction = Extract<QueuedAction, { kind: 'payment' | 'unappliedPayment' }>;
 
 export interface ReceiptEntry
-  extends PaymentEntry,
+  extends
+    PaymentEntry,
     Pick<Receipt, 'subscriberPhone' | 'restoreStatus' | 'reversedByName' | 'reversalReason'> {
   /** Why the server refused it, for `getErrorMessage`. */
   refusal?: unknown;

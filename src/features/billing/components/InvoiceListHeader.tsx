@@ -45,7 +45,8 @@ export function InvoiceListHeader({ state, isEmpty }: InvoiceListHeaderProps) {
   const navigation = useAppNavigation();
   const { totals, unbilledPeriod } = useTotals();
   const { filters } = state;
-  if (isEmpty || filters.subscriberId || filters.search || !isOutstandingFilter(filters)) return null;
+  if (isEmpty || filters.subscriberId || filters.search || !isOutstandingFilter(filters))
+    return null;
 
   const reminderButton = (
     <Button

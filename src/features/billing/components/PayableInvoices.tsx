@@ -54,10 +54,17 @@ export function PayableInvoices({ subscriber, state }: PayableInvoicesProps) {
     <Card>
       <Summary
         {...heading}
-        subtitle={joinDetails(subscriber.number, t('billing.invoiceCount', { count: invoices.length }))}
+        subtitle={joinDetails(
+          subscriber.number,
+          t('billing.invoiceCount', { count: invoices.length }),
+        )}
         trailing={
           selectedInvoices.length < invoices.length && (
-            <Button variant="link" label={t('billing.payAll')} onPress={() => selectInvoices(invoices)} />
+            <Button
+              variant="link"
+              label={t('billing.payAll')}
+              onPress={() => selectInvoices(invoices)}
+            />
           )
         }
       />

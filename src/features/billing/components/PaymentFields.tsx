@@ -40,7 +40,11 @@ export function PaymentFields({ state }: { state: PaymentFormState }) {
         accessory={
           remainder !== 0 && (
             <View style={{ paddingRight: spacing.md }}>
-              <Button variant="link" label={t('billing.form.payRest')} onPress={state.fillBalance} />
+              <Button
+                variant="link"
+                label={t('billing.form.payRest')}
+                onPress={state.fillBalance}
+              />
             </View>
           )
         }

@@ -104,7 +104,12 @@ export function ReassignmentSheet({ onClose }: { onClose: () => void }) {
         />
       )}
       {source === 'area' && (
-        <SelectField control={control} name="area" label={t('billing.reassign.area')} Picker={AreaPicker} />
+        <SelectField
+          control={control}
+          name="area"
+          label={t('billing.reassign.area')}
+          Picker={AreaPicker}
+        />
       )}
       <SelectField
         control={control}

@@ -17,7 +17,9 @@ const RESTORE_APPEARANCES = {
 
 export function RestoreBanner({ status }: { status: RestoreStatus }) {
   const { t } = useTranslation();
-  return <Banner {...RESTORE_APPEARANCES[status]} message={t(`billing.receipt.restore.${status}`)} />;
+  return (
+    <Banner {...RESTORE_APPEARANCES[status]} message={t(`billing.receipt.restore.${status}`)} />
+  );
 }
 
 /** What the user must know beyond the receipt. None of it is shared with the subscriber. */

@@ -50,8 +50,16 @@ export function ReceiptShareButtons({ entry, text, viewRef }: ReceiptShareButton
         <ActionSheet
           title={t('billing.receipt.share')}
           actions={[
-            { icon: 'image-outline', title: t('billing.receipt.shareImage'), onPress: imageShare.run },
-            { icon: 'text-box-outline', title: t('billing.receipt.shareText'), onPress: textShare.run },
+            {
+              icon: 'image-outline',
+              title: t('billing.receipt.shareImage'),
+              onPress: imageShare.run,
+            },
+            {
+              icon: 'text-box-outline',
+              title: t('billing.receipt.shareText'),
+              onPress: textShare.run,
+            },
           ]}
           onClose={() => setIsMenuOpen(false)}
         />

@@ -76,14 +76,21 @@ export function VisitFormSheet({ subscriber, onClose }: VisitFormSheetProps) {
             accessibilityLabel={t('billing.visit.promisedDate')}
             options={SUGGESTED_DAY_COUNTS.map(count => ({
               value: getFutureDate(count),
-              label: count === 1 ? t('billing.visit.tomorrow') : t('billing.visit.inDays', { count }),
+              label:
+                count === 1 ? t('billing.visit.tomorrow') : t('billing.visit.inDays', { count }),
             }))}
             value={promisedDate}
             onChange={date => form.setValue('promisedDate', date, { shouldDirty: true })}
           />
         </>
       )}
-      <TextField control={control} name="note" label={t('billing.visit.note')} isOptional multiline />
+      <TextField
+        control={control}
+        name="note"
+        label={t('billing.visit.note')}
+        isOptional
+        multiline
+      />
     </FormSheet>
   );
 }

@@ -27,7 +27,10 @@ export function VisitListHeader({ today }: { today: CollectorToday }) {
     })),
   ];
   if (deferredCount > 0) {
-    options.push({ value: 'deferred', label: t('billing.today.promised', { count: deferredCount }) });
+    options.push({
+      value: 'deferred',
+      label: t('billing.today.promised', { count: deferredCount }),
+    });
   }
 
   return (

@@ -59,7 +59,10 @@ export function usePaymentForm(account: BillingAccount, invoiceId: string | unde
       collectorId: null,
     },
     async onSubmit({ photoUri, transferDate, ...values }) {
-      const transferFields = { photoUri: photoUri || undefined, transferDate: transferDate || null };
+      const transferFields = {
+        photoUri: photoUri || undefined,
+        transferDate: transferDate || null,
+      };
       const input = { ...values, ...(values.method === 'transfer' && transferFields) };
       setSubmittedInvoices(invoices);
       try {

@@ -111,7 +111,9 @@ export function InvoiceDetailScreen({ route, navigation }: StackScreenProps<'Inv
       <Button
         icon="cash-plus"
         label={t('billing.recordPayment')}
-        onPress={() => navigation.navigate('RecordPayment', { subscriberId: subscriber.id, invoiceId })}
+        onPress={() =>
+          navigation.navigate('RecordPayment', { subscriberId: subscriber.id, invoiceId })
+        }
       />
     );
   }

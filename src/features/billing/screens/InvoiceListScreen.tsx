@@ -73,7 +73,9 @@ function InvoiceList({ title, filters = DEFAULT_FILTERS }: InvoiceListProps) {
       actions={
         <>
           <InvoiceFilterButton state={state} />
-          {isAdmin && !selectedIds && <InvoiceListMenu onStartSelection={() => setSelectedIds([])} />}
+          {isAdmin && !selectedIds && (
+            <InvoiceListMenu onStartSelection={() => setSelectedIds([])} />
+          )}
         </>
       }
       toolbar={<InvoiceToolbar state={state} />}
@@ -84,7 +86,11 @@ function InvoiceList({ title, filters = DEFAULT_FILTERS }: InvoiceListProps) {
         scrollResetKey={JSON.stringify(state.filters)}
         banner={
           query.isIncomplete ? (
-            <Banner tone="warning" icon="cloud-off-outline" message={t('billing.list.offlineOnly')} />
+            <Banner
+              tone="warning"
+              icon="cloud-off-outline"
+              message={t('billing.list.offlineOnly')}
+            />
           ) : (
             <SyncBanner query={query} />
           )

@@ -26,7 +26,11 @@ export function PaymentListScreen({ navigation }: StackScreenProps<'PaymentList'
         query={{ ...query, items }}
         banner={
           query.error && !query.items ? (
-            <Banner tone="warning" icon="cloud-off-outline" message={t('billing.payment.offlineOnly')} />
+            <Banner
+              tone="warning"
+              icon="cloud-off-outline"
+              message={t('billing.payment.offlineOnly')}
+            />
           ) : (
             <SyncBanner query={query} />
           )

@@ -56,7 +56,10 @@ export function RecordPaymentScreen({ route }: StackScreenProps<'RecordPayment'>
   const { t } = useTranslation();
   const { subscriberId, invoiceId } = route.params;
   return (
-    <QueryGate title={t('billing.recordPayment')} query={useBillingAccount(subscriberId, invoiceId)}>
+    <QueryGate
+      title={t('billing.recordPayment')}
+      query={useBillingAccount(subscriberId, invoiceId)}
+    >
       {account => <PaymentForm account={account} invoiceId={invoiceId} />}
     </QueryGate>
   );
