@@ -56,7 +56,8 @@ test.describe('with demo data', () => {
     );
     await openToday(phone);
     await capture(phone, 'collection-today');
-    await phone.tap(/Isolated.*2 invoices/);
+    await phone.tap('Nearest first');
+    await phone.tap(/\d invoices/);
     await capture(phone, 'collection-account');
     await phone.tap(/^Pay all/);
     await capture(phone, 'collection-payment-all');

@@ -20,8 +20,12 @@ export function useReceipt(params: BillingRoutes['Receipt']): DataQuery<ReceiptE
       ? receipts.filter(receipt => receipt.id === params.paymentId)
       : params.actionIds.flatMap(id => receipts.filter(receipt => receipt.actionId === id));
 
-  const paymentId =
-    'paymentId' in params ? params.paymentId : queuedEntries.find(entry => entry.restoreStatus)?.id;
+  // The queue keeps the first response, so the entry that can still change is fetched again.
+  const changeableEntry =
+    queuedEntries.length === 1
+      ? queuedEntries.find(entry => entry.receiptNo)
+      : queuedEntries.find(entry => entry.restoreStatus);
+  const paymentId = 'paymentId' in params ? params.paymentId : changeableEntry?.id;
   const args = paymentId ? { paymentId } : skipToken;
   const serverEntry = api.endpoints.getReceipt.useQueryState(args).currentData;
   const shouldPoll = isActive && serverEntry?.restoreStatus === 'pending';
