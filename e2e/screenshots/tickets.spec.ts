@@ -49,7 +49,7 @@ test.describe('with demo data', () => {
     await phone.tap('Filters');
     await capture(phone, 'tickets-filters');
     await phone.tap('Close');
-    await phone.tap(/^Assign ticket/);
+    await phone.getButton(/^Assign ticket/).nth(1).click();
     await capture(phone, 'tickets-assignees');
     await phone.tap('Close');
     await phone.search('zzz');
@@ -58,7 +58,7 @@ test.describe('with demo data', () => {
     await phone.tap('Reset');
     await phone.choose(/^Resolved/);
     await phone.tap('Close several');
-    await phone.page.getByRole('checkbox').first().click();
+    await phone.tap('Select all');
     await capture(phone, 'tickets-list-selection');
 
     const [ticket] = (await adminApi('GET', '/tickets?status=in_progress&type=complaint')).items;

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import type { TicketPriority, TicketStatus, TicketSummary, TicketType } from '@/services/api';
+import type { TicketAssignee, TicketPriority, TicketStatus, TicketSummary, TicketType } from '@/services/api';
 
 export const TICKET_TYPES: TicketType[] = ['complaint', 'installation', 'maintenance'];
 export const TICKET_PRIORITIES: TicketPriority[] = ['low', 'normal', 'high'];
@@ -50,6 +50,16 @@ export function findCurrentJob<Ticket extends TicketSummary>(
     .filter(ticket => ticket.status === 'assigned')
     .filter(ticket => !ticket.scheduledAt || latestDueTime.isSameOrAfter(ticket.scheduledAt))
     .sort(compareUrgency)[0];
+}
+
+/** Orders technicians: those checked in first, then the nearest, then the least busy. */
+export function compareAvailability(first: TicketAssignee, second: TicketAssignee): number {
+  const getDistance = ({ distanceM }: TicketAssignee) => distanceM ?? Number.MAX_SAFE_INTEGER;
+  return (
+    Number(second.checkedIn) - Number(first.checkedIn) ||
+    getDistance(first) - getDistance(second) ||
+    first.unfinishedTicketCount - second.unfinishedTicketCount
+  );
 }
 
 /** The half-open bounds of `period` (`YYYY-MM`) in the phone's time zone. */

@@ -12,6 +12,8 @@ import { Avatar } from '@/shared/ui/IconSquare';
 import { Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
 
+import { compareAvailability } from '../ticketRules';
+
 interface AssigneePickerProps extends PickerProps {
   /** Adds each technician's distance from this subscriber. */
   subscriberId?: string | null;
@@ -21,9 +23,9 @@ export function AssigneePicker({ subscriberId, onSelect, ...props }: AssigneePic
   const { t } = useTranslation();
   const { search, inputProps } = useSearch();
   const query = useListTicketAssigneesQuery({ subscriberId }, { refetchOnMountOrArgChange: true });
-  const items = query.currentData?.items.filter(({ displayName }) =>
-    displayName.toLowerCase().includes(search.toLowerCase()),
-  );
+  const items = query.currentData?.items
+    .filter(({ displayName }) => displayName.toLowerCase().includes(search.toLowerCase()))
+    .sort(compareAvailability);
   return (
     <SelectSheet
       {...props}

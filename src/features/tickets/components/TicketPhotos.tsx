@@ -16,7 +16,7 @@ import { Row } from '@/shared/ui/Layout';
 import { SectionHeader } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { createStyleHook, radius, useTheme } from '@/theme';
+import { createStyleHook, radius, spacing, useTheme } from '@/theme';
 
 import { useTicketQueue } from '../hooks/useTicketQueue';
 import { MAX_PHOTO_COUNT } from '../ticketRules';
@@ -137,5 +137,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.link,
     borderRadius: radius.input,
   },
-  hint: { flex: 1, marginLeft: 4 },
+  hint: { flex: 1, marginLeft: spacing.xs },
 }));

@@ -29,8 +29,9 @@ export function applyTicketAction(ticket: TicketDetail, action: AppliedAction): 
   }
 }
 
+/** Includes a ticket that a delivery's response shows as closed since. */
 function countResolvedTickets(tickets: TicketDetail[]): number {
-  return tickets.filter(ticket => ticket.status === 'resolved').length;
+  return tickets.filter(ticket => ticket.resolvedAt).length;
 }
 
 const activeTickets: OfflineSource<ActiveTicketsResponse> = {
@@ -43,7 +44,7 @@ const activeTickets: OfflineSource<ActiveTicketsResponse> = {
     const resolvedCount = countResolvedTickets(items) - countResolvedTickets(data.items);
     return {
       items,
-      toDoCount: data.toDoCount - resolvedCount,
+      toDoCount: items.filter(ticket => !ticket.resolvedAt && ticket.status !== 'cancelled').length,
       resolvedTodayCount: data.resolvedTodayCount + resolvedCount,
       resolvedThisMonthCount: data.resolvedThisMonthCount + resolvedCount,
     };

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTicket } from '../../../../test/buildTicket';
+import { createPage } from '../../../../test/fakeApi';
+import { fill, press, renderApp } from '../../../../test/renderApp';
+
+async function openForm() {
+  const app = await renderApp({
+    role: 'admin',
+    handlers: {
+      'GET /tickets': createPage([]),
+      'GET /routers': createPage([{ id: 'router-1', name: 'Cibiru tower', host: '127.0.0.1' }]),
+      'GET /subscribers': createPage([{ id: 'subscriber-1', name: 'Siti', status: 'isolated' }]),
+      'GET /tickets/warnings': { subscriberStatus: 'isolated', unfinishedTicketNumbers: [7, 9] },
+      'POST /tickets': buildTicket(),
+    },
+  });
+  await press('Tickets', 'tab');
+  await press('New');
+  return app;
+}
+
+async function chooseSubscriber() {
+  await press(/^Subscriber:/);
+  await press(/Siti/);
+}
+
+it('requires a subscriber', async () => {
+  await openForm();
+
+  await press('Create ticket');
+
+  expect(await screen.findByText('Choose one')).toBeOnTheScreen();
+});
+
+it('warns about an isolated subscriber', async () => {
+  await openForm();
+
+  await chooseSubscriber();
+
+  expect(await screen.findByText(/^This subscriber is isolated/)).toBeOnTheScreen();
+});
+
+it("warns about a subscriber's unfinished tickets", async () => {
+  await openForm();
+
+  await chooseSubscriber();
+
+  expect(await screen.findByText(/2 unfinished tickets: #7, #9/)).toBeOnTheScreen();
+});
+
+it("sends a router's ticket as maintenance, without the subscriber chosen before", async () => {
+  const { fakeApi } = await openForm();
+  await chooseSubscriber();
+
+  await press('Network', 'radio');
+  await press(/^Router:/);
+  await press(/Cibiru tower/);
+  await fill('Description', 'Fibre cut');
+  await press('Create ticket');
+
+  await screen.findByText('Ticket #1042 created');
+  expect(fakeApi.listRequests('POST /tickets')[0].body).toEqual({
+    routerId: 'router-1',
+    type: 'maintenance',
+    priority: 'normal',
+    description: 'Fibre cut',
+    assigneeId: null,
+    scheduledAt: null,
+  });
+});
