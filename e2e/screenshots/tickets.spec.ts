@@ -49,7 +49,10 @@ test.describe('with demo data', () => {
     await phone.tap('Filters');
     await capture(phone, 'tickets-filters');
     await phone.tap('Close');
-    await phone.getButton(/^Assign ticket/).nth(1).click();
+    await phone
+      .getButton(/^Assign ticket/)
+      .nth(1)
+      .click();
     await capture(phone, 'tickets-assignees');
     await phone.tap('Close');
     await phone.search('zzz');

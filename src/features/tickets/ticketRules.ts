@@ -1,6 +1,12 @@
 import moment from 'moment';
 
-import type { TicketAssignee, TicketPriority, TicketStatus, TicketSummary, TicketType } from '@/services/api';
+import type {
+  TicketAssignee,
+  TicketPriority,
+  TicketStatus,
+  TicketSummary,
+  TicketType,
+} from '@/services/api';
 
 export const TICKET_TYPES: TicketType[] = ['complaint', 'installation', 'maintenance'];
 export const TICKET_PRIORITIES: TicketPriority[] = ['low', 'normal', 'high'];

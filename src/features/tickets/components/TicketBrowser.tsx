@@ -27,9 +27,13 @@ export function TicketBrowser({ filters, empty, ...screenProps }: TicketBrowserP
   const isAdministrator = useCurrentUser().role === 'admin';
   const tickets = usePagedQuery('listTickets', filters);
   const assignment = useAssignment();
-  const isReview = isAdministrator && filters.status?.join() === 'resolved';
-  const resolvedTickets = tickets.items?.filter(ticket => ticket.status === 'resolved') ?? [];
-  const closing = useBulkClosing(isReview ? resolvedTickets : []);
+  const items = tickets.items ?? [];
+  // The previous filter's tickets stay on screen while the resolved ones load.
+  const isReview =
+    isAdministrator &&
+    filters.status?.join() === 'resolved' &&
+    items.every(ticket => ticket.status === 'resolved');
+  const closing = useBulkClosing(isReview ? items : []);
 
   function renderTicket(ticket: TicketSummary) {
     const toggleSelection = () => closing.toggleTicket(ticket.id);

@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { i18n } from '@/i18n';
 import {
   fieldLimits,
   type TicketCreate,
@@ -14,12 +15,7 @@ import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { useAppDispatch } from '@/services/store/hooks';
 import type { AppThunk } from '@/services/store/types';
 import { selectActionById, submitAction } from '@/services/sync';
-import {
-  optionalSelectionRule,
-  requiredSelectionRule,
-  type Selection,
-  textRule,
-} from '@/shared/form/rules';
+import { optionalSelectionRule, type Selection, textRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
 import { formatTime, toLocalDate } from '@/shared/format/dates';
 import type { StackRoutes } from '@/shared/navigation/types';
@@ -33,8 +29,7 @@ const schema = z.object({
   subjectKind: z.enum(['subscriber', 'router']),
   subject: z
     .custom<Selection | null>()
-    .transform(selection => ({ id: selection, name: selection?.name ?? '' }))
-    .pipe(z.object({ id: requiredSelectionRule, name: z.string() })),
+    .pipe(z.custom<Selection>(Boolean, { error: () => i18n.t('common.fieldErrors.choose') })),
   type: z.enum(TICKET_TYPES),
   priority: z.enum(TICKET_PRIORITIES),
   description: textRule(fieldLimits.TicketCreate.description),

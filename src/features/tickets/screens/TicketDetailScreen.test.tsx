@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { TicketDetail } from '@/services/api';
 import { selectPendingActions } from '@/services/sync';
@@ -36,16 +36,22 @@ async function openAsAdministrator(overrides: Partial<TicketDetail>) {
 }
 
 describe('for the assignee', () => {
+  afterEach(() => jest.useRealTimers());
+
   it('reports an unseen ticket as seen', async () => {
     const { fakeApi } = await openAsTechnician({ seenAt: null });
 
-    await waitFor(() => expect(fakeApi.listRequests('POST /tickets/ticket-1/seen')).toHaveLength(1));
+    await waitFor(() =>
+      expect(fakeApi.listRequests('POST /tickets/ticket-1/seen')).toHaveLength(1),
+    );
   });
 
   it('takes one step for a double tap', async () => {
     const { store } = await openAsTechnician({});
+    jest.useFakeTimers();
 
-    await press('Next: On the way');
+    // Unlike `press`, this does not wait for the handler to finish.
+    fireEvent.press(screen.getByRole('button', { name: 'Next: On the way' }));
     await press('Next: In progress');
 
     expect(selectPendingActions(store.getState())).toMatchObject([
@@ -132,6 +138,8 @@ describe('for an administrator', () => {
   it('offers no change to a closed ticket', async () => {
     await openAsAdministrator({ status: 'closed' });
 
-    expect(screen.queryByRole('button', { name: /Edit|Add|Reopen|Reassign|More actions/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Edit|Add|Reopen|Reassign|More actions/ }),
+    ).toBeNull();
   });
 });
