@@ -1,4 +1,5 @@
 import { expect, logins, test as base } from '../support/fixtures';
+import type { Phone } from '../support/phone';
 
 const TITLE = 'No internet, red LOS light';
 const TICKET_CARD = new RegExp(TITLE);
@@ -49,6 +50,12 @@ const test = base.extend<{ createTicket: CreateTicket }>({
   },
 });
 
+async function openTask(phone: Phone) {
+  await phone.signIn(logins.technician);
+  await phone.openTab('Tasks');
+  await phone.tap(TICKET_CARD);
+}
+
 test('acceptance check 3: a ticket moves through its states', async ({
   openPhone,
   createTicket,
@@ -88,9 +95,7 @@ test('acceptance check 4: resolving without a note is refused', async ({
   adminApi,
 }) => {
   const ticketPath = await createTicket('in_progress');
-  await phone.signIn(logins.technician);
-  await phone.openTab('Tasks');
-  await phone.tap(TICKET_CARD);
+  await openTask(phone);
   await phone.expectAccessible();
 
   await phone.tap('Next: Resolved');
@@ -133,9 +138,7 @@ test('acceptance check 10: an offline status change is pending until the phone r
   adminApi,
 }) => {
   const ticketPath = await createTicket('assigned');
-  await phone.signIn(logins.technician);
-  await phone.openTab('Tasks');
-  await phone.tap(TICKET_CARD);
+  await openTask(phone);
   await phone.setOffline(true);
 
   await phone.tap('Next: On the way');
@@ -154,9 +157,7 @@ test("an offline visit's photo, note, pin and hand-back survive a restart", asyn
   adminApi,
 }) => {
   const ticketPath = await createTicket('in_progress');
-  await phone.signIn(logins.technician);
-  await phone.openTab('Tasks');
-  await phone.tap(TICKET_CARD);
+  await openTask(phone);
   await phone.setOffline(true);
 
   await phone.tap('Add a photo');
@@ -209,9 +210,7 @@ test('several resolved tickets are closed at once', async ({ phone, createTicket
 
 test('a technician opens a ticket while offline', async ({ phone, createTicket, adminApi }) => {
   await createTicket('in_progress');
-  await phone.signIn(logins.technician);
-  await phone.openTab('Tasks');
-  await phone.tap(TICKET_CARD);
+  await openTask(phone);
   await phone.setOffline(true);
 
   await phone.tap('More actions');
@@ -224,4 +223,15 @@ test('a technician opens a ticket while offline', async ({ phone, createTicket, 
   await expect
     .poll(async () => (await adminApi('GET', '/tickets?status=open')).items)
     .toMatchObject([{ title: 'The pole is leaning', subscriberName: 'Siti Rahayu' }]);
+});
+
+test('a double tap takes one step', async ({ phone, createTicket }) => {
+  await createTicket('assigned');
+  await openTask(phone);
+  await phone.setOffline(true);
+
+  await phone.getButton(/^Next:/).dblclick({ delay: 50 });
+
+  await expect(phone.getButton('Next: In progress')).toBeEnabled();
+  await phone.expectText('You are offline. 1 change will be sent later.');
 });

@@ -25,7 +25,7 @@ export function SubjectCard({ ticket }: { ticket: TicketDetail }) {
     return (
       <SubscriberCard
         subscriber={subscriber}
-        canOpen={isAdministrator && !subscriber.deleted}
+        canOpen={!subscriber.deleted}
         showsConnection={
           !isFinal(ticket.status) && !subscriber.deleted && subscriber.pppUsername !== null
         }
