@@ -37,7 +37,7 @@ test('a changed mapping and a default plan are applied', async ({ phone, adminAp
 
   await phone.tap(/Kampung Asal/);
   await phone.tap('Area');
-  await phone.tap('Choose');
+  await phone.tap('Choose plan');
   await phone.tap(/Home 20/);
   await phone.tap('Continue');
   await phone.tap('Import 1 subscriber');

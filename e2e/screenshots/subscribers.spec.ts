@@ -53,7 +53,10 @@ test.describe('with demo data', () => {
     await phone.tap('More actions');
     await capture(phone, 'subscribers-list-menu');
     await phone.tap(/^Select several/);
-    await phone.page.getByRole('checkbox').first().click();
+    await phone.page
+      .getByRole('checkbox', { name: /^Ahmad/ })
+      .first()
+      .click();
     await capture(phone, 'subscribers-selection');
     await phone.tap('Set area');
     await capture(phone, 'subscribers-selection-area');

@@ -116,7 +116,7 @@ export function PinEditorSheet({ value, onSave, onClose }: PinEditorSheetProps) 
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, overflow: 'hidden' },
+  map: { flex: 1, minHeight: '28%', overflow: 'hidden' },
   scrollView: { flexGrow: 0 },
   controls: { gap: spacing.md, padding: spacing.lg },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportColumn, ImportField } from '@/services/api';
+import { joinDetails } from '@/shared/format/text';
 import { SelectSheet } from '@/shared/overlay/SelectSheet';
 import { ListGroup, ListRow } from '@/shared/ui/ListRow';
 import { Section } from '@/shared/ui/Section';
@@ -58,7 +59,8 @@ export function ColumnList({ columns, mapping, onMapColumn }: ColumnListProps) {
                     → {fieldName}
                   </Text>
                   <Text variant="caption" numberOfLines={1}>
-                    {column.sampleValues.join(' · ') || t('subscriberImport.columns.noValues')}
+                    {joinDetails(...new Set(column.sampleValues)) ||
+                      t('subscriberImport.columns.noValues')}
                   </Text>
                 </>
               }

@@ -55,7 +55,10 @@ export function ColumnsFooter({ importer, onPickFile, onContinue }: ColumnsFoote
         <Banner
           tone="warning"
           message={t('subscriberImport.defaults.missingPlan', { count: missingPlanCount })}
-          action={{ label: t('common.choose'), onPress: () => setIsPlanPickerOpen(true) }}
+          action={{
+            label: t('subscriberImport.defaults.choosePlan'),
+            onPress: () => setIsPlanPickerOpen(true),
+          }}
         />
       )}
       <Button

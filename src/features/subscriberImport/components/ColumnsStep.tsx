@@ -1,9 +1,12 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { SubscriberImportResult } from '@/services/api';
 import { PickerInput } from '@/shared/form/fields';
 import { getErrorMessage } from '@/shared/format/errors';
 import { formatInteger } from '@/shared/format/money';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { PlanPicker } from '@/shared/pickers/PlanPicker';
 import { RouterPicker } from '@/shared/pickers/RouterPicker';
 import { Button } from '@/shared/ui/Button';
@@ -38,6 +41,20 @@ export function ColumnsStep({ fileName, importer, onPickFile, onContinue }: Colu
   const { t } = useTranslation();
   const { preview, previewError, sheetNames } = importer;
   const rowCount = preview && countRows(preview);
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+
+  usePreventRemove(importer.options.columnMapping !== undefined, ({ data }) =>
+    confirm({
+      icon: 'pencil-off-outline',
+      tone: 'warning',
+      title: t('common.discard.title'),
+      message: t('subscriberImport.columns.discardMessage'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      onConfirm: () => navigation.dispatch(data.action),
+    }),
+  );
 
   return (
     <Screen

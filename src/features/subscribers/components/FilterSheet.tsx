@@ -44,9 +44,14 @@ export function FilterSheet({ list, onClose }: FilterSheetProps) {
       footer={
         <Row gap="md">
           {list.filterCount > 0 && (
-            <Button variant="neutral" label={t('common.reset')} onPress={() => setFilters({})} />
+            <Button
+              compact
+              variant="neutral"
+              label={t('common.reset')}
+              onPress={() => setFilters({})}
+            />
           )}
-          <Button grow label={showLabel} onPress={onClose} />
+          <Button grow compact label={showLabel} onPress={onClose} />
         </Row>
       }
     >

@@ -10,7 +10,7 @@ import { Section } from '@/shared/ui/Section';
 
 import { AreaField } from './AreaField';
 import { PinField } from './PinField';
-import type { SubscriberFormControl } from '../hooks/useSubscriberForm';
+import { DEFAULT_DUE_DAY, type SubscriberFormControl } from '../hooks/useSubscriberForm';
 
 interface SectionProps {
   control: SubscriberFormControl;
@@ -95,6 +95,7 @@ export function BillingSection({ control }: SectionProps) {
         control={control}
         name="dueDay"
         label={t('subscribers.fields.dueDay')}
+        placeholder={String(DEFAULT_DUE_DAY)}
         hint={t('subscribers.form.dueDayHint')}
         inputMode="numeric"
       />
@@ -120,16 +121,23 @@ export function BillingSection({ control }: SectionProps) {
 export function RecordSection({ control, isNew }: SectionProps & { isNew: boolean }) {
   const { t } = useTranslation();
   return (
-    <OptionalSection title={t('subscribers.sections.record')}>
+    <Section title={t('subscribers.sections.record')}>
       <TextField
         control={control}
         name="number"
         label={t('subscribers.fields.number')}
+        isOptional={isNew}
         hint={isNew ? t('subscribers.form.numberHint') : undefined}
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <TextField multiline control={control} name="notes" label={t('subscribers.fields.notes')} />
-    </OptionalSection>
+      <TextField
+        multiline
+        isOptional
+        control={control}
+        name="notes"
+        label={t('subscribers.fields.notes')}
+      />
+    </Section>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Coordinates, Position } from '@/services/device/location';
 import { FieldFrame } from '@/shared/form/FieldFrame';
 import { roundCoordinates } from '@/shared/location/coordinates';
 import { MapPreview } from '@/shared/location/MapPreview';
@@ -17,13 +18,23 @@ export function PinField({ control }: { control: SubscriberFormControl }) {
   const { t } = useTranslation();
   const { value: pin, onChange } = useController({ control, name: 'pin' }).field;
   const [isEditorOpen, setIsEditorOpen] = useState(false);
-  const { requestPosition, isLocating, failure } = usePositionRequest(position =>
-    onChange(roundCoordinates(position)),
-  );
   const openEditor = () => setIsEditorOpen(true);
+  const [gpsFix, setGpsFix] = useState<Position>();
+  const { requestPosition, isLocating, failure } = usePositionRequest(position => {
+    setGpsFix(position);
+    onChange(roundCoordinates(position));
+  });
+  // An approximate location can be kilometres off, which the small map would not show.
+  const accuracyHint =
+    gpsFix && t('subscribers.pin.accuracy', { count: Math.ceil(gpsFix.accuracyM) });
+
+  function setPin(coordinates: Coordinates | null) {
+    setGpsFix(undefined);
+    onChange(coordinates);
+  }
 
   return (
-    <FieldFrame label={t('subscribers.fields.pin')}>
+    <FieldFrame label={t('subscribers.fields.pin')} hint={accuracyHint}>
       {pin && <MapPreview coordinates={pin} onPress={openEditor} />}
       {!pin && failure && <PositionFailureBanner failure={failure} />}
       <Row wrap>
@@ -52,12 +63,12 @@ export function PinField({ control }: { control: SubscriberFormControl }) {
             variant="secondary"
             icon="map-marker-off-outline"
             label={t('subscribers.pin.remove')}
-            onPress={() => onChange(null)}
+            onPress={() => setPin(null)}
           />
         )}
       </Row>
       {isEditorOpen && (
-        <PinEditorSheet value={pin} onSave={onChange} onClose={() => setIsEditorOpen(false)} />
+        <PinEditorSheet value={pin} onSave={setPin} onClose={() => setIsEditorOpen(false)} />
       )}
     </FieldFrame>
   );

@@ -7,8 +7,7 @@ import { joinDetails } from '@/shared/format/text';
 import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
 import { Card } from '@/shared/ui/Card';
 import { Avatar } from '@/shared/ui/IconSquare';
-import { Divider } from '@/shared/ui/Layout';
-import { Summary } from '@/shared/ui/ListRow';
+import { Column, Divider, Row } from '@/shared/ui/Layout';
 import { Stats } from '@/shared/ui/Stats';
 import { Text } from '@/shared/ui/Text';
 
@@ -23,12 +22,18 @@ export function ProfileCard({ subscriber, showsBilling }: ProfileCardProps) {
   const debtTone = status === 'active' ? 'warning' : 'danger';
   return (
     <Card>
-      <Summary
-        leading={<Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />}
-        title={name}
-        subtitle={joinDetails(subscriber.number, subscriber.planName)}
-        trailing={<SubscriberStatusBadge status={status} />}
-      />
+      <Row gap="md" align="flex-start">
+        <Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />
+        <Column grow>
+          <Text selectable role="heading" variant="subheading">
+            {name}
+          </Text>
+          <Text selectable variant="caption">
+            {joinDetails(subscriber.number, subscriber.planName)}
+          </Text>
+        </Column>
+        <SubscriberStatusBadge status={status} />
+      </Row>
       {address !== '' && (
         <Text selectable color="secondaryText">
           {address}

@@ -10,6 +10,7 @@ import { Icon } from '@/shared/ui/Icon';
 import { Avatar } from '@/shared/ui/IconSquare';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
+import { spacing } from '@/theme';
 
 interface SubscriberCardProps {
   subscriber: SubscriberListItem;
@@ -45,21 +46,18 @@ export function SubscriberCard({ subscriber, ...cardProps }: SubscriberCardProps
             </Text>
             <SubscriberStatusBadge status={status} />
           </Row>
-          <Text variant="caption">
-            {joinDetails(number, planName)}
+          <Row wrap gap="none" style={styles.details}>
+            <Text variant="caption">{joinDetails(number, planName)}</Text>
             {outstandingBalance > 0 && (
-              <>
-                {' · '}
-                <Text
-                  variant="caption"
-                  tone={status === 'active' ? 'warning' : 'danger'}
-                  style={styles.balance}
-                >
-                  {t('subscribers.list.owes', { amount: formatRupiah(outstandingBalance) })}
-                </Text>
-              </>
+              <Text
+                variant="caption"
+                tone={status === 'active' ? 'warning' : 'danger'}
+                style={styles.balance}
+              >
+                {t('subscribers.list.owes', { amount: formatRupiah(outstandingBalance) })}
+              </Text>
             )}
-          </Text>
+          </Row>
           {location !== '' && (
             <Text variant="caption" numberOfLines={1}>
               {location}
@@ -75,5 +73,6 @@ const styles = StyleSheet.create({
   checkbox: { width: 40, height: 40 },
   texts: { gap: 2 },
   name: { flex: 1 },
+  details: { columnGap: spacing.sm },
   balance: { fontWeight: '700' },
 });

@@ -24,7 +24,7 @@ import { formatPhone } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
-const DEFAULT_DUE_DAY = 10;
+export const DEFAULT_DUE_DAY = 10;
 
 const limits = fieldLimits.SubscriberCreate;
 const createSchema = z.object({
@@ -38,7 +38,7 @@ const createSchema = z.object({
   pppUsername: optionalRule(textRule(limits.pppUsername)),
   odp: textRule(limits.odp),
   collectorId: optionalSelectionRule,
-  dueDay: integerRule(limits.dueDay),
+  dueDay: optionalRule(integerRule(limits.dueDay)).transform(day => day ?? DEFAULT_DUE_DAY),
   customPrice: optionalRule(moneyRule(limits.customPrice)),
   billingStartPeriod: optionalRule(z.string()),
   number: textRule(limits.number),

@@ -42,6 +42,7 @@ export const subscriberImport: Translation<typeof english> = {
     title: 'Kolom',
     mappedCount: '{{count}} dari {{total}} dipakai',
     sheet: 'Sheet',
+    discardMessage: 'Belum ada yang diimpor, dan pilihan kolom Anda akan hilang.',
     unnamed: 'Kolom {{number}}',
     noValues: 'Kosong',
     ignored: 'Tidak diimpor',
@@ -75,7 +76,8 @@ export const subscriberImport: Translation<typeof english> = {
     planHint: 'Untuk pelanggan baru yang barisnya tanpa paket.',
     router: 'Router bawaan',
     routerHint: 'Untuk pelanggan yang belum punya router.',
-    missingPlan: '{{count}} baris tanpa paket. Pilih paket bawaan.',
+    choosePlan: 'Pilih paket',
+    missingPlan: '{{count}} baris tanpa paket',
   },
   report: {
     createdCount: 'Baru',

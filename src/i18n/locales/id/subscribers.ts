@@ -171,7 +171,7 @@ export const subscribers: Translation<typeof english> = {
       'Link ini tidak memuat koordinat. Buka link, tekan lama rumahnya, lalu salin angkanya.',
     noMap: 'Aplikasi ini dipasang tanpa peta. Pakai lokasi Anda, atau tempel koordinat.',
     failures: {
-      denied: 'Sambung belum diizinkan memakai lokasi Anda.',
+      denied: 'Izin lokasi belum diberikan.',
       serviceDisabled: 'Lokasi di HP ini sedang mati.',
       noFix: 'Tidak ada sinyal GPS. Coba lagi di luar ruangan.',
     },
