@@ -1,0 +1,176 @@
+import { createSubscribers, generateInvoices, OVERDUE_TIME } from '../support/billingAdmin';
+import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
+import { logins, test } from '../support/fixtures';
+
+const LONG_NAME = 'Yayasan Pendidikan Islam Nurul Hidayah Sukamaju Cabang Timur';
+
+test('billing administration on a new server', async ({ phone }) => {
+  await phone.signIn(logins.admin);
+  for (const [title, name] of [
+    ['Cash hand-over', 'cash'],
+    ['Transfers', 'transfers'],
+    ['Unapplied payments', 'unapplied'],
+  ] as const) {
+    await phone.openFromMore(title);
+    await capture(phone, `billingAdmin-${name}-empty`);
+    await phone.tap('Back');
+  }
+  await captureLoadingAndError(phone, 'billingAdmin-report', /\/reports\/billing/, () =>
+    phone.openFromMore('Billing report'),
+  );
+  await capture(phone, 'billingAdmin-report-empty');
+  await phone.tap('Generate invoices');
+  await capture(phone, 'billingAdmin-generate-empty');
+});
+
+test('generating invoices', async ({ phone, server, adminApi }) => {
+  await createSubscribers(server, adminApi, ['Siti Rahayu', 'Bambang Wijaya', 'Dian Permata']);
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Billing report');
+  await phone.tap('Generate invoices');
+  await capture(phone, 'billingAdmin-generate-preview');
+  await phone.setOffline(true);
+  await capture(phone, 'billingAdmin-generate-offline');
+  await phone.setOffline(false);
+  await phone.tap('Generate 3 invoices');
+  await capture(phone, 'billingAdmin-generate-confirm');
+  await phone.tap('Generate');
+  await phone.expectText('3 invoices created');
+  await capture(phone, 'billingAdmin-generate-result');
+  await phone.tap('Next month');
+  await phone.tap('Previous month');
+  await capture(phone, 'billingAdmin-generate-billed');
+});
+
+test('a held run and a router that is down', async ({ openPhone, server, adminApi }) => {
+  const names = [LONG_NAME, ...Array.from({ length: 21 }, (_, index) => `Warung ${index + 1}`)];
+  const { subscribers, routerPort } = await createSubscribers(server, adminApi, names);
+  const invoices = await generateInvoices(adminApi);
+  await server.setTime(OVERDUE_TIME);
+  await adminApi('POST', `/subscribers/${subscribers[0].id}/isolate`, { reason: 'unpaid' });
+  await server.call('PUT', `/dev/routers/${routerPort}/mode`, { mode: 'down' });
+  const invoice = invoices.find((item: any) => item.subscriberName === LONG_NAME);
+  await adminApi('POST', '/payments', { invoiceId: invoice.id, amount: 200_000, method: 'cash' });
+  await adminApi('PATCH', '/settings', { automaticIsolationEnabled: true });
+  for (let index = 0; index < 3; index++) {
+    await adminApi('POST', '/isolation-runs', { confirmedCount: 21 });
+  }
+  await adminApi('POST', '/isolation-runs');
+  const phone = await openPhone();
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Automatic isolation');
+  await capture(phone, 'billingAdmin-isolation-held');
+  await phone.tap(/^Waiting to be restored/);
+  await capture(phone, 'billingAdmin-isolation-restores');
+  await phone.tap('Back');
+  await phone.tap('See all');
+  await capture(phone, 'billingAdmin-isolation-runs');
+  await phone.tap('Back');
+  await phone.tap('Review and confirm');
+  await phone.tap('Isolate 21 subscribers');
+  await capture(phone, 'billingAdmin-isolation-run-confirm');
+  await phone.tap('Isolate');
+  await phone.expectText(/^Nobody was isolated/);
+  await capture(phone, 'billingAdmin-isolation-run-failed');
+});
+
+test.describe('with demo data', () => {
+  test.use({ demo: true });
+
+  test('cash', async ({ phone }) => {
+    await phone.signIn(logins.admin);
+    await phone.openFromMore('Cash hand-over');
+    await capture(phone, 'billingAdmin-cash-balances');
+    await phone.tap(/Rina Wulandari.*Rp/);
+    await capture(phone, 'billingAdmin-cash-history');
+    await phone.tap('Receive hand-over');
+    await capture(phone, 'billingAdmin-cash-remittance');
+    await phone.fill('Counted amount', '50000');
+    await capture(phone, 'billingAdmin-cash-shortfall');
+    await phone.fill('Counted amount', '25000000');
+    await phone.tap('Confirm hand-over');
+    await phone.expectText(/more than the recorded balance/);
+    await capture(phone, 'billingAdmin-cash-surplus');
+    await phone.page.getByRole('switch').click();
+    await phone.tap('Confirm hand-over');
+    await phone.tap('Pay back the extra');
+    await capture(phone, 'billingAdmin-cash-reimbursement');
+    await phone.tap('Close');
+    await phone.tap('Reverse');
+    await phone.fill('Reason', 'Typed two zeros too many');
+    await capture(phone, 'billingAdmin-cash-reverse');
+    await phone.page.getByRole('dialog').getByRole('button', { name: 'Reverse' }).click();
+    await phone.expectText(/Typed two zeros too many/);
+    await scrollDown(phone);
+    await capture(phone, 'billingAdmin-cash-reversed');
+  });
+
+  test('a collector’s cash', async ({ phone }) => {
+    await phone.signIn(logins.collector);
+    await phone.openFromMore('Cash hand-over');
+    await capture(phone, 'billingAdmin-cash-own');
+    await phone.tap('Cash payments');
+    await capture(phone, 'billingAdmin-cash-payments');
+  });
+
+  test('unapplied payments and transfers', async ({ phone }) => {
+    await phone.signIn(logins.admin);
+    await phone.openFromMore('Transfers');
+    await capture(phone, 'billingAdmin-transfers-day');
+    await phone.choose(/^To check/);
+    await capture(phone, 'billingAdmin-transfers-unverified');
+    await phone.tap(/^Rp/);
+    await capture(phone, 'billingAdmin-transfers-proof');
+    await phone.tap('Close');
+    await phone.tap('Back');
+
+    await phone.openFromMore('Unapplied payments');
+    await capture(phone, 'billingAdmin-unapplied-list');
+    await phone.tap(/to settle/);
+    await capture(phone, 'billingAdmin-unapplied-detail');
+    await phone.tap('Find another invoice');
+    await capture(phone, 'billingAdmin-unapplied-picker');
+    await phone.page.getByRole('dialog').getByRole('button', { name: /Rp/ }).first().click();
+    await phone.fill('Amount', '50000');
+    await capture(phone, 'billingAdmin-unapplied-apply');
+    await phone.tap('Apply payment');
+    await phone.expectText('Where it went');
+    await phone.tap('Record a refund');
+    await phone.choose('Collector');
+    await phone.fill('Reason', 'Paid twice');
+    await capture(phone, 'billingAdmin-unapplied-refund');
+    await phone.tap('Record refund');
+    await phone.expectText('Settled');
+    await capture(phone, 'billingAdmin-unapplied-settled');
+  });
+
+  test('report and reminder', async ({ phone }) => {
+    await phone.signIn(logins.admin);
+    await phone.openFromMore('Billing report');
+    for (const number of [1, 2, 3, 4]) {
+      await capture(phone, `billingAdmin-report-${number}`);
+      await scrollDown(phone);
+    }
+    await phone.tap('Back');
+    await phone.openFromMore('Reminder message');
+    await capture(phone, 'billingAdmin-reminder');
+    await phone.fill('Message', 'Halo {nama}, tagihan Anda ');
+    await phone.tap('Amount owed');
+    await phone.tap('Save');
+    await scrollDown(phone);
+    await capture(phone, 'billingAdmin-reminder-invalid');
+  });
+
+  test('turning automatic isolation on', async ({ phone }) => {
+    await phone.signIn(logins.admin);
+    await phone.openFromMore('Automatic isolation');
+    await capture(phone, 'billingAdmin-isolation-off');
+    await phone.tap(/^Skipped/);
+    await capture(phone, 'billingAdmin-isolation-skipped');
+    await phone.tap('Back');
+    await phone.tap('Review and turn on');
+    await capture(phone, 'billingAdmin-isolation-review');
+    await phone.tap('Turn on automatic isolation');
+    await capture(phone, 'billingAdmin-isolation-enable');
+  });
+});
