@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { InvoiceGenerationPreview } from '@/services/api';
 import { formatPeriod, toPeriod } from '@/shared/format/dates';
 import { formatInteger } from '@/shared/format/money';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListGroup, ListRow } from '@/shared/ui/ListRow';
 
@@ -18,6 +20,7 @@ const COUNT_ROWS = [
 
 export function GenerationPreview({ preview }: { preview: InvoiceGenerationPreview }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const month = formatPeriod(preview.period);
 
   if (preview.invoiceCount === 0) {
@@ -33,7 +36,14 @@ export function GenerationPreview({ preview }: { preview: InvoiceGenerationPrevi
         icon="receipt-text-outline"
         title={t('billingAdmin.generate.emptyTitle', { month })}
         message={t('billingAdmin.generate.emptyMessage')}
-      />
+      >
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('billingAdmin.generate.addSubscriber')}
+          onPress={() => navigation.navigate('SubscriberForm')}
+        />
+      </EmptyState>
     );
   }
 

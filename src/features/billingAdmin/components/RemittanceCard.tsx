@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { CashRemittanceResponse } from '@/services/api';
 import { formatDateTime } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
 import { Badge } from '@/shared/ui/Badge';
+import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { IconButton } from '@/shared/ui/IconButton';
 import { Row } from '@/shared/ui/Layout';
 import { Summary } from '@/shared/ui/ListRow';
 import { Stats } from '@/shared/ui/Stats';
 import { Text } from '@/shared/ui/Text';
+import { spacing } from '@/theme';
 
 import { describeRemittanceOutcome } from '../cash';
 
@@ -32,12 +34,6 @@ export function RemittanceCard({ remittance, onReverse }: RemittanceCardProps) {
         tone={reversedAt ? 'neutral' : outcome.tone}
         title={formatDateTime(remittance.receivedAt)}
         subtitle={t(`billingAdmin.cash.${kind}.actor`, { name: remittance.receivedByName })}
-        trailing={
-          onReverse &&
-          !reversedAt && (
-            <IconButton icon="undo" label={t('billingAdmin.cash.reverse')} onPress={onReverse} />
-          )
-        }
       />
       <Stats
         items={[
@@ -52,7 +48,7 @@ export function RemittanceCard({ remittance, onReverse }: RemittanceCardProps) {
           },
         ]}
       />
-      <Row>
+      <Row wrap justify="space-between">
         {reversedAt ? (
           <Badge tone="neutral" icon="undo" label={t('billing.payment.reversed')} />
         ) : (
@@ -60,6 +56,18 @@ export function RemittanceCard({ remittance, onReverse }: RemittanceCardProps) {
             tone={outcome.tone}
             label={t(`billingAdmin.cash.outcomes.${outcome.kind}`, { amount: outcome.amount })}
           />
+        )}
+        {onReverse && !reversedAt && (
+          <View style={styles.reverse}>
+            <Button
+              variant="dangerLink"
+              label={t('billingAdmin.cash.reverse')}
+              accessibilityLabel={t('billingAdmin.cash.reverseAmount', {
+                amount: formatRupiah(sign * amount),
+              })}
+              onPress={onReverse}
+            />
+          </View>
         )}
       </Row>
       {reversedAt && (
@@ -71,3 +79,8 @@ export function RemittanceCard({ remittance, onReverse }: RemittanceCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button keeps its touch target without making the row taller.
+  reverse: { marginVertical: -spacing.md },
+});

@@ -5,11 +5,11 @@ import { formatRupiah } from '@/shared/format/money';
 import type { StackRoutes } from '@/shared/navigation/types';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Card } from '@/shared/ui/Card';
-import { Avatar } from '@/shared/ui/IconSquare';
-import { ListGroup, ListRow, Summary } from '@/shared/ui/ListRow';
+import { ListGroup, ListRow } from '@/shared/ui/ListRow';
 import { Section } from '@/shared/ui/Section';
 import { Stats } from '@/shared/ui/Stats';
 
+import { CollectorTotalsCard } from './CollectorTotalsCard';
 import { Figure } from './Figure';
 
 /** The money that arrived in the month, by method and by collector. */
@@ -64,31 +64,14 @@ export function ReportCollected({ report }: { report: BillingReport }) {
       </Section>
       {collectors.length > 0 && (
         <Section title={t('billingAdmin.report.byCollector')}>
-          {collectors.map(({ collectorId, collectorName, ...totals }) => (
-            <Card
-              key={collectorId}
-              onPress={() => openPayments(collectorName, { collectedBy: collectorId })}
-            >
-              <Summary
-                leading={<Avatar name={collectorName} />}
-                title={collectorName}
-                subtitle={t('billingAdmin.report.paymentCount', { count: totals.paymentCount })}
-                trailing={<Figure value={formatRupiah(totals.total)} />}
-              />
-              <Stats
-                items={[
-                  { label: t('billing.methods.cash'), value: formatRupiah(totals.cashTotal) },
-                  {
-                    label: t('billing.methods.transfer'),
-                    value: formatRupiah(totals.transferTotal),
-                  },
-                  {
-                    label: t('billingAdmin.report.remitted'),
-                    value: formatRupiah(totals.remittedTotal),
-                  },
-                ]}
-              />
-            </Card>
+          {collectors.map(totals => (
+            <CollectorTotalsCard
+              key={totals.collectorId}
+              totals={totals}
+              onPress={() =>
+                openPayments(totals.collectorName, { collectedBy: totals.collectorId })
+              }
+            />
           ))}
         </Section>
       )}

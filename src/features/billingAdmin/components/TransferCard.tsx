@@ -96,6 +96,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.fill,
   },
   reversed: { textDecorationLine: 'line-through' },

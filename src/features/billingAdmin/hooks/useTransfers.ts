@@ -15,7 +15,6 @@ export function useTransfers(date: string | null) {
   const filters = date ? ({ date, method: 'transfer' } as const) : { unverified: true };
   const transfers = usePagedQuery('listPayments', filters);
   const summaryQuery = useGetPaymentSummaryQuery(filters);
-  const backlogQuery = useGetPaymentSummaryQuery({ unverified: true });
   const [verifyTransfer] = useVerifyTransferMutation();
   const [clearVerification] = useClearTransferVerificationMutation();
   const [updatingIds, setUpdatingIds] = useState<string[]>([]);
@@ -33,11 +32,9 @@ export function useTransfers(date: string | null) {
   return {
     query: {
       ...transfers,
-      refetch: () =>
-        Promise.all([transfers.refetch(), summaryQuery.refetch(), backlogQuery.refetch()]),
+      refetch: () => Promise.all([transfers.refetch(), summaryQuery.refetch()]),
     },
     summary: summaryQuery.currentData,
-    unverifiedCount: backlogQuery.data?.unverified.count,
     updatingIds,
     toggleVerification,
   };

@@ -56,8 +56,8 @@ export function BillingReportScreen({ navigation }: StackScreenProps<'BillingRep
           hasFigures(report) ? (
             <>
               <ReportBilled report={report} />
-              <ReportCollected report={report} />
               <ReportChart months={report.months} />
+              <ReportCollected report={report} />
               <ReportArrears buckets={report.arrears} />
             </>
           ) : (

@@ -50,7 +50,6 @@ function ReminderForm({ settings }: { settings: SettingsResponse }) {
           {REMINDER_PLACEHOLDERS.map(name => (
             <Button
               key={name}
-              grow
               variant="secondary"
               label={t(`billing.reminder.placeholders.${name}`)}
               onPress={() => insertPlaceholder(name)}

@@ -29,6 +29,7 @@ export const billingAdmin = {
       '{{month}} is ready to collect. {{count}} subscribers already had their invoice.',
     resultMessage_one: '{{month}} is ready to collect. 1 subscriber already had their invoice.',
     resultMessage_zero: '{{month}} is ready to collect.',
+    addSubscriber: 'Add subscriber',
     viewInvoices: 'View invoices',
     billedTitle: '{{month}} is already billed',
     billedMessage:
@@ -97,6 +98,7 @@ export const billingAdmin = {
     reimburse: 'Pay back the extra',
     reimburseHint: 'Cash that the office returns to this collector.',
     reverse: 'Reverse',
+    reverseAmount: 'Reverse {{amount}}',
     reverseTitle: 'Reverse {{amount}}?',
     reverseMessage:
       'It no longer counts in the cash of {{name}}. The record stays, marked as reversed.',
@@ -288,7 +290,7 @@ export const billingAdmin = {
       not_linked: 'Not linked to a router',
     },
     restoresHint: 'The server tries again every minute.',
-    requested: 'Settled {{time}}',
+    requested: 'Requested {{time}}',
     reviewToEnable: 'Review and turn on',
     enableAfterReview: 'Turn on automatic isolation',
     enable: 'Turn on',

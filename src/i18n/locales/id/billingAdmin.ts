@@ -27,6 +27,7 @@ export const billingAdmin: Translation<typeof english> = {
     resultTitle: '{{count}} tagihan dibuat',
     resultMessage: '{{month}} siap ditagih. {{count}} pelanggan sudah punya tagihannya.',
     resultMessage_zero: '{{month}} siap ditagih.',
+    addSubscriber: 'Tambah pelanggan',
     viewInvoices: 'Lihat tagihan',
     billedTitle: '{{month}} sudah ditagih',
     billedMessage:
@@ -93,6 +94,7 @@ export const billingAdmin: Translation<typeof english> = {
     reimburse: 'Kembalikan kelebihan',
     reimburseHint: 'Uang yang dikembalikan kantor ke kolektor ini.',
     reverse: 'Batalkan',
+    reverseAmount: 'Batalkan {{amount}}',
     reverseTitle: 'Batalkan {{amount}}?',
     reverseMessage:
       'Jumlah ini tidak lagi dihitung pada uang {{name}}. Catatannya tetap ada, ditandai batal.',
@@ -169,7 +171,7 @@ export const billingAdmin: Translation<typeof english> = {
     previousDay: 'Hari sebelumnya',
     nextDay: 'Hari berikutnya',
     totals: {
-      day: 'Transfer pada hari ini',
+      day: 'Transfer di tanggal ini',
       unverified: 'Belum dicek, dari semua hari',
     },
     progress: '{{verifiedCount}} dari {{count}} sudah dicek',
@@ -180,7 +182,7 @@ export const billingAdmin: Translation<typeof english> = {
     noProofTitle: 'Tidak ada bukti',
     noProofMessage: 'Cocokkan dengan mutasi rekening.',
     emptyTitles: {
-      day: 'Tidak ada transfer pada hari ini',
+      day: 'Tidak ada transfer di tanggal ini',
       unverified: 'Semua transfer sudah dicek',
     },
     emptyMessages: {
@@ -193,7 +195,7 @@ export const billingAdmin: Translation<typeof english> = {
     fileName: 'laporan-tagihan-{{month}}',
     billed: 'Ditagih',
     collected: 'Terkumpul',
-    collectedInMonth: 'Uang masuk bulan ini',
+    collectedInMonth: 'Uang masuk',
     paidShare: '{{percent}}% terbayar · {{amount}}',
     outstanding: 'Belum dibayar',
     total: 'Total',
@@ -202,7 +204,7 @@ export const billingAdmin: Translation<typeof english> = {
     byCollector: 'Per kolektor',
     remitted: 'Disetor',
     paymentCount: '{{count}} pembayaran',
-    noPayments: 'Tidak ada pembayaran bulan ini',
+    noPayments: 'Tidak ada pembayaran di bulan ini',
     arrears: 'Tunggakan hari ini',
     seeOverdue: 'Lihat',
     ages: {
@@ -280,7 +282,7 @@ export const billingAdmin: Translation<typeof english> = {
       not_linked: 'Belum terhubung ke router',
     },
     restoresHint: 'Server mencoba lagi setiap menit.',
-    requested: 'Lunas {{time}}',
+    requested: 'Diminta {{time}}',
     reviewToEnable: 'Periksa lalu aktifkan',
     enableAfterReview: 'Aktifkan isolir otomatis',
     enable: 'Aktifkan',
