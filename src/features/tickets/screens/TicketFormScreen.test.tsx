@@ -69,3 +69,24 @@ it("sends a router's ticket as maintenance, without the subscriber chosen before
     scheduledAt: null,
   });
 });
+
+it("opens a technician's new ticket once the server has it", async () => {
+  const ticket = buildTicket({ status: 'open', assigneeId: null, assigneeName: null });
+  await renderApp({
+    role: 'technician',
+    handlers: {
+      'GET /subscribers': createPage([{ id: 'subscriber-1', name: 'Siti', status: 'active' }]),
+      'POST /tickets': ticket,
+      'GET /tickets/ticket-1': ticket,
+    },
+  });
+  await press('Tasks', 'tab');
+  await press('More actions');
+  await press(/^New ticket/);
+  await chooseSubscriber();
+  await fill('Description', 'No internet');
+
+  await press('Create ticket');
+
+  expect(await screen.findByRole('heading', { name: 'Ticket #1042' })).toBeOnTheScreen();
+});
