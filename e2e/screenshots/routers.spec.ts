@@ -48,6 +48,10 @@ test.describe('with demo data', () => {
     await phone.tap('Back');
     await phone.tap(/^Griya Asri/);
     await capture(phone, 'routers-detail');
+    await phone.page.mouse.move(200, 440);
+    await phone.page.mouse.down();
+    await phone.expectText(/^11 Jan, \d\d:\d\d · \d+%$/);
+    await phone.page.mouse.up();
     await phone.choose('7 days');
     await capture(phone, 'routers-detail-week');
     await scrollDown(phone);
@@ -73,6 +77,27 @@ test.describe('with demo data', () => {
     await phone.tap('Import 1 secret');
     await capture(phone, 'routers-import-sheet');
   });
+});
+
+test('outages', async ({ phone, server, adminApi }) => {
+  const access = await server.call('POST', '/dev/routers', {});
+  await adminApi('POST', '/routers', { ...access, name: 'Cibiru tower' });
+  for (const hour of [10, 11, 12, 13, 14]) {
+    for (const [minute, mode] of [
+      [10, 'down'],
+      [11, 'down'],
+      [10 + hour, 'ok'],
+    ]) {
+      await server.setTime(`2027-01-12T${hour}:${minute}:00+07:00`);
+      await server.call('PUT', `/dev/routers/${access.port}/mode`, { mode });
+      await server.call('POST', '/dev/jobs');
+    }
+  }
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Routers');
+  await phone.tap(/^Cibiru tower/);
+  await phone.tap('See all');
+  await capture(phone, 'routers-outages');
 });
 
 test('connection card', async ({ phone, server, adminApi }) => {

@@ -32,6 +32,8 @@ export function ConnectionCard({ subscriber }: ConnectionCardProps) {
   const { state, isFetching, refetch } = useConnection(subscriber.id, { isLinked });
   const problem = getConnectionProblem(state);
   const canRetry = state.status === 'unreachable' || state.status === 'failed';
+  const isSecretMissing = 'connection' in state && state.connection.secret === null;
+  const canIsolate = isLinked && !isSecretMissing;
   const retryLabel = t(isFetching ? 'routers.connection.states.checking' : 'common.retry');
 
   return (
@@ -39,7 +41,7 @@ export function ConnectionCard({ subscriber }: ConnectionCardProps) {
       <Summary
         {...describeConnection(state)}
         subtitle={joinDetails(subscriber.routerName, subscriber.pppUsername)}
-        trailing={isAdmin && <ConnectionAction subscriber={subscriber} isLinked={isLinked} />}
+        trailing={isAdmin && <ConnectionAction subscriber={subscriber} canIsolate={canIsolate} />}
       />
       {state.status === 'checking' && <SessionStats />}
       {problem && !canRetry ? <Text variant="caption">{problem}</Text> : null}
@@ -87,7 +89,10 @@ function SessionStats({ connection, checkedAt, onRefresh }: SessionStatsProps) {
   );
 }
 
-function ConnectionAction({ subscriber, isLinked }: ConnectionCardProps & { isLinked: boolean }) {
+function ConnectionAction({
+  subscriber,
+  canIsolate,
+}: ConnectionCardProps & { canIsolate: boolean }) {
   const { t } = useTranslation();
   const isDeviceOnline = useAppSelector(selectIsOnline);
   // The dialog is not derived from `status`, which a live update can change while it is open.
@@ -95,7 +100,7 @@ function ConnectionAction({ subscriber, isLinked }: ConnectionCardProps & { isLi
   const dialogProps = { subscriber, onClose: () => setOpenDialog(undefined) };
   return (
     <>
-      {subscriber.status === 'active' && isLinked && (
+      {subscriber.status === 'active' && canIsolate && (
         <Button
           variant="dangerLink"
           label={t('routers.isolate.action')}

@@ -1,4 +1,3 @@
-import { i18n } from '@/i18n';
 import type { RouterFailureReason } from '@/services/api';
 import { hasErrorCode } from '@/services/api/errors';
 
@@ -12,7 +11,8 @@ export function getFailureReason(error: unknown): RouterFailureReason | undefine
 export function explainRouterError(error: unknown): unknown {
   const reason = getFailureReason(error);
   if (!reason) return error;
-  const details = { explanation: i18n.t(`routers.reasons.${reason}`) };
+  // i18next writes to the `details` of a nested translation, and those of `error` are frozen.
+  const details = { reason };
   return { status: 504, code: 'router_unreachable_explained', fieldErrors: {}, details };
 }
 

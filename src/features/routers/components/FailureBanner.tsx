@@ -6,8 +6,6 @@ import { Banner } from '@/shared/ui/Banner';
 /** Why a router call failed, and what the administrator should check. */
 export function FailureBanner({ reason }: { reason: RouterFailureReason }) {
   const { t } = useTranslation();
-  const explanation = `${t(`routers.reasons.${reason}`)} ${t(`routers.remedies.${reason}`)}`;
-  return (
-    <Banner tone="danger" message={t('errors.router_unreachable_explained', { explanation })} />
-  );
+  const problem = t('errors.router_unreachable_explained', { reason });
+  return <Banner tone="danger" message={`${problem} ${t(`routers.remedies.${reason}`)}`} />;
 }

@@ -272,7 +272,7 @@ export const routers = {
   },
   errors: {
     router_unreachable: 'Router unreachable',
-    router_unreachable_explained: 'Router unreachable. {{explanation}}',
+    router_unreachable_explained: 'Router unreachable. $t(routers.reasons.{{reason}})',
     router_name_taken: 'Another router already has this name',
     router_in_use: 'This router still has subscribers. Move them to another router first.',
     router_password_required: 'Type the password again',
