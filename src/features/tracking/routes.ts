@@ -1,3 +1,9 @@
-import type { FeatureRoutes } from '@/shared/navigation/types';
+import { ALL_ROLES, type FeatureRoutes } from '@/shared/navigation/types';
 
-export const trackingRoutes: FeatureRoutes = { screens: {} };
+import { StaffMapScreen } from './screens/StaffMapScreen';
+import { StaffTrailScreen } from './screens/StaffTrailScreen';
+
+export const trackingRoutes: FeatureRoutes = {
+  tabs: { StaffMap: StaffMapScreen },
+  screens: { StaffTrail: { component: StaffTrailScreen, roles: ALL_ROLES } },
+};

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toPeriod } from '@/shared/format/dates';
+import type { StackScreenProps } from '@/shared/navigation/types';
+import { Chips } from '@/shared/ui/Chips';
+import { IconButton } from '@/shared/ui/IconButton';
+import { MonthPicker } from '@/shared/ui/MonthPicker';
+import { Screen } from '@/shared/ui/Screen';
+import { SegmentedControl } from '@/shared/ui/SegmentedControl';
+
+import { BoardMonthList } from '../components/BoardMonthList';
+import { BoardReviewList } from '../components/BoardReviewList';
+import { BoardTodayList } from '../components/BoardTodayList';
+import { useAttendanceBoard } from '../hooks/useAttendanceBoard';
+
+type Segment = 'today' | 'month' | 'review';
+
+export function AttendanceBoardScreen({ navigation, route }: StackScreenProps<'AttendanceBoard'>) {
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState<Segment>('today');
+  const [month, setMonth] = useState(toPeriod);
+  const model = useAttendanceBoard(route.params?.filter);
+  const board = model.query.data;
+  const reviewLabel = [t('attendance.board.review'), board?.needsReviewCount];
+
+  const toolbar = (
+    <>
+      <SegmentedControl<Segment>
+        value={segment}
+        onChange={setSegment}
+        options={[
+          { value: 'today', label: t('attendance.today') },
+          { value: 'month', label: t('attendance.board.month') },
+          { value: 'review', label: reviewLabel.filter(Boolean).join(' ') },
+        ]}
+      />
+      {segment === 'today' && board && board.items.length > 0 && (
+        <Chips
+          accessibilityLabel={t('common.filters')}
+          value={model.filter}
+          onChange={model.setFilter}
+          options={model.filterCounts.map(({ value, count }) => ({
+            value,
+            label: `${t(value === 'all' ? 'common.all' : `attendance.states.${value}`)} ${count}`,
+          }))}
+        />
+      )}
+      {segment === 'month' && <MonthPicker value={month} onChange={setMonth} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('attendance.title')}
+      toolbar={toolbar}
+      actions={
+        <IconButton
+          icon="calendar-clock-outline"
+          label={t('attendance.schedules.title')}
+          onPress={() => navigation.navigate('Schedules')}
+        />
+      }
+    >
+      {segment === 'today' && <BoardTodayList model={model} />}
+      {segment === 'month' && <BoardMonthList month={month} />}
+      {segment === 'review' && <BoardReviewList />}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import moment from 'moment';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useDevice } from '@/services/device/DeviceContext';
+import { formatLongDate, toLocalDate } from '@/shared/format/dates';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Row } from '@/shared/ui/Layout';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { TOUCH_TARGET_SIZE } from '@/theme';
+
+interface DayPickerProps {
+  /** `YYYY-MM-DD`, at most today. */
+  value: string;
+  onChange: (date: string) => void;
+}
+
+export function DayPicker({ value, onChange }: DayPickerProps) {
+  const { t } = useTranslation();
+  const { DatePicker } = useDevice();
+  const [isOpen, setIsOpen] = useState(false);
+  const addDays = (dayCount: number) => onChange(toLocalDate(moment(value).add(dayCount, 'days')));
+
+  function selectDate(date: Date) {
+    setIsOpen(false);
+    onChange(toLocalDate(date));
+  }
+
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-left"
+        label={t('tracking.trail.previousDay')}
+        onPress={() => addDays(-1)}
+      />
+      <Touchable onPress={() => setIsOpen(true)} style={styles.date}>
+        <Text variant="subheading" align="center">
+          {formatLongDate(value)}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="chevron-right"
+        label={t('tracking.trail.nextDay')}
+        disabled={value >= toLocalDate()}
+        onPress={() => addDays(1)}
+      />
+      {isOpen && (
+        <DatePicker
+          mode="date"
+          value={moment(value).toDate()}
+          maximumDate={new Date()}
+          onSelect={selectDate}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+});
