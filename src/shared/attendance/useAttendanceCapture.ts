@@ -11,7 +11,6 @@ import { useAction } from '@/shared/hooks/useAction';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
-
 /** Checks in or out, and explains whatever prevents it. */
 export function useAttendanceCapture(attendance: AttendanceState, knownPosition?: Position | null) {
   const { t } = useTranslation();

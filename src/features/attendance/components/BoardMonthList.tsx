@@ -31,7 +31,9 @@ export function BoardMonthList({ month }: { month: string }) {
             title={user.displayName}
             subtitle={joinDetails(
               t(`common.roles.${user.role}`),
-              t('attendance.month.workedFor', { duration: formatWorkedHours(counts.workedMinutes) }),
+              t('attendance.month.workedFor', {
+                duration: formatWorkedHours(counts.workedMinutes),
+              }),
             )}
             trailing={<Icon name="chevron-right" color="secondaryText" />}
           />

@@ -48,7 +48,11 @@ export function CaptureCard({ record, kind }: CaptureCardProps) {
         />
       )}
       {coordinates && (
-        <MapPreview coordinates={coordinates} height={120} onPress={() => openInMapApp(coordinates)} />
+        <MapPreview
+          coordinates={coordinates}
+          height={120}
+          onPress={() => openInMapApp(coordinates)}
+        />
       )}
     </Card>
   );

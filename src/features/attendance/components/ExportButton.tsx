@@ -21,7 +21,9 @@ export function ExportButton({ month, user }: ExportButtonProps) {
       icon="file-excel-outline"
       label={t('common.exportSpreadsheet')}
       isLoading={isRunning}
-      onPress={() => run({ url: '/attendance/export', params: { month, userId: user?.id }, fileName })}
+      onPress={() =>
+        run({ url: '/attendance/export', params: { month, userId: user?.id }, fileName })
+      }
     />
   );
 }

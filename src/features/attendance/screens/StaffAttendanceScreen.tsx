@@ -36,7 +36,10 @@ function MonthDetails({ month }: { month: AttendanceMonth }) {
         <Stats
           items={[
             { label: t('attendance.month.daysIn'), value: counts.onTimeCount + counts.lateCount },
-            { label: t('attendance.record.worked'), value: formatWorkedHours(counts.workedMinutes) },
+            {
+              label: t('attendance.record.worked'),
+              value: formatWorkedHours(counts.workedMinutes),
+            },
             { label: t('attendance.month.lateTotal'), value: formatMinutes(counts.lateMinutes) },
           ]}
         />

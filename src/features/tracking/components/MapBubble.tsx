@@ -22,7 +22,11 @@ export function MapBubble({ tone, size = 40, isSelected, children }: MapBubblePr
     <View aria-hidden style={[styles.centered, { width: frameSize, height: frameSize }]}>
       {isSelected && <View style={[styles.halo, { backgroundColor: solid }]} />}
       <View
-        style={[styles.centered, styles.bubble, { width: size, height: size, backgroundColor: solid }]}
+        style={[
+          styles.centered,
+          styles.bubble,
+          { width: size, height: size, backgroundColor: solid },
+        ]}
       >
         {children}
       </View>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOpenInMapApp } from '@/shared/attendance/useOpenInMapApp';
 import { MapPreview } from '@/shared/location/MapPreview';
 import { Sheet } from '@/shared/overlay/Sheet';
 
 import { PersonDetails } from './PersonDetails';
 import type { PersonProps } from './PersonSummary';
-import { useOpenInMapApp } from '@/shared/attendance/useOpenInMapApp';
 
 export function PersonSheet({ person, serverNow, onClose }: PersonProps & { onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { LocationHistory } from '@/services/api';
 import { useDevice } from '@/services/device/DeviceContext';
 import type { MapMarker } from '@/services/device/map';
 import { Icon } from '@/shared/ui/Icon';
@@ -8,8 +9,6 @@ import { useTheme } from '@/theme';
 
 import { MapBubble } from './MapBubble';
 import type { TrailEntry } from '../hooks/useTrailEntries';
-
-import type { LocationHistory } from '@/services/api';
 
 interface TrailMapProps {
   history: LocationHistory;

@@ -35,9 +35,11 @@ export function useStaffMap() {
   const serverNow = response
     ? Date.parse(response.data.serverTime) + Math.max(0, now - response.fetchedAt)
     : now;
-  const people = response?.data.items.map(
-    (item): TrackedPerson => ({ ...item, id: item.userId, freshness: getFreshness(item, serverNow) }),
-  );
+  const people = response?.data.items.map((item): TrackedPerson => ({
+    ...item,
+    id: item.userId,
+    freshness: getFreshness(item, serverNow),
+  }));
 
   function listPeople(value: StaffFilter): TrackedPerson[] | undefined {
     return people?.filter(person => value === 'all' || person.freshness === value);
@@ -46,6 +48,11 @@ export function useStaffMap() {
   const filterCounts = (['all', 'live', 'stale', 'noPosition'] as const)
     .map(value => ({ value, count: listPeople(value)?.length ?? 0 }))
     .filter(({ value, count }) => value !== 'noPosition' || count > 0 || value === filter);
-  const query = { items: listPeople(filter), error, refetch, fulfilledTimeStamp: response?.fetchedAt };
+  const query = {
+    items: listPeople(filter),
+    error,
+    refetch,
+    fulfilledTimeStamp: response?.fetchedAt,
+  };
   return { query, people, serverNow, filter, setFilter, filterCounts };
 }

@@ -72,9 +72,11 @@ export const tracking = {
     showEveryone: 'Fit everyone on the map',
     lastPosition: 'Last position',
     noTicket: 'No ticket in progress',
-    noPositionHint: 'Their phone has sent no position since the check-in. It may have no signal, or its location may be off.',
+    noPositionHint:
+      'Their phone has sent no position since the check-in. It may have no signal, or its location may be off.',
     mocked: 'This position came from a mock location app.',
-    noMap: 'This version of the app has no map. Open a person, then tap their coordinates to see them in your map app.',
+    noMap:
+      'This version of the app has no map. Open a person, then tap their coordinates to see them in your map app.',
     emptyTitle: 'Nobody is checked in',
     emptyMessage: 'Collectors and technicians appear here between their check-in and check-out.',
     openAttendance: 'See today’s attendance',
@@ -94,7 +96,8 @@ export const tracking = {
     markerLabel: 'Marker: {{title}}, {{time}}',
     mocked: 'Some of these positions came from a mock location app.',
     emptyTitle: 'No positions on this day',
-    emptyWithCheckIn: '{{name}} checked in at {{time}}, but no position is stored. Positions are kept for 90 days.',
+    emptyWithCheckIn:
+      '{{name}} checked in at {{time}}, but no position is stored. Positions are kept for 90 days.',
     emptyWithoutCheckIn: '{{name}} did not check in, and nobody is tracked outside work.',
   },
   errors: {},

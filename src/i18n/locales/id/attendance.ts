@@ -42,16 +42,46 @@ export const attendance: Translation<typeof english> = {
     notFound: 'Belum ada lokasi. Coba di luar',
   },
   states: {
-    on_time: 'Tepat waktu', late: 'Telat', absent: 'Alpa', not_yet: 'Belum', on_leave: 'Cuti', day_off: 'Libur', checked_in: 'Hadir',
+    on_time: 'Tepat waktu',
+    late: 'Telat',
+    absent: 'Alpa',
+    not_yet: 'Belum',
+    on_leave: 'Cuti',
+    day_off: 'Libur',
+    checked_in: 'Hadir',
   },
   counts: {
-    onTimeCount: '{{count}} tepat waktu', lateCount: '{{count}} telat', absentCount: '{{count}} alpa', leaveCount: '{{count}} cuti', needsReviewCount: '{{count}} perlu dicek',
+    onTimeCount: '{{count}} tepat waktu',
+    lateCount: '{{count}} telat',
+    absentCount: '{{count}} alpa',
+    leaveCount: '{{count}} cuti',
+    needsReviewCount: '{{count}} perlu dicek',
   },
   record: { checkIn: 'Masuk', checkOut: 'Pulang', worked: 'Lama kerja' },
-  marks: { needsReview: 'Perlu dicek', offline: 'Dicatat offline', automatic: 'Ditutup otomatis', corrected: 'Dikoreksi' },
-  sources: { online: 'Dicatat online', offline: 'Dicatat offline', automatic: 'Ditutup otomatis', correction: 'Diisi oleh admin' },
-  day: { capturedAt: 'Dicatat di HP', receivedAt: 'Diterima server', openMonth: 'Lihat sebulan penuh' },
-  month: { daysIn: 'Hari hadir', lateTotal: 'Total telat', workedFor: '{{duration}} kerja', records: 'Catatan harian', empty: 'Tidak ada absensi di bulan ini' },
+  marks: {
+    needsReview: 'Perlu dicek',
+    offline: 'Dicatat offline',
+    automatic: 'Ditutup otomatis',
+    corrected: 'Dikoreksi',
+  },
+  sources: {
+    online: 'Dicatat online',
+    offline: 'Dicatat offline',
+    automatic: 'Ditutup otomatis',
+    correction: 'Diisi oleh admin',
+  },
+  day: {
+    capturedAt: 'Dicatat di HP',
+    receivedAt: 'Diterima server',
+    openMonth: 'Lihat sebulan penuh',
+  },
+  month: {
+    daysIn: 'Hari hadir',
+    lateTotal: 'Total telat',
+    workedFor: '{{duration}} kerja',
+    records: 'Catatan harian',
+    empty: 'Tidak ada absensi di bulan ini',
+  },
   board: {
     month: 'Bulanan',
     review: 'Cek',
@@ -107,8 +137,10 @@ export const attendance: Translation<typeof english> = {
     graceHint: 'Absen masuk dalam batas ini masih dihitung tepat waktu.',
     workDays: 'Hari kerja',
     endBeforeStart: 'Pilih jam setelah jam mulai',
-    effect: 'Perubahan berlaku mulai hari ini, atau besok jika jam selesainya sudah lewat. Absensi yang sudah ada tidak berubah.',
-    rules: 'Staf diingatkan saat jam kerja selesai. Jika lupa absen pulang, absensi ditutup empat jam kemudian dan lokasi berhenti dibagikan.',
+    effect:
+      'Perubahan berlaku mulai hari ini, atau besok jika jam selesainya sudah lewat. Absensi yang sudah ada tidak berubah.',
+    rules:
+      'Staf diingatkan saat jam kerja selesai. Jika lupa absen pulang, absensi ditutup empat jam kemudian dan lokasi berhenti dibagikan.',
     saved: 'Jam kerja disimpan',
   },
   holidays: {
@@ -140,7 +172,8 @@ export const attendance: Translation<typeof english> = {
   dayOff: {
     delete: 'Hapus {{name}}',
     deleteTitle: 'Hapus {{name}}?',
-    deleteMessage: 'Tanggal ini kembali menjadi hari kerja. Hari yang sudah lewat tanpa absen masuk dihitung alpa.',
+    deleteMessage:
+      'Tanggal ini kembali menjadi hari kerja. Hari yang sudah lewat tanpa absen masuk dihitung alpa.',
     deleted: 'Dihapus',
   },
   errors: {

@@ -75,9 +75,11 @@ export const tracking: Translation<typeof english> = {
     showEveryone: 'Tampilkan semua staf di peta',
     lastPosition: 'Posisi terakhir',
     noTicket: 'Tidak sedang mengerjakan tiket',
-    noPositionHint: 'HP-nya belum mengirim posisi sejak absen masuk. Mungkin tidak ada sinyal atau GPS-nya mati.',
+    noPositionHint:
+      'HP-nya belum mengirim posisi sejak absen masuk. Mungkin tidak ada sinyal atau GPS-nya mati.',
     mocked: 'Posisi ini berasal dari aplikasi lokasi palsu.',
-    noMap: 'Versi aplikasi ini tanpa peta. Buka seorang staf, lalu ketuk koordinatnya untuk melihatnya di aplikasi peta.',
+    noMap:
+      'Versi aplikasi ini tanpa peta. Buka seorang staf, lalu ketuk koordinatnya untuk melihatnya di aplikasi peta.',
     emptyTitle: 'Tidak ada staf yang sedang bekerja',
     emptyMessage: 'Kolektor dan teknisi muncul di sini sejak absen masuk sampai absen pulang.',
     openAttendance: 'Lihat absensi hari ini',
@@ -96,7 +98,8 @@ export const tracking: Translation<typeof english> = {
     markerLabel: 'Penanda: {{title}}, {{time}}',
     mocked: 'Sebagian posisi ini berasal dari aplikasi lokasi palsu.',
     emptyTitle: 'Tidak ada posisi pada tanggal ini',
-    emptyWithCheckIn: '{{name}} absen masuk pukul {{time}}, tetapi tidak ada posisi tersimpan. Posisi disimpan selama 90 hari.',
+    emptyWithCheckIn:
+      '{{name}} absen masuk pukul {{time}}, tetapi tidak ada posisi tersimpan. Posisi disimpan selama 90 hari.',
     emptyWithoutCheckIn: '{{name}} tidak absen masuk, dan tidak ada pelacakan di luar jam kerja.',
   },
   errors: {},

@@ -1,0 +1,111 @@
+import {
+  advanceClocks,
+  changeLocationAccess,
+  checkIn,
+  createTechnician,
+} from '../support/attendance';
+import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
+import { logins, test } from '../support/fixtures';
+
+test('an employee’s day', async ({ adminApi, server, phone }) => {
+  await createTechnician(adminApi);
+  await changeLocationAccess(phone, { foreground: 'undetermined', background: 'undetermined' });
+  await phone.signIn(logins.technician);
+  await phone.expectText('Start your working day');
+  await capture(phone, 'attendance-today-prompt');
+  await phone.openTab('Attendance');
+  await capture(phone, 'attendance-first-use');
+  await changeLocationAccess(phone, { foreground: 'denied' });
+  await capture(phone, 'attendance-denied');
+  await changeLocationAccess(phone, { foreground: 'granted', isServiceEnabled: false });
+  await capture(phone, 'attendance-location-off');
+  await changeLocationAccess(phone, { isServiceEnabled: true, isPrecise: false });
+  await capture(phone, 'attendance-approximate');
+  await changeLocationAccess(phone, { isPrecise: true });
+  await phone.setOffline(true);
+  await checkIn(phone);
+  await capture(phone, 'attendance-background-request');
+  await phone.tap('Not now');
+  await capture(phone, 'attendance-pending-background-denied');
+  await phone.setOffline(false);
+  await phone.tap('Allow');
+  await phone.expectText('Sharing your location');
+  await advanceClocks(server, phone, 60);
+  await advanceClocks(server, phone, 40 * 60);
+  await capture(phone, 'attendance-gap');
+  await phone.tap('Got it');
+  await phone.tap('Check out');
+  await capture(phone, 'attendance-early-check-out');
+  await phone.tap('Cancel');
+  await advanceClocks(server, phone, 7 * 3600);
+  await phone.tap('Got it');
+  await phone.openTab('Today');
+  await capture(phone, 'attendance-today-shift-ended');
+  await phone.openTab('Attendance');
+  await advanceClocks(server, phone, 4 * 3600);
+  await capture(phone, 'attendance-closed-automatically');
+});
+
+test('attendance on a new server', async ({ phone }) => {
+  await phone.signIn(logins.admin);
+  await captureLoadingAndError(phone, 'attendance-board', /\/attendance\/board/, () =>
+    phone.openFromMore('Attendance'),
+  );
+  await capture(phone, 'attendance-board-empty');
+  await phone.choose('Review');
+  await capture(phone, 'attendance-review-empty');
+  await phone.tap('Schedules');
+  await phone.choose('Holidays');
+  await capture(phone, 'attendance-holidays-empty');
+  await phone.tap('Add');
+  await phone.tap('Save');
+  await capture(phone, 'attendance-holiday-form');
+});
+
+test.describe('with demo data', () => {
+  test.use({ demo: true });
+
+  test('an employee’s month', async ({ phone }) => {
+    await phone.signIn(logins.technician);
+    await phone.openTab('Attendance');
+    await capture(phone, 'attendance-checked-in');
+    await scrollDown(phone);
+    await capture(phone, 'attendance-calendar');
+  });
+
+  test('the administrator’s screens', async ({ phone }) => {
+    await phone.signIn(logins.admin);
+    await phone.openFromMore('Attendance');
+    await capture(phone, 'attendance-board');
+    await phone.choose('Month');
+    await capture(phone, 'attendance-board-month');
+    await phone.tap(/Agus Pratama/);
+    await capture(phone, 'attendance-person');
+    await scrollDown(phone);
+    await capture(phone, 'attendance-person-records');
+    await phone.tap('Back');
+    await phone.choose(/^Review/);
+    await capture(phone, 'attendance-board-review');
+    await phone.tap(/turned back/);
+    await capture(phone, 'attendance-day');
+    await phone.tap('Correct this day');
+    await phone.fill('Reason', 'Arrived at 08:40, as the office camera shows.');
+    await capture(phone, 'attendance-correction-form');
+    await phone.tap('Save');
+    await phone.expectText('Corrections');
+    await scrollDown(phone);
+    await capture(phone, 'attendance-day-corrected');
+    await phone.tap('Back');
+    await phone.tap('Schedules');
+    await capture(phone, 'attendance-schedules');
+    await phone.tap(/^Technician/);
+    await capture(phone, 'attendance-schedule-form');
+    await phone.tap('Close');
+    await phone.choose('Holidays');
+    await capture(phone, 'attendance-holidays');
+    await phone.choose('Leave');
+    await capture(phone, 'attendance-leave');
+    await phone.tap('Add');
+    await capture(phone, 'attendance-leave-form');
+  });
+});
