@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 
 import { ErrorState } from './EmptyState';
 import { Column } from './Layout';
+import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryContent';
 import { ScrollContent } from './ScrollContent';
 import { Skeleton } from './Skeleton';
@@ -62,6 +63,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ref={listRef}
       data={query.items}
       keyExtractor={item => item.id}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={
         <>
