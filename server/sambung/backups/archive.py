@@ -1,6 +1,5 @@
 """The backup file: a ZIP archive of a manifest, the SQLite database, the key and the photos."""
 
-import os
 import shutil
 import sqlite3
 import zlib
@@ -20,6 +19,7 @@ from sambung.config import (
     Config,
 )
 from sambung.errors import OperatorError
+from sambung.files import sync_to_disk
 
 MANIFEST_FILE_NAME = "manifest.json"
 TOP_LEVEL_FILE_NAMES = (MANIFEST_FILE_NAME, SQLITE_FILE_NAME, ENCRYPTION_KEY_FILE_NAME)
@@ -40,14 +40,6 @@ def require_free_space(directory: Path, size: int) -> None:
         raise OperatorError(
             f"The disk of {directory} has {free_size:,} bytes free; {required_size:,} are needed"
         )
-
-
-def sync_to_disk(path: Path) -> None:
-    descriptor = os.open(path, os.O_RDONLY)
-    try:
-        os.fsync(descriptor)
-    finally:
-        os.close(descriptor)
 
 
 def check_database_integrity(path: Path) -> None:

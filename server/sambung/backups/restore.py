@@ -7,12 +7,13 @@ from pathlib import Path
 from tempfile import TemporaryDirectory, mkdtemp
 
 from sambung.backups import safeguards
-from sambung.backups.archive import check_database_integrity, extract_backup, sync_to_disk
+from sambung.backups.archive import check_database_integrity, extract_backup
 from sambung.backups.automatic import TIMESTAMP_FORMAT
 from sambung.clock import Clock
 from sambung.config import SQLITE_FILE_NAME, Config
 from sambung.context import create_context
 from sambung.errors import OperatorError
+from sambung.files import sync_to_disk
 from sambung.migrations.runner import get_current_revision, is_migration_pending, migrate_database
 from sambung.process_lock import lock_data_directory
 

@@ -16,18 +16,13 @@ from sambung.billing.local_dates import get_company_date
 from sambung.billing.monthly_invoices import check_period_limit
 from sambung.billing.restore_requests import request_restore_if_due
 from sambung.billing.schemas.invoices import InvoiceCreate, InvoiceReassignment
+from sambung.lookups import is_active_collector
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, InvoiceKind, InvoiceStatus
 from sambung.models.subscriber import Subscriber
-from sambung.models.user import Role, User
 from sambung.periods import format_period
 
 # Both databases limit the number of parameters in one statement.
 ID_BATCH_SIZE = 5000
-
-
-def is_active_collector(session: Session, user_id: str) -> bool:
-    user = session.get(User, user_id)
-    return user is not None and user.role is Role.COLLECTOR and user.active
 
 
 def check_collector(session: Session, collector_id: str | None) -> None:

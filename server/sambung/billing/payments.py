@@ -11,9 +11,9 @@ from sambung.billing.errors import (
     InvoiceVoidError,
     PaymentNotTransferError,
 )
-from sambung.billing.invoices import is_active_collector
 from sambung.billing.restore_requests import cancel_restore_of_invoice, request_restore_if_due
 from sambung.counters import allocate_numbers, get_counter_value
+from sambung.lookups import is_active_collector
 from sambung.models.billing import Invoice, InvoiceStatus, Payment, PaymentMethod, UnappliedPayment
 
 # A backup restore raises this counter, so that receipts issued after the backup are not reused.

@@ -7,6 +7,7 @@ from tempfile import NamedTemporaryFile
 
 from cryptography.fernet import Fernet, InvalidToken
 
+from sambung.files import sync_to_disk
 from sambung.models.router import RouterFailureReason
 from sambung.routers.errors import RouterUnreachableError
 
@@ -18,6 +19,7 @@ def create_key_file(key_path: Path) -> None:
         os.fsync(key_file.fileno())
         with suppress(FileExistsError):
             key_path.hardlink_to(key_file.name)
+    sync_to_disk(key_path.parent)
 
 
 def encrypt_password(key_path: Path, password: str) -> str:

@@ -7,10 +7,10 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from sambung.errors import ValidationFailedError
+from sambung.lookups import is_active_collector
 from sambung.models.plan import Plan
 from sambung.models.router import Router
 from sambung.models.subscriber import Subscriber
-from sambung.models.user import Role, User
 from sambung.subscribers.changes import SECRET_COLUMNS, unlinks_blocked_secret
 from sambung.subscribers.errors import (
     PlanRetiredError,
@@ -31,10 +31,9 @@ def check_references(session: Session, changes: Mapping[str, Any]) -> None:
         router = session.get(Router, router_id)
         if router is None or router.deleted_at is not None:
             raise ValidationFailedError({"routerId": "invalid"})
-    if collector_id := changes.get("collector_id"):
-        collector = session.get(User, collector_id)
-        if collector is None or collector.role is not Role.COLLECTOR or not collector.active:
-            raise ValidationFailedError({"collectorId": "invalid"})
+    collector_id = changes.get("collector_id")
+    if collector_id and not is_active_collector(session, collector_id):
+        raise ValidationFailedError({"collectorId": "invalid"})
 
 
 def check_pin(subscriber: Subscriber, changes: Mapping[str, Any]) -> None:

@@ -8,31 +8,24 @@ from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
 from starlette.types import Scope
 
+from sambung.files import sync_to_disk
 from sambung.uploads.images import MEDIA_TYPE_BY_EXTENSION
 
 URL_PREFIX = "/uploads/"
-
-
-def sync_directory(directory: Path) -> None:
-    descriptor = os.open(directory, os.O_RDONLY)
-    try:
-        os.fsync(descriptor)
-    finally:
-        os.close(descriptor)
 
 
 def write_file(directory: Path, content: bytes, extension: str) -> Path:
     """Write `content` under a random name. On return, the file survives a power failure."""
     if not directory.exists():
         directory.mkdir(mode=0o700, exist_ok=True)
-        sync_directory(directory.parent)
+        sync_to_disk(directory.parent)
     path = directory / f"{secrets.token_hex(16)}{extension}"
     try:
         with path.open("xb") as file:
             file.write(content)
             file.flush()
             os.fsync(file.fileno())
-        sync_directory(directory)
+        sync_to_disk(directory)
     except OSError:
         path.unlink(missing_ok=True)
         raise

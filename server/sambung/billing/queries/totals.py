@@ -10,7 +10,6 @@ from sambung.auth.actor import Actor
 from sambung.billing.local_dates import get_company_date
 from sambung.billing.queries.access import build_owner_condition
 from sambung.billing.queries.columns import fetch_amount_total
-from sambung.billing.queries.payments import IS_UNVERIFIED
 from sambung.billing.restore_requests import IS_PENDING
 from sambung.billing.schemas.common import AmountTotal
 from sambung.billing.schemas.invoices import InvoiceSummary
@@ -20,7 +19,6 @@ from sambung.models.billing import (
     CashAccount,
     Invoice,
     InvoiceStatus,
-    Payment,
     UnappliedPayment,
 )
 from sambung.models.isolation import IsolationRun, IsolationRunStatus, RestoreRequest
@@ -65,11 +63,6 @@ def get_open_unapplied_total(session: Session, *conditions: ColumnElement[bool])
     return fetch_amount_total(
         session, amounts.where(UnappliedPayment.remaining_amount > 0, *conditions)
     )
-
-
-def get_unverified_transfer_total(session: Session) -> AmountTotal:
-    """`GET /payments?unverified=true`."""
-    return fetch_amount_total(session, select(Payment.amount).where(IS_UNVERIFIED))
 
 
 def get_cash_to_remit(session: Session) -> AmountTotal:
