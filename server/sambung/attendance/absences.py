@@ -15,8 +15,8 @@ from sambung.attendance.work_calendar import (
 )
 from sambung.models.attendance import AbsenceCheckpoint, AttendanceRecord, AttendanceStatus
 from sambung.models.user import Role, User
-from sambung.periods import get_local_date, list_dates
-from sambung.settings.queries import get_time_zone
+from sambung.periods import list_dates
+from sambung.settings.queries import get_company_date
 
 
 def add_absences(
@@ -43,7 +43,7 @@ def mark_next_date(session: Session, *, role: Role, now: datetime) -> bool:
     """Mark the absences of `role` on its oldest unprocessed date. Return whether one was due."""
     checkpoint = session.get(AbsenceCheckpoint, role)
     if checkpoint is None:
-        today = get_local_date(now, get_time_zone(session))
+        today = get_company_date(session, now)
         checkpoint = AbsenceCheckpoint(role=role, first_date=today, next_date=today)
         session.add(checkpoint)
 

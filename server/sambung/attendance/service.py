@@ -21,8 +21,7 @@ from sambung.auth.actor import Actor
 from sambung.capture_time import RequestTime
 from sambung.models.attendance import AttendanceRecord, AttendanceSource
 from sambung.models.user import User
-from sambung.periods import get_local_date
-from sambung.settings.queries import get_time_zone
+from sambung.settings.queries import get_company_date
 
 # Covers one request that runs into the app's timeout of 20 s.
 MAX_ONLINE_DELAY = timedelta(seconds=30)
@@ -60,7 +59,7 @@ def mark_for_review(
 
 def prepare_check_in_record(session: Session, *, user: User, at: datetime) -> AttendanceRecord:
     """Return the absence that a check-in at `at` replaces, or else a new record."""
-    day = get_local_date(at, get_time_zone(session))
+    day = get_company_date(session, at)
     correction = records.find_last_correction(session, user_id=user.id, day=day)
     if correction is not None and at <= correction.created_at:
         raise AttendanceCorrectedError(f"An administrator has corrected {day}")
@@ -103,7 +102,7 @@ def check_in(
 def get_check_out_record(session: Session, *, user_id: str, at: datetime) -> AttendanceRecord:
     """Return the record that a check-out at `at` closes, which may be of the previous date."""
     has_user = AttendanceRecord.user_id == user_id
-    day = get_local_date(at, get_time_zone(session))
+    day = get_company_date(session, at)
     record = session.scalar(
         select(AttendanceRecord)
         .where(has_user, AttendanceRecord.check_in_at < at)

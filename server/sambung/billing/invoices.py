@@ -12,7 +12,6 @@ from sambung.billing.errors import (
     InvoiceNotOutstandingError,
     InvoiceVoidError,
 )
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.monthly_invoices import check_period_limit
 from sambung.billing.restore_requests import request_restore_if_due
 from sambung.billing.schemas.invoices import InvoiceCreate, InvoiceReassignment
@@ -20,6 +19,7 @@ from sambung.lookups import is_active_collector
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, InvoiceKind, InvoiceStatus
 from sambung.models.subscriber import Subscriber
 from sambung.periods import format_period
+from sambung.settings.queries import get_company_date
 
 # Both databases limit the number of parameters in one statement.
 ID_BATCH_SIZE = 5000

@@ -4,11 +4,11 @@ from datetime import date, datetime, timedelta
 
 from sqlalchemy.orm import Session
 
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.schemas.isolation import IsolationPolicyUpdate
 from sambung.errors import ValidationFailedError
 from sambung.models.isolation import IsolationPolicy
 from sambung.models.subscriber import SubscriberEventKind
+from sambung.settings.queries import get_company_date
 from sambung.subscribers.events import record_subscriber_event
 from sambung.subscribers.schemas import SubscriberChangeField
 

@@ -6,14 +6,13 @@ from sqlalchemy import Case, ColumnElement, and_, case, exists, or_, select
 from sqlalchemy.orm import Session
 
 from sambung.billing.grace_period import build_past_grace_condition, has_invoice_past_grace
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.monthly_invoices import IS_ACTIVE
 from sambung.billing.queries.columns import exclude_from_index
 from sambung.billing.schemas.isolation import IsolationSkipReason
 from sambung.models.billing import Invoice, UnappliedPayment
 from sambung.models.isolation import IsolationPolicy
 from sambung.models.subscriber import Subscriber, SubscriberStatus
-from sambung.settings.queries import get_company_settings
+from sambung.settings.queries import get_company_date, get_company_settings
 
 MAX_UNCONFIRMED_COUNT = 20
 MAX_UNCONFIRMED_FRACTION = 0.25

@@ -13,13 +13,13 @@ from sambung.billing.errors import (
     PeriodOutOfRangeError,
     SubscriberNotBillableError,
 )
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.schemas.invoices import InvoiceGenerationPreview, InvoiceGenerationResult
 from sambung.models.base import generate_id
 from sambung.models.billing import BilledPeriod, Invoice, InvoiceKind
 from sambung.models.plan import Plan
 from sambung.models.subscriber import Subscriber, SubscriberStatus
 from sambung.periods import add_months, format_period, get_period_start
+from sambung.settings.queries import get_company_date
 
 MAX_MONTHS_AHEAD = 12
 MONTHLY_PRICE = func.coalesce(Subscriber.custom_price, Plan.monthly_price)

@@ -1,10 +1,10 @@
 from sqlalchemy.orm import Session
 
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.schemas.visits import VisitCreate
 from sambung.capture_time import RequestTime
 from sambung.errors import ValidationFailedError
 from sambung.models.billing import CollectionVisit, VisitOutcome
+from sambung.settings.queries import get_company_date
 
 
 def record_visit(

@@ -1,3 +1,4 @@
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
@@ -5,6 +6,7 @@ from sqlalchemy.orm import Session
 from sambung.config import Config
 from sambung.models.settings import SETTINGS_ROW_ID, CompanySettings
 from sambung.models.user import Role
+from sambung.periods import get_local_date
 from sambung.settings.schemas import SettingsResponse
 
 
@@ -22,3 +24,8 @@ def get_settings_response(session: Session, *, config: Config, role: Role) -> Se
     if role != Role.ADMIN:
         response.alert_email = None
     return response
+
+
+def get_company_date(session: Session, instant: datetime) -> date:
+    """Return the date of `instant` in the company's time zone."""
+    return get_local_date(instant, get_time_zone(session))

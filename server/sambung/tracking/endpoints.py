@@ -6,9 +6,8 @@ from sambung.attendance.records import get_visible_user
 from sambung.auth.dependencies import Admin, AnyStaff, FieldStaff
 from sambung.capture_time import Timing
 from sambung.context import Context
-from sambung.periods import get_local_date
 from sambung.schemas import Identifier
-from sambung.settings.queries import get_time_zone
+from sambung.settings.queries import get_company_date
 from sambung.tracking import queries
 from sambung.tracking.schemas import (
     LocationHistory,
@@ -45,5 +44,5 @@ def get_location_history(
 ) -> LocationHistory:
     with context.database.read() as session:
         user = get_visible_user(session, actor=actor, user_id=user_id)
-        day = query.date or get_local_date(context.clock.now(), get_time_zone(session))
+        day = query.date or get_company_date(session, context.clock.now())
         return queries.get_location_history(session, user=user, day=day)

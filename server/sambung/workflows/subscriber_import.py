@@ -8,10 +8,10 @@ from sqlalchemy.orm import Session
 from sambung.auth.actor import Actor
 from sambung.billing.invoices import create_arrears_invoices
 from sambung.context import AppContext
-from sambung.periods import add_months, format_period, get_local_date
+from sambung.periods import add_months, format_period
 from sambung.plans.schemas import PlanCreate
 from sambung.plans.service import create_plans
-from sambung.settings.queries import get_time_zone
+from sambung.settings.queries import get_company_date
 from sambung.subscribers.importing.planning import ImportOutcome, plan_import
 from sambung.subscribers.importing.report import build_result
 from sambung.subscribers.importing.rows import ImportRow, parse_rows
@@ -41,7 +41,7 @@ def prepare_import(
     rows = parse_rows(table) if table.has_key_column else []
     with context.database.read() as session:
         snapshot = load_snapshot(session, rows)
-        today = get_local_date(context.clock.now(), get_time_zone(session))
+        today = get_company_date(session, context.clock.now())
     next_period = add_months(format_period(today), 1)
     outcome = plan_import(rows, snapshot, options, next_period=next_period)
     result = build_result(table, outcome, dry_run=options.dry_run)

@@ -5,7 +5,10 @@ from datetime import timedelta
 from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 
+from dev.server.logins import LOGINS
 from sambung.models.base import Base
+from sambung.models.ticket import UNFINISHED_STATUSES, Ticket
+from sambung.models.user import User
 from tests.fake_router import HOST
 
 REAL_VALUE_PROBABILITY = 0.85
@@ -43,6 +46,12 @@ INSTANT_FIELD_NAMES = [
     *("at", "capturedAt", "lastContactAt", "scheduledAt", "startAt", "endAt"),
     *("checkInAt", "checkOutAt", "deviceTime"),
 ]
+OWN_TICKET_IDS = (
+    select(Ticket.id)
+    .join(User, User.id == Ticket.assignee_id)
+    .where(User.username == LOGINS["technician"], Ticket.status.in_(UNFINISHED_STATUSES))
+    .order_by(Ticket.id)
+)
 
 
 def load_real_values(context):
@@ -64,6 +73,8 @@ def load_real_values(context):
             column = Base.metadata.tables[table_name].c[column_name]
             statement = select(column).where(column.is_not(None)).distinct().order_by(column)
             values |= dict.fromkeys(field_names, session.scalars(statement).all())
+        # Only its assignee may work on a ticket, so those of the test's technician come up more.
+        values["ticketId"] = values["ticketId"] + 10 * session.scalars(OWN_TICKET_IDS).all()
     return values | {"fileName": [url.rpartition("/")[2] for url in values["url"]]}
 
 

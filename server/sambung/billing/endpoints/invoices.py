@@ -6,7 +6,6 @@ from sqlalchemy.orm import Session
 from sambung.auth.dependencies import Admin, AdminOrCollector
 from sambung.billing import invoices, monthly_invoices
 from sambung.billing.change_events import publish_billing_change, publish_bulk_billing_change
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.queries import invoice_list, totals
 from sambung.billing.queries import invoices as queries
 from sambung.billing.queries.access import get_invoiceable_subscriber
@@ -32,6 +31,7 @@ from sambung.models.billing import Invoice
 from sambung.models.user import Role
 from sambung.periods import format_period
 from sambung.schemas import Identifier, Period
+from sambung.settings.queries import get_company_date
 from sambung.subscribers.access import get_visible_subscriber
 from sambung.workflows.payment_restores import restore_after_response
 

@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.queries.access import build_owner_condition
 from sambung.billing.queries.columns import Statement, exclude_from_index
 from sambung.billing.queries.invoices import INVOICE_ROWS, get_invoice_fields
@@ -15,6 +14,7 @@ from sambung.billing.schemas.invoices import InvoicePage, InvoiceQuery
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, InvoiceStatus
 from sambung.models.subscriber import Subscriber
 from sambung.pagination import encode_cursor, fetch_page
+from sambung.settings.queries import get_company_date
 from sambung.subscribers.search import build_search_condition
 
 # A search that matches more subscribers finds a page sooner by reading invoices in list order.

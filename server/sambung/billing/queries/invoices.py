@@ -5,7 +5,6 @@ from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.queries.access import build_owner_condition
 from sambung.billing.queries.columns import exclude_from_index, select_user_name
 from sambung.billing.queries.payments import list_matching_payments
@@ -18,6 +17,7 @@ from sambung.billing.schemas.invoices import (
 from sambung.errors import NotFoundError
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, Payment
 from sambung.models.subscriber import Subscriber
+from sambung.settings.queries import get_company_date
 
 OLDEST_INVOICE_FIRST = (Invoice.due_date, Invoice.id)
 INVOICE_ROWS = select(

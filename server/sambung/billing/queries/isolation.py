@@ -10,7 +10,6 @@ from sambung.billing.isolation_rules import (
     build_skip_reason,
     requires_confirmation,
 )
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.monthly_invoices import IS_ACTIVE, count_subscribers
 from sambung.billing.queries.columns import select_user_name
 from sambung.billing.queries.totals import count_pending_restores
@@ -30,7 +29,7 @@ from sambung.models.isolation import IsolationPolicy, IsolationRun, RestoreReque
 from sambung.models.router import Router
 from sambung.models.subscriber import Subscriber
 from sambung.pagination import PageQuery, fetch_page
-from sambung.settings.queries import get_company_settings
+from sambung.settings.queries import get_company_date, get_company_settings
 from sambung.subscribers.queries import OUTSTANDING_BALANCE
 
 OLDEST_DUE_DATE = (

@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.queries.access import build_owner_condition
 from sambung.billing.queries.columns import fetch_amount_total
 from sambung.billing.restore_requests import IS_PENDING
@@ -23,6 +22,7 @@ from sambung.models.billing import (
 )
 from sambung.models.isolation import IsolationRun, IsolationRunStatus, RestoreRequest
 from sambung.periods import format_period
+from sambung.settings.queries import get_company_date
 
 BILLED_STATUSES = (*OUTSTANDING_STATUSES, InvoiceStatus.PAID)
 

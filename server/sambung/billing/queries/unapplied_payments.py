@@ -4,7 +4,6 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
-from sambung.billing.local_dates import get_company_date
 from sambung.billing.queries.access import build_owner_condition
 from sambung.billing.queries.columns import select_user_name
 from sambung.billing.queries.invoices import list_outstanding_invoices
@@ -19,6 +18,7 @@ from sambung.errors import NotFoundError
 from sambung.models.billing import Invoice, Payment, Refund, UnappliedPayment
 from sambung.models.subscriber import Subscriber
 from sambung.pagination import fetch_page
+from sambung.settings.queries import get_company_date
 
 UNAPPLIED_PAYMENT_ROWS = (
     select(
