@@ -27,6 +27,8 @@ test('generating a month twice bills only the subscriber who was added since', a
 
   await phone.expectText(/2 subscribers already had their invoice/);
   expect((await adminApi('GET', '/invoices')).items).toHaveLength(3);
+  await phone.tap('View invoices');
+  await expect(phone.getButton(/Dian Permata/)).toBeVisible();
 });
 
 test('a shortfall carries forward, and the collector sees it', async ({
@@ -153,4 +155,20 @@ test('a held run isolates once it is confirmed', async ({ openPhone, server, adm
   await phone.tap('Isolate');
 
   await phone.expectText('21 subscribers were isolated.');
+});
+
+test('the report’s unpaid total opens its invoices', async ({ phone, server, adminApi }) => {
+  await createSubscribers(server, adminApi, NAMES);
+  const [paidInvoice, unpaidInvoice] = await generateInvoices(adminApi);
+  const payment = { invoiceId: paidInvoice.id, amount: 200_000, method: 'cash' };
+  await adminApi('POST', '/payments', payment);
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Billing report');
+  await phone.expectText('50% paid · Rp200.000');
+  await phone.expectAccessible();
+
+  await phone.tap(/^Still unpaid/);
+
+  await phone.expectText(unpaidInvoice.subscriberName);
+  await expect(phone.getText(paidInvoice.subscriberName)).toHaveCount(0);
 });

@@ -43,7 +43,7 @@ export function BillingReportScreen({ navigation }: StackScreenProps<'BillingRep
         <Button
           variant="secondary"
           icon="tray-arrow-down"
-          label="Excel"
+          label={t('billingAdmin.report.export')}
           accessibilityLabel={t('common.exportSpreadsheet')}
           isLoading={spreadsheetExport.isRunning}
           onPress={exportReport}

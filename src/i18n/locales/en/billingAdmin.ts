@@ -196,6 +196,7 @@ export const billingAdmin = {
   },
   report: {
     title: 'Billing report',
+    export: 'Excel',
     fileName: 'billing-report-{{month}}',
     billed: 'Billed',
     collected: 'Collected',

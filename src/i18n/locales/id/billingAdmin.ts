@@ -192,6 +192,7 @@ export const billingAdmin: Translation<typeof english> = {
   },
   report: {
     title: 'Laporan tagihan',
+    export: 'Excel',
     fileName: 'laporan-tagihan-{{month}}',
     billed: 'Ditagih',
     collected: 'Terkumpul',
