@@ -7,7 +7,6 @@ import {
 } from '@/services/api';
 import type { ApiError } from '@/services/api/errors';
 import type { AppThunk } from '@/services/store/types';
-import { unwrapRouterCall } from '@/shared/connection/failureReason';
 
 const BATCH_SIZE = fieldLimits.SecretImportRequest.pppUsernames.maxItems;
 
@@ -70,7 +69,7 @@ export function importSecrets({
         'Idempotency-Key': `${idempotencyKey}-${offset}`,
         secretImportRequest: { ...options, pppUsernames: batch },
       });
-      const response = await unwrapRouterCall(dispatch(request));
+      const response = await dispatch(request).unwrap();
       totals.importedCount += response.importedCount;
       totals.isolatedCount += response.isolatedCount;
       skippedUsernames.push(...response.skippedUsernames);

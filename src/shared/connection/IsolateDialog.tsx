@@ -6,8 +6,6 @@ import { ConfirmDialog } from '@/shared/overlay/ConfirmDialog';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 
-import { unwrapRouterCall } from './failureReason';
-
 const REASONS: IsolationReason[] = ['unpaid', 'other'];
 
 interface IsolateDialogProps {
@@ -22,7 +20,7 @@ export function IsolateDialog({ subscriber: { id, name }, onClose }: IsolateDial
   const [reason, setReason] = useState<IsolationReason>('unpaid');
 
   async function handleConfirm() {
-    await unwrapRouterCall(isolateSubscriber({ subscriberId: id, body: { reason } }));
+    await isolateSubscriber({ subscriberId: id, body: { reason } }).unwrap();
     toast.showSuccess(t('routers.isolate.done', { name }));
   }
 

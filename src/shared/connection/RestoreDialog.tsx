@@ -7,8 +7,6 @@ import { DateInput } from '@/shared/form/DateInput';
 import { ConfirmDialog } from '@/shared/overlay/ConfirmDialog';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
-import { unwrapRouterCall } from './failureReason';
-
 interface RestoreDialogProps {
   subscriber: { id: string; name: string };
   onClose: () => void;
@@ -22,7 +20,7 @@ export function RestoreDialog({ subscriber: { id, name }, onClose }: RestoreDial
 
   async function handleConfirm() {
     const body = { isolationDeferredUntil: deferredUntil || null };
-    await unwrapRouterCall(restoreSubscriber({ subscriberId: id, body }));
+    await restoreSubscriber({ subscriberId: id, body }).unwrap();
     toast.showSuccess(t('routers.restore.done', { name }));
   }
 

@@ -4,8 +4,6 @@ import { type MismatchSubscriber, useCorrectPppSecretMutation } from '@/services
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
-import { unwrapRouterCall } from './failureReason';
-
 /** Returns a function that confirms, then sets the PPP secret to match the subscriber's status. */
 export function useSecretCorrection() {
   const { t } = useTranslation();
@@ -22,7 +20,7 @@ export function useSecretCorrection() {
       message: t(`routers.correction.${direction}.message`),
       confirmLabel: t(`routers.correction.${direction}.action`),
       async onConfirm() {
-        await unwrapRouterCall(correctSecret({ subscriberId: id }));
+        await correctSecret({ subscriberId: id }).unwrap();
         toast.showSuccess(t('routers.correction.done'));
       },
     });

@@ -2,6 +2,7 @@ import { buildWhatsAppUrl } from '@/shared/contact/links';
 
 import { formatDuration, formatRelativeTime } from './dates';
 import { formatDistance, getDistanceM } from './distance';
+import { getErrorMessage } from './errors';
 import { formatRupiah } from './money';
 import { formatPhone, getInitials } from './text';
 
@@ -43,4 +44,11 @@ it('takes initials from the first two words', () => {
 
 it('keeps punctuation in a WhatsApp message as text', () => {
   expect(buildWhatsAppUrl('+628123', 'A&B #1?')).toBe('https://wa.me/628123?text=A%26B%20%231%3F');
+});
+
+it('translates the reason of a frozen router error', () => {
+  const details = Object.freeze({ reason: 'login_rejected' });
+  const error = { status: 504, code: 'router_unreachable', fieldErrors: {}, details };
+
+  expect(getErrorMessage(error)).toMatch(/^Router unreachable\. .*password/);
 });

@@ -36,15 +36,17 @@ export function BarChart({ series, groups, formatValue = String, ...props }: Bar
                 const backgroundColor = tones[tone].graphic;
                 return <View key={label} style={[styles.bar, { height, backgroundColor }]} />;
               })}
-              <Text
-                variant="small"
-                color="secondaryText"
-                align="center"
-                maxFontSizeMultiplier={1}
-                style={styles.axisLabel}
-              >
-                {group.label}
-              </Text>
+              <View style={styles.axisLabel}>
+                {' '}
+                <Text
+                  variant="small"
+                  color="secondaryText"
+                  align="center"
+                  maxFontSizeMultiplier={1}
+                >
+                  {group.label}
+                </Text>
+              </View>
             </View>
           ))}
         </View>

@@ -6,6 +6,6 @@ import { Banner } from '@/shared/ui/Banner';
 /** Why a router call failed, and what the administrator should check. */
 export function FailureBanner({ reason }: { reason: RouterFailureReason }) {
   const { t } = useTranslation();
-  const problem = t('errors.router_unreachable_explained', { reason });
+  const problem = t('errors.router_unreachable', { reason });
   return <Banner tone="danger" message={`${problem} ${t(`routers.remedies.${reason}`)}`} />;
 }

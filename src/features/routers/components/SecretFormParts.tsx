@@ -9,7 +9,6 @@ import {
   useGetSubscriberQuery,
   useListRouterProfilesQuery,
 } from '@/services/api';
-import { explainRouterQuery } from '@/shared/connection/failureReason';
 import { FieldFrame } from '@/shared/form/FieldFrame';
 import type { FieldBinding } from '@/shared/form/fields';
 import { joinDetails } from '@/shared/format/text';
@@ -45,7 +44,7 @@ export function SecretFormGate({ title, subscriberId, children }: SecretFormGate
     <QueryGate title={title} query={subscriberQuery}>
       {subscriber =>
         routerId ? (
-          <QueryGate title={title} query={explainRouterQuery(profileQuery)}>
+          <QueryGate title={title} query={profileQuery}>
             {({ profiles, isolationProfile }) =>
               children({ subscriber, profiles: profiles.filter(name => name !== isolationProfile) })
             }

@@ -6,7 +6,6 @@ import {
   type RouterMismatch,
   useLinkPppSecretMutation,
 } from '@/services/api';
-import { unwrapRouterCall } from '@/shared/connection/failureReason';
 import { IsolateDialog } from '@/shared/connection/IsolateDialog';
 import { RestoreDialog } from '@/shared/connection/RestoreDialog';
 import { useSecretCorrection } from '@/shared/connection/useSecretCorrection';
@@ -141,9 +140,7 @@ function useLinkConfirmation(routerId: string) {
       message: t('routers.link.message'),
       confirmLabel: t('routers.link.action'),
       async onConfirm() {
-        await unwrapRouterCall(
-          linkSecret({ routerId, secretLinkRequest: { pppUsername, subscriberId } }),
-        );
+        await linkSecret({ routerId, secretLinkRequest: { pppUsername, subscriberId } }).unwrap();
         toast.showSuccess(t('routers.link.done'));
       },
     });

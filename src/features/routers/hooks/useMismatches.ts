@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 
 import type { ListRouterMismatchesApiArg } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
-import { explainRouterQuery } from '@/shared/connection/failureReason';
 
 /** Lists mismatches, each with the `id` that a list needs as its key. */
 export function useMismatches(args: ListRouterMismatchesApiArg) {
@@ -11,5 +10,5 @@ export function useMismatches(args: ListRouterMismatchesApiArg) {
     () => query.items?.map(item => ({ ...item, id: `${item.subscriber?.id}:${item.pppUsername}` })),
     [query.items],
   );
-  return { ...explainRouterQuery(query), items };
+  return { ...query, items };
 }

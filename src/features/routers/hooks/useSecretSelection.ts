@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 
-import { explainRouterQuery } from '@/shared/connection/failureReason';
 import { useSearch } from '@/shared/hooks/useSearch';
 
 import { useListUnlinkedSecretsQuery } from '../secretImport';
@@ -42,7 +41,7 @@ export function useSecretSelection(routerId: string) {
   }
 
   return {
-    query: { ...explainRouterQuery(query), items: matches },
+    query: { ...query, items: matches },
     secretCount: secrets?.length ?? 0,
     countByProfile,
     profile,

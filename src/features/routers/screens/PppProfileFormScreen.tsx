@@ -6,7 +6,6 @@ import {
   useGetSubscriberConnectionQuery,
   useUpdatePppSecretMutation,
 } from '@/services/api';
-import { unwrapRouterCall, explainRouterQuery } from '@/shared/connection/failureReason';
 import { FormScreen } from '@/shared/form/FormScreen';
 import { useAppForm } from '@/shared/form/useAppForm';
 import type { StackScreenProps } from '@/shared/navigation/types';
@@ -52,7 +51,7 @@ export function PppProfileFormScreen({ navigation, route }: StackScreenProps<'Pp
   return (
     <SecretFormGate title={title} subscriberId={subscriberId}>
       {props => (
-        <QueryGate title={title} query={explainRouterQuery(connectionQuery)}>
+        <QueryGate title={title} query={connectionQuery}>
           {({ secret }) =>
             secret ? <PppProfileForm {...props} secret={secret} /> : missingSecretScreen
           }
@@ -75,7 +74,7 @@ function PppProfileForm(props: SecretFormProps & { secret: PppSecretResponse }) 
     async onSubmit(pppSecretUpdate, { changes }) {
       // The request ends the session even if the profile is the same.
       if (changes.profile) {
-        await unwrapRouterCall(updateSecret({ subscriberId: subscriber.id, pppSecretUpdate }));
+        await updateSecret({ subscriberId: subscriber.id, pppSecretUpdate }).unwrap();
         toast.showSuccess(t('routers.profile.changed'));
       }
       navigation.goBack();

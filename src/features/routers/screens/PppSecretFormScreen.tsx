@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { fieldLimits, useCreatePppSecretMutation } from '@/services/api';
-import { unwrapRouterCall } from '@/shared/connection/failureReason';
 import { TextField } from '@/shared/form/fields';
 import { FormScreen } from '@/shared/form/FormScreen';
 import { useAppForm } from '@/shared/form/useAppForm';
@@ -42,7 +41,7 @@ function PppSecretForm({ subscriber, profiles }: SecretFormProps) {
     schema,
     defaultValues: { password: '', profile: '' },
     async onSubmit(pppSecretCreate) {
-      await unwrapRouterCall(createSecret({ subscriberId: subscriber.id, pppSecretCreate }));
+      await createSecret({ subscriberId: subscriber.id, pppSecretCreate }).unwrap();
       toast.showSuccess(t('routers.secret.created'));
       navigation.goBack();
     },

@@ -271,8 +271,7 @@ export const routers = {
     offerCancel: 'Not now',
   },
   errors: {
-    router_unreachable: 'Router unreachable',
-    router_unreachable_explained: 'Router unreachable. $t(routers.reasons.{{reason}})',
+    router_unreachable: 'Router unreachable. $t(routers.reasons.{{reason}})',
     router_name_taken: 'Another router already has this name',
     router_in_use: 'This router still has subscribers. Move them to another router first.',
     router_password_required: 'Type the password again',

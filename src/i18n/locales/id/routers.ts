@@ -266,8 +266,7 @@ export const routers: Translation<typeof english> = {
     offerCancel: 'Nanti saja',
   },
   errors: {
-    router_unreachable: 'Router tidak terjangkau',
-    router_unreachable_explained: 'Router tidak terjangkau. $t(routers.reasons.{{reason}})',
+    router_unreachable: 'Router tidak terjangkau. $t(routers.reasons.{{reason}})',
     router_name_taken: 'Nama ini sudah dipakai router lain',
     router_in_use: 'Router ini masih punya pelanggan. Pindahkan dulu ke router lain.',
     router_password_required: 'Ketik ulang kata sandi',
