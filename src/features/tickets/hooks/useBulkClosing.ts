@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fieldLimits, type TicketSummary, useCloseTicketsMutation } from '@/services/api';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
@@ -21,6 +22,9 @@ export function useBulkClosing(closableTickets: TicketSummary[]) {
   const selectedIds = closableIds.filter(id => checkedIds?.includes(id));
   const isAvailable = closableIds.length > 0;
   if (!isAvailable && checkedIds) setCheckedIds(null);
+  const isSelecting = checkedIds !== null;
+  const stopSelecting = () => setCheckedIds(null);
+  useAndroidBack(isSelecting, stopSelecting);
 
   function selectTickets(ticketIds: string[]) {
     setCheckedIds(ticketIds.slice(0, MAX_TICKET_COUNT));
@@ -44,7 +48,7 @@ export function useBulkClosing(closableTickets: TicketSummary[]) {
           'Idempotency-Key': idempotencyKey,
           ticketBulkCloseRequest: { ticketIds: selectedIds },
         }).unwrap();
-        setCheckedIds(null);
+        stopSelecting();
         const result = t('tickets.bulkClose.done', { count: closedIds.length });
         if (skippedIds.length === 0) toast.showSuccess(result);
         else toast.showError(t('tickets.bulkClose.skipped', { result, count: skippedIds.length }));
@@ -54,12 +58,12 @@ export function useBulkClosing(closableTickets: TicketSummary[]) {
 
   return {
     isAvailable,
-    isSelecting: checkedIds !== null,
+    isSelecting,
     selectedIds,
     toggleTicket,
     confirmClosing,
     selectAll: () => selectTickets(closableIds),
     startSelecting: () => selectTickets([]),
-    stopSelecting: () => setCheckedIds(null),
+    stopSelecting,
   };
 }
