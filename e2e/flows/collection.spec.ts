@@ -108,6 +108,29 @@ test('Pay all with a month ahead records each invoice and shares one receipt', a
   expect((await adminApi('GET', '/invoices?status=paid')).items).toHaveLength(3);
 });
 
+test('an offline transfer is sent with its proof', async ({ phone, adminApi }) => {
+  await createDebtor(adminApi);
+  await openToday(phone);
+  await phone.setOffline(true);
+  await phone.tap(/Siti Rahayu/);
+  await phone.tap('Record payment');
+  await phone.choose('Transfer');
+  await phone.tap('Add photo');
+  await phone.tap('Take a photo');
+  await expect(phone.getButton('Remove photo')).toBeVisible();
+  await phone.tap('Record payment');
+  await phone.expectText('Provisional receipt');
+
+  await phone.setOffline(false);
+
+  await phone.expectText('2027-01-00001');
+  expect((await adminApi('GET', '/payments')).items).toMatchObject([
+    { method: 'transfer', proofUrl: expect.stringContaining('/uploads/') },
+  ]);
+  await phone.tap('Close');
+  await expectCashBalance(phone, 'Rp0');
+});
+
 test('a promise made offline removes the visit, and reaches the server', async ({
   phone,
   adminApi,

@@ -51,7 +51,17 @@ test.describe('with demo data', () => {
     await capture(phone, 'billing-invoice');
     await phone.tap('More actions');
     await capture(phone, 'billing-invoice-menu');
-    await phone.tap('Open subscriber');
-    await capture(phone, 'billing-subscriber');
+    await phone.tap('Close');
+    await phone.tap('Back');
+
+    await phone.choose('Unpaid');
+    await phone.tap(/Unpaid/);
+    await phone.tap('More actions');
+    await phone.tap('Void invoice');
+    await phone.fill('Reason', 'Moved away in December');
+    await capture(phone, 'billing-void');
+    await phone.tap('Void invoice');
+    await phone.expectText(/^Voided by/);
+    await capture(phone, 'billing-invoice-void');
   });
 });

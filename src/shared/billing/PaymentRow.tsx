@@ -11,6 +11,7 @@ import { Column } from '@/shared/ui/Layout';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 
+import { formatInvoiceTitle } from './invoices';
 import type { PaymentEntry } from './payments';
 
 const METHOD_APPEARANCES = {
@@ -29,7 +30,7 @@ export function PaymentStatusBadge({ payment }: { payment: PaymentEntry }) {
 
 interface PaymentRowProps {
   payment: PaymentEntry;
-  /** Defaults to the subscriber's name. */
+  /** Defaults to the subscriber's name, above the invoice's period. */
   title?: string;
   /** Replaces the status badge below the amount. */
   badge?: ReactNode;
@@ -39,12 +40,21 @@ interface PaymentRowProps {
 /** One payment, for a `ListGroup`. */
 export function PaymentRow({ payment, title, badge, onPress }: PaymentRowProps) {
   const { t } = useTranslation();
-  const { method, reversedAt } = payment;
+  const { method, reversedAt, invoiceKind: kind, period } = payment;
   return (
     <ListRow
       {...METHOD_APPEARANCES[method]}
       title={title ?? payment.subscriberName}
-      subtitle={joinDetails(t(`billing.methods.${method}`), formatDateTime(payment.collectedAt))}
+      subtitle={
+        <>
+          {title === undefined && (
+            <Text variant="caption">{formatInvoiceTitle({ kind, period })}</Text>
+          )}
+          <Text variant="caption">
+            {joinDetails(t(`billing.methods.${method}`), formatDateTime(payment.collectedAt))}
+          </Text>
+        </>
+      }
       trailing={
         <Column gap="xs" align="flex-end">
           <Text

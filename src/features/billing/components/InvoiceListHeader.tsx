@@ -35,18 +35,12 @@ function useTotals() {
   };
 }
 
-interface InvoiceListHeaderProps {
-  state: InvoiceFilters;
-  isEmpty: boolean;
-}
-
-export function InvoiceListHeader({ state, isEmpty }: InvoiceListHeaderProps) {
+export function InvoiceListHeader({ state }: { state: InvoiceFilters }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { totals, unbilledPeriod } = useTotals();
   const { filters } = state;
-  if (isEmpty || filters.subscriberId || filters.search || !isOutstandingFilter(filters))
-    return null;
+  if (filters.subscriberId || filters.search || !isOutstandingFilter(filters)) return null;
 
   const reminderButton = (
     <Button

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { BilledSubscriber, CompactInvoice } from '@/services/api';
-import { formatDueStatus, formatInvoiceTitle, getBalance } from '@/shared/billing/invoices';
+import {
+  formatDueStatus,
+  formatInvoiceTitle,
+  getBalance,
+  getOverdueDays,
+} from '@/shared/billing/invoices';
 import { InvoiceStatusBadge } from '@/shared/billing/InvoiceStatusBadge';
 import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
@@ -37,7 +42,12 @@ export function PayableInvoices({ subscriber, state }: PayableInvoicesProps) {
         <Summary
           {...heading}
           subtitle={joinDetails(subscriber.number, formatInvoiceTitle(firstInvoice))}
-          trailing={<InvoiceStatusBadge status={firstInvoice.status} />}
+          trailing={
+            <InvoiceStatusBadge
+              status={firstInvoice.status}
+              isOverdue={getOverdueDays(firstInvoice) > 0}
+            />
+          }
         />
         <InvoiceProgress invoices={invoices} />
       </Card>

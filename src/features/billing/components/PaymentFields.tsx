@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,13 +14,17 @@ import { ProofInput } from './ProofInput';
 import type { PaymentFormState } from '../hooks/usePaymentForm';
 
 const METHODS = ['cash', 'transfer'] as const;
+const MAX_TRANSFER_AGE_DAYS = 366;
 
 export function PaymentFields({ state }: { state: PaymentFormState }) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
   const { form, balance, selectedInvoices } = state;
   const { control } = form;
-  const [amount, method, photoUri] = useWatch({ control, name: ['amount', 'method', 'photoUri'] });
+  const [amount, method, photoUri] = useWatch({
+    control,
+    name: ['amount', 'method', 'transfer.photoUri'],
+  });
   const remainder = balance - Number(amount);
 
   function getAmountHint(): string | undefined {
@@ -58,15 +63,16 @@ export function PaymentFields({ state }: { state: PaymentFormState }) {
       {method === 'transfer' && (
         <ProofInput
           photoUri={photoUri}
-          onChange={uri => form.setValue('photoUri', uri, { shouldDirty: true })}
+          onChange={uri => form.setValue('transfer.photoUri', uri, { shouldDirty: true })}
         />
       )}
       {isAdmin && method === 'transfer' && (
         <DateField
           control={control}
-          name="transferDate"
+          name="transfer.date"
           label={t('billing.form.transferDate')}
           placeholder={t('billing.form.today')}
+          minimumDate={moment().subtract(MAX_TRANSFER_AGE_DAYS, 'days').toDate()}
           maximumDate={new Date()}
         />
       )}

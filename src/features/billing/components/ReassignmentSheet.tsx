@@ -17,7 +17,8 @@ import { Avatar } from '@/shared/ui/IconSquare';
 import { useReassignment } from '../hooks/useReassignment';
 
 const SOURCES = ['collector', 'area', 'unassigned'] as const;
-const choiceError = { error: () => i18n.t('common.fieldErrors.choose') };
+// `when` runs the check although another field is invalid, so that both errors appear at once.
+const choiceError = { error: () => i18n.t('common.fieldErrors.choose'), when: () => true };
 
 const schema = z
   .object({

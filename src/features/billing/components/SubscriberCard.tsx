@@ -14,15 +14,16 @@ interface SubscriberCardProps {
 }
 
 export function SubscriberCard({ subscriber, children }: SubscriberCardProps) {
+  const contactDetails = joinDetails(formatPhone(subscriber.phone), subscriber.address);
   return (
     <Card>
       <Summary
         leading={<Avatar name={subscriber.name} />}
         title={subscriber.name}
-        subtitle={joinDetails(subscriber.number, formatPhone(subscriber.phone))}
+        subtitle={subscriber.number}
         trailing={<SubscriberStatusBadge status={subscriber.status} />}
       />
-      {subscriber.address !== '' && <Text variant="caption">{subscriber.address}</Text>}
+      {contactDetails !== '' && <Text variant="caption">{contactDetails}</Text>}
       {children}
     </Card>
   );

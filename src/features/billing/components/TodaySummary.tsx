@@ -21,22 +21,20 @@ export function TodaySummary({ today }: { today: CollectorToday }) {
   return (
     <TodayHero>
       <Touchable onPress={() => navigation.navigate('PaymentList')}>
-        <Row>
+        <Row gap="none">
           <Column grow>
             <Text variant="caption" color="heroSecondaryText">
               {t('billing.today.collected')}
             </Text>
-            <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.2}>
-              {summary ? formatRupiah(summary.collectedToday) : EMPTY_VALUE}
-            </Text>
           </Column>
-          <Row gap="none">
-            <Text variant="label" color="heroSecondaryText" maxFontSizeMultiplier={1.2}>
-              {t('billing.payment.listTitle')}
-            </Text>
-            <Icon name="chevron-right" color="heroSecondaryText" />
-          </Row>
+          <Text variant="label" color="onPrimary">
+            {t('billing.payment.listTitle')}
+          </Text>
+          <Icon name="chevron-right" size={20} color="onPrimary" />
         </Row>
+        <Text variant="display" color="onPrimary" maxFontSizeMultiplier={1.3}>
+          {summary ? formatRupiah(summary.collectedToday) : EMPTY_VALUE}
+        </Text>
       </Touchable>
       <HeroTiles
         items={[

@@ -16,8 +16,7 @@ function createSchema(balance: number) {
   return z.object({
     amount: moneyRule({ minimum: 1, maximum: balance }),
     method: z.enum(['cash', 'transfer']),
-    photoUri: z.string(),
-    transferDate: z.string(),
+    transfer: z.object({ photoUri: z.string(), date: z.string() }),
     collectorId: optionalSelectionRule,
   });
 }
@@ -54,14 +53,13 @@ export function usePaymentForm(account: BillingAccount, invoiceId: string | unde
     defaultValues: {
       amount: String(balance),
       method: 'cash',
-      photoUri: '',
-      transferDate: '',
+      transfer: { photoUri: '', date: '' },
       collectorId: null,
     },
-    async onSubmit({ photoUri, transferDate, ...values }) {
+    async onSubmit({ transfer, ...values }) {
       const transferFields = {
-        photoUri: photoUri || undefined,
-        transferDate: transferDate || null,
+        photoUri: transfer.photoUri || undefined,
+        transferDate: transfer.date || null,
       };
       const input = { ...values, ...(values.method === 'transfer' && transferFields) };
       setSubmittedInvoices(invoices);

@@ -95,7 +95,7 @@ function InvoiceList({ title, filters = DEFAULT_FILTERS }: InvoiceListProps) {
             <SyncBanner query={query} />
           )
         }
-        header={<InvoiceListHeader state={state} isEmpty={query.items?.length === 0} />}
+        header={!selectedIds && query.items?.length !== 0 && <InvoiceListHeader state={state} />}
         renderItem={renderInvoice}
         empty={<InvoiceListEmpty state={state} />}
       />

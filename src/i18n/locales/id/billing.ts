@@ -147,7 +147,7 @@ export const billing: Translation<typeof english> = {
       done: 'Isolir sudah dibuka, internet aktif kembali.',
       cancelled: 'Isolir tidak jadi dibuka. Tanyakan alasannya ke kantor.',
     },
-    share: 'Bagikan kuitansi',
+    share: 'Bagikan',
     shareImage: 'Bagikan sebagai gambar',
     shareText: 'Bagikan sebagai teks',
     whatsApp: 'WhatsApp',
@@ -156,7 +156,7 @@ export const billing: Translation<typeof english> = {
     missingMessage: 'Jika pembayarannya sudah terkirim, buka dari tagihannya.',
   },
   visit: {
-    action: 'Belum bayar',
+    action: 'Kunjungan',
     title: 'Kunjungan tanpa pembayaran',
     outcome: 'Hasil kunjungan',
     outcomes: { not_home: 'Tidak di rumah', promised: 'Janji bayar' },
