@@ -1,5 +1,5 @@
 import { expect, logins, test } from '../support/fixtures';
-import { pickSpreadsheet } from '../support/subscriberImport';
+import { buildCsvFile, pickFile, SAMPLE_FILE_PATH } from '../support/subscriberImport';
 
 test.beforeEach(async ({ phone }) => {
   await phone.signIn(logins.admin);
@@ -8,7 +8,7 @@ test.beforeEach(async ({ phone }) => {
 });
 
 test('a spreadsheet is imported, and importing it again changes nothing', async ({ phone }) => {
-  await pickSpreadsheet(phone, 'Choose file');
+  await pickFile(phone, 'Choose file', SAMPLE_FILE_PATH);
   await expect(phone.getButton(/Nama Pelanggan.*Name/)).toBeVisible();
   await phone.expectAccessible();
   await phone.tap('Continue');
@@ -24,7 +24,7 @@ test('a spreadsheet is imported, and importing it again changes nothing', async 
 
   await phone.tap('More actions');
   await phone.tap(/^Import/);
-  await pickSpreadsheet(phone, 'Choose file');
+  await pickFile(phone, 'Choose file', SAMPLE_FILE_PATH);
   await phone.tap('Continue');
   await phone.expectText(/Nothing to import/);
   await phone.tap('Done');
@@ -33,7 +33,7 @@ test('a spreadsheet is imported, and importing it again changes nothing', async 
 
 test('a changed mapping and a default plan are applied', async ({ phone, adminApi }) => {
   await adminApi('POST', '/plans', { name: 'Home 20', speedMbps: 20, monthlyPrice: 200_000 });
-  await pickSpreadsheet(phone, 'Choose file', 'Nama,Kampung Asal\nSiti Rahayu,Cibiru\n');
+  await pickFile(phone, 'Choose file', buildCsvFile('Nama,Kampung Asal\nSiti Rahayu,Cibiru\n'));
 
   await phone.tap(/Kampung Asal/);
   await phone.tap('Area');
@@ -48,7 +48,7 @@ test('a changed mapping and a default plan are applied', async ({ phone, adminAp
 });
 
 test('a retry after a lost response reports the first import', async ({ phone }) => {
-  await pickSpreadsheet(phone, 'Choose file');
+  await pickFile(phone, 'Choose file', SAMPLE_FILE_PATH);
   await phone.tap('Continue');
   // The request reaches the server, and only its response is lost.
   await phone.page.evaluate(() => {

@@ -1,6 +1,7 @@
 import { expect, logins, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import type { ApiCall } from '../support/server';
+import { pickFile } from '../support/subscriberImport';
 
 const HOME_20 = { name: 'Home 20', speedMbps: 20, monthlyPrice: 200_000 };
 const MAX_MOUNTED_ROW_COUNT = 40;
@@ -133,6 +134,28 @@ test('a subscriber who owes cannot be deleted', async ({ phone, adminApi }) => {
 
   await phone.expectText('Siti Rahayu cannot be deleted');
   await expect(phone.getButton('Delete')).toHaveCount(0);
+});
+
+test('an export holds the filtered list, and importing it changes nothing', async ({
+  phone,
+  adminApi,
+}) => {
+  await createSubscribers(adminApi);
+  await openSubscribers(phone);
+  await phone.search('Siti');
+  await phone.expectText('All 1');
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('More actions');
+  await phone.tap(/^Export to Excel/);
+  const exportPath = await (await download).path();
+
+  await phone.tap('More actions');
+  await phone.tap(/^Import/);
+  await pickFile(phone, 'Choose file', exportPath);
+
+  await phone.expectText('1 row');
+  await phone.tap('Continue');
+  await phone.expectText(/Nothing to import/);
 });
 
 test.describe('with demo data', () => {

@@ -1,16 +1,16 @@
 import { capture, scrollDown } from '../support/capture';
 import { logins, test } from '../support/fixtures';
-import { pickSpreadsheet } from '../support/subscriberImport';
+import { buildCsvFile, pickFile, SAMPLE_FILE_PATH } from '../support/subscriberImport';
 
 test('subscriber import', async ({ phone }) => {
   await phone.signIn(logins.admin);
   await phone.openTab('Subscribers');
   await phone.tap('Import');
   await capture(phone, 'subscriberImport-file');
-  await pickSpreadsheet(phone, 'Choose file', 'Nama,Paket\n');
+  await pickFile(phone, 'Choose file', buildCsvFile('Nama,Paket\n'));
   await phone.expectText('Could not read this file');
   await capture(phone, 'subscriberImport-file-refused');
-  await pickSpreadsheet(phone, 'Choose another file', `Nama\n${[...'ABCDEFGH'].join('\n')}`);
+  await pickFile(phone, 'Choose another file', buildCsvFile(`Nama\n${[...'ABCDEFGH'].join('\n')}`));
   await phone.expectText('8 rows');
   await capture(phone, 'subscriberImport-columns-without-plan');
   await phone.tap('Continue');
@@ -19,7 +19,7 @@ test('subscriber import', async ({ phone }) => {
   await phone.tap('Close');
   await phone.tap('Back');
 
-  await pickSpreadsheet(phone, 'Change');
+  await pickFile(phone, 'Change', SAMPLE_FILE_PATH);
   await phone.expectText('10 rows');
   await capture(phone, 'subscriberImport-columns');
   await phone.tap(/Merk Modem/);

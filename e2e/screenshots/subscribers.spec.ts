@@ -35,6 +35,30 @@ test('subscribers on a new server', async ({ phone, adminApi }) => {
   await phone.tap('Save');
   await phone.expectText('Create ticket');
   await capture(phone, 'subscribers-detail-new');
+
+  const path = `/subscribers/${(await adminApi('GET', '/subscribers')).items[0].id}`;
+  await adminApi('PATCH', path, { phone: '081234567890', customPrice: 175_000 });
+  await adminApi('PATCH', path, { dueDay: 20, customPrice: null });
+  await adminApi('POST', `${path}/terminate`, { reason: 'Pindah rumah' });
+  await phone.launch();
+  await phone.openTab('Subscribers');
+  await phone.tap(/Yayasan/);
+  await phone.tap('See all');
+  await capture(phone, 'subscribers-activity');
+});
+
+test.describe('as a collector', () => {
+  test.use({ demo: true });
+
+  test('subscriber detail', async ({ phone }) => {
+    await phone.signIn(logins.collector);
+    await phone.openTab('Invoices');
+    await phone.tap(/Rp\d.*Unpaid|Unpaid.*Rp\d/);
+    await phone.tap('More actions');
+    await phone.tap('Open subscriber');
+    await phone.expectText('Create ticket');
+    await capture(phone, 'subscribers-detail-collector');
+  });
 });
 
 test.describe('with demo data', () => {
@@ -61,7 +85,15 @@ test.describe('with demo data', () => {
     await phone.tap('Set area');
     await capture(phone, 'subscribers-selection-area');
     await phone.tap('Close');
-    await phone.tap('Cancel selection');
+    await phone.tap('Set collector');
+    await phone.page
+      .getByRole('dialog')
+      .getByRole('button', { name: /Collector/ })
+      .first()
+      .click();
+    await capture(phone, 'subscribers-selection-collector');
+    await phone.tap('Assign');
+    await phone.expectText('1 subscriber updated');
     await phone.search('zzz');
     await phone.expectText('Nothing found');
     await capture(phone, 'subscribers-list-no-results');

@@ -6,10 +6,10 @@ import { Sheet } from '@/shared/overlay/Sheet';
 import { PlanPicker } from '@/shared/pickers/PlanPicker';
 import { RouterPicker } from '@/shared/pickers/RouterPicker';
 import { CollectorPicker } from '@/shared/pickers/StaffPicker';
+import { AreaPicker } from '@/shared/subscribers/AreaPicker';
 import { Button } from '@/shared/ui/Button';
 import { Row } from '@/shared/ui/Layout';
 
-import { AreaPicker } from './AreaPicker';
 import { SELECTION_FILTER_NAMES, type SubscriberListState } from '../hooks/useSubscriberList';
 
 function AnyPlanPicker(props: PickerProps) {

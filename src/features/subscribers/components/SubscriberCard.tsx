@@ -46,8 +46,10 @@ export function SubscriberCard({ subscriber, ...cardProps }: SubscriberCardProps
             </Text>
             <SubscriberStatusBadge status={status} />
           </Row>
-          <Row wrap gap="none" style={styles.details}>
-            <Text variant="caption">{joinDetails(number, planName)}</Text>
+          <Row wrap gap="none">
+            <Text variant="caption" style={styles.details}>
+              {joinDetails(number, planName)}
+            </Text>
             {outstandingBalance > 0 && (
               <Text
                 variant="caption"
@@ -73,6 +75,6 @@ const styles = StyleSheet.create({
   checkbox: { width: 40, height: 40 },
   texts: { gap: 2 },
   name: { flex: 1 },
-  details: { columnGap: spacing.sm },
+  details: { marginRight: spacing.sm },
   balance: { fontWeight: '700' },
 });

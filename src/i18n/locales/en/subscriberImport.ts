@@ -20,7 +20,7 @@ export const subscriberImport = {
     change: 'Change',
     errorTitle: 'Could not read this file',
     routerTitle: 'No file?',
-    routerMessage: 'Open a router and check it against your subscribers to import its PPP secrets.',
+    routerMessage: 'Open a router, then Check against router, to import its PPP secrets.',
     tips: {
       columns: {
         title: 'No template needed',

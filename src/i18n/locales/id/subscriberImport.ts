@@ -21,8 +21,7 @@ export const subscriberImport: Translation<typeof english> = {
     change: 'Ganti',
     errorTitle: 'File tidak terbaca',
     routerTitle: 'Tidak punya file?',
-    routerMessage:
-      'Buka router, lalu cocokkan dengan data pelanggan untuk mengimpor secret PPP-nya.',
+    routerMessage: 'Buka router, lalu Cocokkan dengan router, untuk mengimpor secret PPP-nya.',
     tips: {
       columns: {
         title: 'Tidak perlu templat',
