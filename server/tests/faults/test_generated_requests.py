@@ -1,6 +1,6 @@
 """Sends generated requests to every operation of the OpenAPI file, in each role.
 
-The requests are the same in each run. `FUZZ_SEED` and `FUZZ_EXAMPLE_COUNT` select others, and more.
+The seed is fixed. `FUZZ_SEED` selects other requests, and `FUZZ_EXAMPLE_COUNT` more of them.
 """
 
 import json
