@@ -1,7 +1,7 @@
 import {
   advanceClocks,
   changeLocationAccess,
-  checkIn,
+  pickDateOrTime,
   createTechnician,
 } from '../support/attendance';
 import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
@@ -23,7 +23,8 @@ test('an employee’s day', async ({ adminApi, server, phone }) => {
   await capture(phone, 'attendance-approximate');
   await changeLocationAccess(phone, { isPrecise: true });
   await phone.setOffline(true);
-  await checkIn(phone);
+  await phone.tap('Check in');
+  await phone.expectText('Keep sharing from your pocket');
   await capture(phone, 'attendance-background-request');
   await phone.tap('Not now');
   await capture(phone, 'attendance-pending-background-denied');
@@ -89,6 +90,7 @@ test.describe('with demo data', () => {
     await phone.tap(/turned back/);
     await capture(phone, 'attendance-day');
     await phone.tap('Correct this day');
+    await pickDateOrTime(phone, 'Check-in', '08:40');
     await phone.fill('Reason', 'Arrived at 08:40, as the office camera shows.');
     await capture(phone, 'attendance-correction-form');
     await phone.tap('Save');

@@ -5,7 +5,7 @@ import { formatDuration, formatTime } from '@/shared/format/dates';
 import type { IconName } from '@/shared/ui/Icon';
 import type { Tone } from '@/theme';
 
-export interface DayContent {
+interface DayContent {
   record: LocalRecord | null;
   dayOff: DayOff | null;
 }

@@ -33,8 +33,8 @@ export function useAttendanceCapture(attendance: AttendanceState, knownPosition?
   const capture = useAction(async (kind: 'checkIn' | 'checkOut') => {
     const result = await dispatch(captureAttendance(kind, knownPosition));
     if (result === 'recorded') {
-      toast.showSuccess(t(`attendance.recorded.${kind}`));
       if (kind === 'checkIn' && canAskForBackground) explainBackgroundPermission();
+      else toast.showSuccess(t(`attendance.recorded.${kind}`));
     } else if (result === 'noPosition') {
       toast.showError(t('attendance.noPosition'));
     } else {

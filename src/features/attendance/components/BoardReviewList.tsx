@@ -8,6 +8,7 @@ import { Avatar } from '@/shared/ui/IconSquare';
 import { PagedList } from '@/shared/ui/PagedList';
 
 import { RecordCard } from './RecordCard';
+import { describeTimes } from '../appearance';
 
 export function BoardReviewList() {
   const { t } = useTranslation();
@@ -22,11 +23,7 @@ export function BoardReviewList() {
           record={record}
           leading={<Avatar name={record.displayName} />}
           title={record.displayName}
-          subtitle={joinDetails(
-            formatDate(record.date),
-            record.clockTurnedBack && t('attendance.review.clockTurnedBack.title'),
-            record.positionMocked && t('attendance.review.positionMocked.title'),
-          )}
+          subtitle={joinDetails(formatDate(record.date), describeTimes(record))}
         />
       )}
       empty={

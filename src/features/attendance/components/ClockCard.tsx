@@ -11,12 +11,11 @@ import { describeShift } from '@/shared/attendance/describeAttendance';
 import { useAttendanceCapture } from '@/shared/attendance/useAttendanceCapture';
 import { useAccessPolling, useAccessProblem } from '@/shared/attendance/useLocationAccess';
 import { formatLongDate, formatTime } from '@/shared/format/dates';
-import { joinDetails } from '@/shared/format/text';
 import { useAction } from '@/shared/hooks/useAction';
 import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { Column } from '@/shared/ui/Layout';
+import { Column, Row } from '@/shared/ui/Layout';
 import { Summary } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 import { createStyleHook, radius, spacing } from '@/theme';
@@ -68,9 +67,10 @@ export function ClockCard({ attendance }: { attendance: AttendanceState }) {
         <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.clock}>
           {formatTime(now)}
         </Text>
-        <Text variant="caption" align="center" style={styles.date}>
-          {joinDetails(formatLongDate(workDay.date), describeShift(workDay))}
-        </Text>
+        <Row wrap justify="center" style={styles.date}>
+<Text variant="label">{formatLongDate(workDay.date)}</Text>
+<Text variant="caption" align="center">{describeShift(workDay)}</Text>
+</Row>
         {canLocate && <LocationBadge fix={fix} />}
         {phase === 'checkedOut' && (
           <Badge tone="brand" icon="check-circle-outline" label={t('attendance.dayComplete')} />
@@ -102,6 +102,6 @@ export function ClockCard({ attendance }: { attendance: AttendanceState }) {
 const useStyles = createStyleHook(({ colors }) => ({
   card: { paddingTop: spacing.lg },
   clock: { fontSize: 48, lineHeight: 56, fontVariant: ['tabular-nums'] },
-  date: { marginBottom: spacing.sm },
+  date: { rowGap: 0, marginBottom: spacing.sm },
   explanation: { padding: spacing.md, borderRadius: radius.button, backgroundColor: colors.fill },
 }));

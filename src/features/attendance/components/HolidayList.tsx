@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteHolidayMutation } from '@/services/api';
+import { type HolidayResponse, useDeleteHolidayMutation } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { toLocalDate } from '@/shared/format/dates';
 import { Button } from '@/shared/ui/Button';
@@ -12,12 +12,23 @@ import { PagedList } from '@/shared/ui/PagedList';
 
 import { DeleteDayOffButton } from './DeleteDayOffButton';
 
+/** The largest page, so that the first one holds every upcoming holiday. */
+const PAGE_SIZE = 200;
+
+/** Given `holidays` latest first, returns the upcoming ones soonest first, then the past ones. */
+function sortUpcomingFirst(holidays: HolidayResponse[]): HolidayResponse[] {
+  const today = toLocalDate();
+  const upcomingHolidays = holidays.filter(({ date }) => date >= today).reverse();
+  return [...upcomingHolidays, ...holidays.filter(({ date }) => date < today)];
+}
+
 export function HolidayList({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation();
   const [deleteHoliday] = useDeleteHolidayMutation();
+  const query = usePagedQuery('listHolidays', { limit: PAGE_SIZE });
   return (
     <PagedList
-      query={usePagedQuery('listHolidays', {})}
+      query={{ ...query, items: query.items && sortUpcomingFirst(query.items) }}
       renderItem={({ id, name, date }) => (
         <Card>
           <Summary

@@ -4,10 +4,12 @@ import { type LeaveResponse, useDeleteLeaveMutation } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { formatDate, toLocalDate } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
+import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Avatar } from '@/shared/ui/IconSquare';
+import { Row } from '@/shared/ui/Layout';
 import { Summary } from '@/shared/ui/ListRow';
 import { PagedList } from '@/shared/ui/PagedList';
 import { Text } from '@/shared/ui/Text';
@@ -19,16 +21,14 @@ function LeaveCard({ leave }: { leave: LeaveResponse }) {
   const { t } = useTranslation();
   const [deleteLeave] = useDeleteLeaveMutation();
   const { displayName, startDate, endDate } = leave;
+  const tone = endDate < toLocalDate() ? 'neutral' : 'info';
+  const duration = t('attendance.leave.dayCount', { count: countLeaveDays(leave) });
   return (
     <Card>
       <Summary
-        leading={<Avatar name={displayName} tone={endDate < toLocalDate() ? 'neutral' : 'info'} />}
+        leading={<Avatar name={displayName} tone={tone} />}
         title={displayName}
-        subtitle={joinDetails(
-          t(`attendance.leaveTypes.${leave.type}`),
-          [...new Set([startDate, endDate])].map(formatDate).join(' – '),
-          t('attendance.leave.dayCount', { count: countLeaveDays(leave) }),
-        )}
+        subtitle={[...new Set([startDate, endDate])].map(formatDate).join(' – ')}
         trailing={
           <DeleteDayOffButton
             name={t('attendance.leave.ofPerson', { name: displayName })}
@@ -36,7 +36,10 @@ function LeaveCard({ leave }: { leave: LeaveResponse }) {
           />
         }
       />
-      {leave.note !== '' && <Text color="secondaryText">{leave.note}</Text>}
+      <Row wrap>
+<Badge tone={tone} label={joinDetails(t(`attendance.leaveTypes.${leave.type}`), duration)} />
+{leave.note !== '' && <Text variant="caption" style={{ flexShrink: 1 }}>{leave.note}</Text>}
+</Row>
     </Card>
   );
 }

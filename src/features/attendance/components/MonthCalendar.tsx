@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { AttendanceMonth } from '@/services/api';
+import type { AttendanceMonth, AttendanceMonthDay } from '@/services/api';
 import { formatLongDate } from '@/shared/format/dates';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Icon } from '@/shared/ui/Icon';
@@ -12,14 +12,14 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { createStyleHook, radius, TOUCH_TARGET_SIZE, useTheme } from '@/theme';
 
-import { type DayContent, getDayState, STATE_APPEARANCE } from '../appearance';
+import { getDayState, STATE_APPEARANCE } from '../appearance';
 import { formatWeekday, groupByWeek, ISO_WEEKDAYS } from '../weekdays';
 
 const MARK_SIZE = 13;
 const MAX_FONT_SCALE = 1.2;
 
 interface DayCellProps {
-  day: DayContent & { date: string };
+  day: AttendanceMonthDay;
   isToday: boolean;
   onPress: () => void;
 }
@@ -49,7 +49,10 @@ function DayCell({ day, isToday, onPress }: DayCellProps) {
       >
         {moment(day.date).date()}
       </Text>
-      {mark && <Icon name={mark} size={MARK_SIZE} tone={tone} />}
+      <Row gap="none">
+        {mark && <Icon name={mark} size={MARK_SIZE} tone={tone} />}
+        {day.record?.needsReview && <Icon name="flag-outline" size={MARK_SIZE} tone="danger" />}
+      </Row>
     </Touchable>
   );
 }

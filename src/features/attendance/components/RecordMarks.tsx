@@ -10,7 +10,8 @@ export function RecordMarks({ record }: { record: AttendanceRecordResponse | nul
   if (!record) return null;
   const marks = (
     [
-      ['needsReview', record.needsReview, 'danger', 'flag-outline'],
+      ['clockTurnedBack', record.needsReview && record.clockTurnedBack, 'danger', 'flag-outline'],
+      ['positionMocked', record.needsReview && record.positionMocked, 'danger', 'flag-outline'],
       [
         'offline',
         [record.checkInSource, record.checkOutSource].includes('offline'),

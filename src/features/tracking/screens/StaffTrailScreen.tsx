@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type LocationHistory, useGetLocationHistoryQuery } from '@/services/api';
+import type { LocationHistory } from '@/services/api';
 import { useDevice } from '@/services/device/DeviceContext';
 import { useOpenInMapApp } from '@/shared/attendance/useOpenInMapApp';
 import { formatTime, toLocalDate } from '@/shared/format/dates';
@@ -24,6 +24,7 @@ import { Stats } from '@/shared/ui/Stats';
 
 import { DayPicker } from '../components/DayPicker';
 import { TrailMap } from '../components/TrailMap';
+import { useLocationHistory } from '../hooks/useLocationHistory';
 import { type TrailEntry, useTrailEntries } from '../hooks/useTrailEntries';
 
 function TrailSummary({ history, distanceM }: { history: LocationHistory; distanceM: number }) {
@@ -105,10 +106,7 @@ function Trail({ history, query }: { history: LocationHistory; query: QueryStatu
 export function StaffTrailScreen({ route }: StackScreenProps<'StaffTrail'>) {
   const { t } = useTranslation();
   const [date, setDate] = useState(route.params.date ?? toLocalDate());
-  const query = useGetLocationHistoryQuery(
-    { userId: route.params.userId, date },
-    { refetchOnMountOrArgChange: true },
-  );
+  const query = useLocationHistory(route.params.userId, date);
   const history = query.currentData;
   return (
     <Screen

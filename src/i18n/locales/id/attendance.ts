@@ -7,7 +7,7 @@ export const attendance: Translation<typeof english> = {
   notCheckedIn: 'Belum absen masuk',
   checkedInAt: 'Masuk {{time}}',
   checkedOutAt: 'Pulang {{time}}',
-  shift: 'Jam kerja {{start}}–{{end}}',
+  shift: 'Shift {{start}}–{{end}}',
   lateBy: 'Telat {{duration}}',
   onTimeUntil: 'tepat waktu sampai {{time}}',
   closesAt: 'Jika lupa, absensi ditutup otomatis pukul {{time}}.',
@@ -59,7 +59,8 @@ export const attendance: Translation<typeof english> = {
   },
   record: { checkIn: 'Masuk', checkOut: 'Pulang', worked: 'Lama kerja' },
   marks: {
-    needsReview: 'Perlu dicek',
+    clockTurnedBack: 'Jam mencurigakan',
+    positionMocked: 'Lokasi mencurigakan',
     offline: 'Dicatat offline',
     automatic: 'Ditutup otomatis',
     corrected: 'Dikoreksi',
@@ -179,7 +180,7 @@ export const attendance: Translation<typeof english> = {
   errors: {
     already_checked_in: 'Anda sudah absen masuk hari ini.',
     already_checked_out: 'Anda sudah absen pulang.',
-    attendance_corrected: 'Absensi hari ini sudah dikoreksi administrator.',
+    attendance_corrected: 'Absensi tanggal ini sudah dikoreksi admin.',
     attendance_overlap: 'Jam ini bertabrakan dengan absensi hari lain.',
     check_out_before_check_in: 'Jam pulang harus setelah jam masuk.',
     holiday_exists: 'Tanggal ini sudah menjadi hari libur.',

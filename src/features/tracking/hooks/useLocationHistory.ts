@@ -1,0 +1,22 @@
+import { api, type LocationHistory } from '@/services/api';
+import { toLocalDate } from '@/shared/format/dates';
+import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+
+const POLLING_INTERVAL_MS = 60_000;
+
+const historyApi = api.injectEndpoints({
+  endpoints: build => ({
+    /** Has no tag: anyone's ping invalidates `tracking`, and a response has up to 3,000 points. */
+    pollLocationHistory: build.query<LocationHistory, { userId: string; date: string }>({
+      query: ({ userId, date }) => ({ url: `/staff-locations/${userId}/history`, params: { date } }),
+    }),
+  }),
+});
+
+export function useLocationHistory(userId: string, date: string) {
+  const shouldPoll = useIsScreenActive() && date >= toLocalDate();
+  return historyApi.usePollLocationHistoryQuery(
+    { userId, date },
+    { refetchOnMountOrArgChange: true, pollingInterval: shouldPoll ? POLLING_INTERVAL_MS : 0 },
+  );
+}
