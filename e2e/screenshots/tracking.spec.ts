@@ -25,9 +25,10 @@ test.describe('with demo data', () => {
   test('the staff map', async ({ phone }) => {
     await phone.signIn(logins.admin);
     await phone.openTab('Staff map');
+    await capture(phone, 'tracking-map');
     // Markers may overlap.
     await phone.getButton(/^Agus Pratama:/).dispatchEvent('click');
-    await capture(phone, 'tracking-map');
+    await capture(phone, 'tracking-map-card');
     await phone.tap('Trail');
     await capture(phone, 'tracking-trail');
     await phone.tap('Back');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '@/services/device/DeviceContext';
 import { joinDetails } from '@/shared/format/text';
 import { formatCoordinates } from '@/shared/location/coordinates';
 import { formatTicketNumber } from '@/shared/tickets/describeTicket';
@@ -23,7 +24,9 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }) {
 
 export function PersonCard({ person, serverNow, onPress }: PersonProps & { onPress: () => void }) {
   const { t } = useTranslation();
-  const { position, currentTicket: ticket } = person;
+  const ticket = person.currentTicket;
+  // Coordinates are the substitute for a map.
+  const position = useDevice().MapView ? null : person.position;
   return (
     <Card onPress={onPress}>
       <PersonSummary person={person} serverNow={serverNow} />

@@ -1,10 +1,9 @@
 import { type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapProps } from '@/services/device/map';
 import { getInitials } from '@/shared/format/text';
-import { Card } from '@/shared/ui/Card';
 import { IconButton } from '@/shared/ui/IconButton';
 import { type QueryStatus, StaleDataBanner } from '@/shared/ui/StaleDataBanner';
 import { Text } from '@/shared/ui/Text';
@@ -52,56 +51,55 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
     ];
   });
 
-  function showEveryone() {
-    setSelectedId(undefined);
-    setFitCount(fitCount + 1);
-  }
+  const selectedPosition = selectedPerson?.position;
 
+  // The card is below the map, since on a small phone it would cover its own marker.
   return (
-    <View style={styles.container}>
-      <MapView
-        markers={markers}
-        focus={markers.map(marker => marker.coordinates)}
-        focusKey={`${focusKey}:${fitCount}`}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={styles.overlay}>
-        <StaleDataBanner query={query} />
-      </View>
-      <View style={styles.overlay}>
-        <View style={styles.controls}>
-          {selectedPerson && (
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              onPress={() => setSelectedId(undefined)}
-            />
-          )}
+    <>
+      <View style={styles.map}>
+        <MapView
+          markers={markers}
+          focus={selectedPosition ? [selectedPosition] : markers.map(marker => marker.coordinates)}
+          focusKey={[focusKey, fitCount, selectedPerson?.id].join()}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.banner}>
+          <StaleDataBanner query={query} />
+        </View>
+        <View style={styles.control}>
           <IconButton
-            icon="fit-to-screen-outline"
+            icon={selectedPerson ? 'close' : 'fit-to-screen-outline'}
             label={t('tracking.map.showEveryone')}
-            onPress={showEveryone}
+            onPress={() => (selectedPerson ? setSelectedId(undefined) : setFitCount(fitCount + 1))}
           />
         </View>
-        {selectedPerson && (
-          <Card>
-            <PersonDetails person={selectedPerson} serverNow={serverNow} />
-          </Card>
-        )}
       </View>
-    </View>
+      {selectedPerson && (
+        <ScrollView style={styles.card} contentContainerStyle={styles.cardContent}>
+          <PersonDetails person={selectedPerson} serverNow={serverNow} />
+        </ScrollView>
+      )}
+    </>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  container: { flex: 1, justifyContent: 'space-between' },
-  overlay: { gap: spacing.sm, padding: spacing.md, pointerEvents: 'box-none' },
-  controls: {
-    flexDirection: 'row-reverse',
+  map: { flex: 1, justifyContent: 'space-between' },
+  banner: { padding: spacing.md, pointerEvents: 'box-none' },
+  control: {
     alignSelf: 'flex-end',
+    margin: spacing.md,
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  card: {
+    flexGrow: 0,
+    maxHeight: '65%',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  cardContent: { gap: spacing.md, padding: spacing.lg },
 }));
