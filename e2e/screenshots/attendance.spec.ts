@@ -87,7 +87,7 @@ test.describe('with demo data', () => {
     await phone.tap('Back');
     await phone.choose(/^Review/);
     await capture(phone, 'attendance-board-review');
-    await phone.tap(/turned back/);
+    await phone.tap(/Doubtful time/);
     await capture(phone, 'attendance-day');
     await phone.tap('Correct this day');
     await pickDateOrTime(phone, 'Check-in', '08:40');

@@ -68,9 +68,11 @@ export function ClockCard({ attendance }: { attendance: AttendanceState }) {
           {formatTime(now)}
         </Text>
         <Row wrap justify="center" style={styles.date}>
-<Text variant="label">{formatLongDate(workDay.date)}</Text>
-<Text variant="caption" align="center">{describeShift(workDay)}</Text>
-</Row>
+          <Text variant="label">{formatLongDate(workDay.date)}</Text>
+          <Text variant="caption" align="center">
+            {describeShift(workDay)}
+          </Text>
+        </Row>
         {canLocate && <LocationBadge fix={fix} />}
         {phase === 'checkedOut' && (
           <Badge tone="brand" icon="check-circle-outline" label={t('attendance.dayComplete')} />

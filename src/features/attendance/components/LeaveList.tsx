@@ -37,9 +37,16 @@ function LeaveCard({ leave }: { leave: LeaveResponse }) {
         }
       />
       <Row wrap>
-<Badge tone={tone} label={joinDetails(t(`attendance.leaveTypes.${leave.type}`), duration)} />
-{leave.note !== '' && <Text variant="caption" style={{ flexShrink: 1 }}>{leave.note}</Text>}
-</Row>
+        <Badge
+          tone={tone}
+          label={joinDetails(t(`attendance.leaveTypes.${leave.type}`), duration)}
+        />
+        {leave.note !== '' && (
+          <Text variant="caption" style={{ flexShrink: 1 }}>
+            {leave.note}
+          </Text>
+        )}
+      </Row>
     </Card>
   );
 }

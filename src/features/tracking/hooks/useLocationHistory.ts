@@ -8,7 +8,10 @@ const historyApi = api.injectEndpoints({
   endpoints: build => ({
     /** Has no tag: anyone's ping invalidates `tracking`, and a response has up to 3,000 points. */
     pollLocationHistory: build.query<LocationHistory, { userId: string; date: string }>({
-      query: ({ userId, date }) => ({ url: `/staff-locations/${userId}/history`, params: { date } }),
+      query: ({ userId, date }) => ({
+        url: `/staff-locations/${userId}/history`,
+        params: { date },
+      }),
     }),
   }),
 });
