@@ -2,6 +2,7 @@
 
 import argparse
 import signal
+import socket
 import sys
 from datetime import datetime
 from pathlib import Path
@@ -34,7 +35,7 @@ class DevelopmentServer(uvicorn.Server):
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--host", default="127.0.0.1")
-    parser.add_argument("--port", type=int, default=8000)
+    parser.add_argument("--port", type=int, default=8000, help="0 chooses a free port")
     parser.add_argument("--empty", action="store_true", help="create only the administrator")
     parser.add_argument("--subscribers", type=int, default=DemoScale.subscriber_count)
     parser.add_argument("--time", type=datetime.fromisoformat, help="start the clock at this time")
@@ -42,6 +43,10 @@ def parse_arguments() -> argparse.Namespace:
 
 
 def serve(arguments: argparse.Namespace, data_directory: Path) -> None:
+    # Bound first, so that no fake router takes the port, and early requests wait for the seeding.
+    listener = socket.create_server((arguments.host, arguments.port))
+    print(f"http://{arguments.host}:{listener.getsockname()[1]}", flush=True)
+
     clock = FakeRunningClock()
     if arguments.time:
         clock.set_time(arguments.time)
@@ -59,8 +64,7 @@ def serve(arguments: argparse.Namespace, data_directory: Path) -> None:
     app_with_cors = CORSMiddleware(
         app, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
     )
-    config = uvicorn.Config(app_with_cors, arguments.host, arguments.port, log_level="warning")
-    DevelopmentServer(config).run()
+    DevelopmentServer(uvicorn.Config(app_with_cors, log_level="warning")).run([listener])
 
 
 def main() -> None:
