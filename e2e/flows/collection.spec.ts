@@ -115,8 +115,7 @@ test('an offline transfer is sent with its proof', async ({ phone, adminApi }) =
   await phone.tap(/Siti Rahayu/);
   await phone.tap('Record payment');
   await phone.choose('Transfer');
-  await phone.tap('Add photo');
-  await phone.tap('Take a photo');
+  await phone.tap('Take photo');
   await expect(phone.getButton('Remove photo')).toBeVisible();
   await phone.tap('Record payment');
   await phone.expectText('Provisional receipt');

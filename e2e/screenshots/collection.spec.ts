@@ -19,8 +19,7 @@ test('a refused offline payment', async ({ phone, adminApi }) => {
   await phone.tap('Record payment');
   await capture(phone, 'collection-payment-invalid');
   await phone.fill('Amount', '150000');
-  await phone.tap('Add photo');
-  await phone.tap('Take a photo');
+  await phone.tap('Take photo');
   await phone.getButton('Remove photo').waitFor();
   await capture(phone, 'collection-payment-transfer');
   await phone.tap('Record payment');

@@ -14,6 +14,8 @@ const SOURCES: PhotoSource[] = ['camera', 'library'];
 interface PhotoPicker {
   /** Asks for the camera or the library. */
   open: () => void;
+  /** Opens `source` without asking. */
+  pickFrom: (source: PhotoSource) => void;
   /** True until the photo is shrunk and `onPicked` has finished. */
   isPicking: boolean;
   /** Render this anywhere in the screen. */
@@ -51,6 +53,7 @@ export function usePhotoPicker(onPicked: (photoUri: string) => unknown): PhotoPi
   }));
   return {
     open: () => setIsOpen(true),
+    pickFrom: source => void picking.run(source),
     isPicking: picking.isRunning,
     sheet: isOpen && (
       <ActionSheet

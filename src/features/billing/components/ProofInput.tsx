@@ -28,15 +28,25 @@ export function ProofInput({ photoUri, onChange }: ProofInputProps) {
           />
         </Row>
       ) : (
-        <Button
-          variant="secondary"
-          icon="camera-outline"
-          label={t('billing.form.addProof')}
-          isLoading={picker.isPicking}
-          onPress={picker.open}
-        />
+        <Row wrap align="stretch">
+          <Button
+            grow
+            variant="secondary"
+            icon="camera-outline"
+            label={t('billing.form.takeProof')}
+            disabled={picker.isPicking}
+            onPress={() => picker.pickFrom('camera')}
+          />
+          <Button
+            grow
+            variant="secondary"
+            icon="image-outline"
+            label={t('billing.form.chooseProof')}
+            disabled={picker.isPicking}
+            onPress={() => picker.pickFrom('library')}
+          />
+        </Row>
       )}
-      {picker.sheet}
     </FieldFrame>
   );
 }

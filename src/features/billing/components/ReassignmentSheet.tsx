@@ -8,9 +8,9 @@ import { type PickerProps, SegmentedField, SelectField } from '@/shared/form/fie
 import { FormSheet } from '@/shared/form/FormSheet';
 import { optionalSelectionRule, requiredSelectionRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
-import { useSearch } from '@/shared/hooks/useSearch';
 import { SelectSheet } from '@/shared/overlay/SelectSheet';
 import { CollectorPicker } from '@/shared/pickers/StaffPicker';
+import { AreaPicker } from '@/shared/subscribers/AreaPicker';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Avatar } from '@/shared/ui/IconSquare';
 
@@ -32,21 +32,6 @@ const schema = z
     ...choiceError,
   })
   .refine(values => values.source !== 'area' || values.area, { path: ['area'], ...choiceError });
-
-function AreaPicker(props: PickerProps) {
-  const { t } = useTranslation();
-  const { search, inputProps } = useSearch();
-  const query = usePagedQuery('listSubscriberAreas', { search });
-  return (
-    <SelectSheet
-      {...props}
-      query={{ ...query, items: query.items?.map(({ area }) => ({ id: area, name: area })) }}
-      searchInput={inputProps}
-      describeItem={({ name }) => ({ icon: 'map-marker-radius-outline', title: name })}
-      empty={<EmptyState icon="map-marker-radius-outline" title={t('billing.reassign.noAreas')} />}
-    />
-  );
-}
 
 /** Also offers deactivated collectors, whose invoices are the usual reason for a reassignment. */
 function FormerCollectorPicker(props: PickerProps) {

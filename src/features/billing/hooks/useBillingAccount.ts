@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@/config';
 import {
   type BilledSubscriber,
   type CompactInvoice,
@@ -10,8 +11,6 @@ import { sortOldestFirst } from '@/shared/billing/invoices';
 import type { DataQuery } from '@/shared/ui/QueryContent';
 
 import { useCachedAccounts } from './useLocalInvoices';
-
-const MAX_PAGE_SIZE = 200;
 
 export interface BillingAccount {
   subscriber: BilledSubscriber;

@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@/config';
 import { type PaymentResponse, useListUnappliedPaymentsQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { useAppSelector } from '@/services/store/hooks';
@@ -10,8 +11,6 @@ import {
   type QueuedReceipt,
   toQueuedReceipt,
 } from '../receipts';
-
-const MAX_PAGE_SIZE = 200;
 
 /** The user's payments that the queue holds: the unsent ones, and the latest delivered. */
 export function useQueuedReceipts(): QueuedReceipt[] {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetPaymentSummaryQuery } from '@/services/api';
 import { toLocalDate } from '@/shared/format/dates';
+import { DayPicker } from '@/shared/ui/DayPicker';
 import { Screen } from '@/shared/ui/Screen';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 
-import { DayPicker } from '../components/DayPicker';
 import { TransferList, type TransferView } from '../components/TransferList';
 
 export function TransfersScreen() {

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 
+import { MAX_PAGE_SIZE } from '@/config';
 import type { RouterStatus } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { useRouterPolling } from '@/shared/connection/useRouterPolling';
 
 // The server sorts by name, so the largest page lets the app put the offline routers first.
-const PAGE_SIZE = 200;
 
 /** Lists the routers with `status`: the offline ones first, then the others, each by name. */
 export function useRouterList(status: RouterStatus | null) {
-  const query = usePagedQuery('listRouters', { status, limit: PAGE_SIZE }, useRouterPolling());
+  const query = usePagedQuery('listRouters', { status, limit: MAX_PAGE_SIZE }, useRouterPolling());
   const items = useMemo(
     () =>
       query.items && [

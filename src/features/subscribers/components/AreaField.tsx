@@ -1,12 +1,12 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_PAGE_SIZE } from '@/config';
 import { useListSubscriberAreasQuery } from '@/services/api';
 import { type FieldBinding, TextField } from '@/shared/form/fields';
 import { Chips } from '@/shared/ui/Chips';
 import { Column } from '@/shared/ui/Layout';
 
-const FETCHED_AREA_COUNT = 200;
 const MAX_SUGGESTION_COUNT = 12;
 
 /** A free text with the areas in use as suggestions, so that one area keeps one spelling. */
@@ -14,7 +14,7 @@ export function AreaField<Values extends FieldValues, Output>(props: FieldBindin
   const { t } = useTranslation();
   const { field } = useController(props);
   const text: string = field.value;
-  const areas = useListSubscriberAreasQuery({ limit: FETCHED_AREA_COUNT }).data?.items ?? [];
+  const areas = useListSubscriberAreasQuery({ limit: MAX_PAGE_SIZE }).data?.items ?? [];
   const suggestions = areas
     .filter(({ area }) => area !== text && area.toLowerCase().includes(text.trim().toLowerCase()))
     .sort((first, second) => second.subscriberCount - first.subscriberCount)

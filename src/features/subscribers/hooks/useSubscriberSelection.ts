@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 
+import { MAX_PAGE_SIZE } from '@/config';
 import {
   fieldLimits,
   type ListSubscribersApiArg,
@@ -16,7 +17,6 @@ import { useAction } from '@/shared/hooks/useAction';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
 const MAX_SELECTION_SIZE = fieldLimits.SubscriberBulkUpdate.subscriberIds.maxItems;
-const PAGE_SIZE = 200;
 
 /** A selection survives a change of search or filter, so it can be collected from several. */
 export function useSubscriberSelection(listArgs: ListSubscribersApiArg) {
@@ -57,7 +57,7 @@ export function useSubscriberSelection(listArgs: ListSubscribersApiArg) {
     const ids = new Set(selectedIds);
     let cursor: string | null = null;
     do {
-      const args: ListSubscribersApiArg = { ...listArgs, limit: PAGE_SIZE, cursor };
+      const args: ListSubscribersApiArg = { ...listArgs, limit: MAX_PAGE_SIZE, cursor };
       const page: SubscriberPage = await listSubscribers(args).unwrap();
       for (const { id } of page.items) ids.add(id);
       if (ids.size > MAX_SELECTION_SIZE) return showSizeError();

@@ -11,6 +11,7 @@ import { formatCoordinates } from '@/shared/location/coordinates';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Banner } from '@/shared/ui/Banner';
 import { Card } from '@/shared/ui/Card';
+import { DayPicker } from '@/shared/ui/DayPicker';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Icon } from '@/shared/ui/Icon';
 import { Avatar } from '@/shared/ui/IconSquare';
@@ -22,7 +23,6 @@ import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { type QueryStatus, StaleDataBanner } from '@/shared/ui/StaleDataBanner';
 import { Stats } from '@/shared/ui/Stats';
 
-import { DayPicker } from '../components/DayPicker';
 import { TrailMap } from '../components/TrailMap';
 import { useLocationHistory } from '../hooks/useLocationHistory';
 import { type TrailEntry, useTrailEntries } from '../hooks/useTrailEntries';

@@ -81,7 +81,6 @@ export const billing = {
     sources: { collector: 'Collector', area: 'Area', unassigned: 'Unassigned' },
     from: 'From collector',
     area: 'Area',
-    noAreas: 'No subscriber has an area yet',
     to: 'To collector',
     submit: 'Reassign',
     done: '{{count}} invoices reassigned',
@@ -94,7 +93,8 @@ export const billing = {
     remainder: '{{amount}} will still be owed.',
     method: 'Method',
     proof: 'Transfer proof',
-    addProof: 'Add photo',
+    takeProof: 'Take photo',
+    chooseProof: 'Choose photo',
     removeProof: 'Remove photo',
     transferDate: 'Transfer date',
     today: 'Today',
@@ -106,7 +106,8 @@ export const billing = {
   advance: {
     action: 'Pay ahead',
     title: 'Add an invoice to pay ahead?',
-    message: '{{name}} gets the invoice for the month below now, and will not be billed for it again.',
+    message:
+      '{{name}} gets the invoice for the month below now, and will not be billed for it again.',
   },
   payment: {
     listTitle: 'Receipts',

@@ -172,8 +172,6 @@ export const billingAdmin = {
     byDay: 'By day',
     unverified: 'To check ({{count}})',
     unverified_zero: 'To check',
-    previousDay: 'Previous day',
-    nextDay: 'Next day',
     totals: {
       day: 'Transferred on this day',
       unverified: 'Not checked yet, from all days',

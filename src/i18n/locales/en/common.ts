@@ -23,6 +23,8 @@ export const common = {
   none: 'None',
   openSettings: 'Open settings',
   optional: '{{label}} (optional)',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
   previousMonth: 'Previous month',
   reason: 'Reason',
   reset: 'Reset',

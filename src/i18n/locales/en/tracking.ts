@@ -84,8 +84,6 @@ export const tracking = {
   trail: {
     title: 'Trail',
     open: 'See the day’s trail',
-    previousDay: 'Previous day',
-    nextDay: 'Next day',
     distance: 'Distance',
     positionCount: '{{count}} positions',
     positionCount_one: '1 position',

@@ -80,7 +80,6 @@ export const billing: Translation<typeof english> = {
     sources: { collector: 'Kolektor', area: 'Wilayah', unassigned: 'Tanpa kolektor' },
     from: 'Dari kolektor',
     area: 'Wilayah',
-    noAreas: 'Belum ada pelanggan yang diisi wilayahnya',
     to: 'Ke kolektor',
     submit: 'Alihkan',
     done: '{{count}} tagihan dialihkan',
@@ -92,7 +91,8 @@ export const billing: Translation<typeof english> = {
     remainder: 'Masih kurang {{amount}}.',
     method: 'Cara bayar',
     proof: 'Bukti transfer',
-    addProof: 'Tambah foto',
+    takeProof: 'Ambil foto',
+    chooseProof: 'Pilih foto',
     removeProof: 'Hapus foto',
     transferDate: 'Tanggal transfer',
     today: 'Hari ini',
@@ -104,7 +104,8 @@ export const billing: Translation<typeof english> = {
   advance: {
     action: 'Bayar di muka',
     title: 'Tambah tagihan untuk bayar di muka?',
-    message: 'Tagihan {{name}} untuk bulan di bawah ini terbit sekarang, dan tidak ditagihkan lagi.',
+    message:
+      'Tagihan {{name}} untuk bulan di bawah ini terbit sekarang, dan tidak ditagihkan lagi.',
   },
   payment: {
     listTitle: 'Kuitansi',

@@ -168,8 +168,6 @@ export const billingAdmin: Translation<typeof english> = {
     byDay: 'Per hari',
     unverified: 'Belum dicek ({{count}})',
     unverified_zero: 'Belum dicek',
-    previousDay: 'Hari sebelumnya',
-    nextDay: 'Hari berikutnya',
     totals: {
       day: 'Transfer di tanggal ini',
       unverified: 'Belum dicek, dari semua hari',

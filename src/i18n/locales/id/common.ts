@@ -26,6 +26,8 @@ export const common: Translation<typeof english> = {
   none: 'Tidak ada',
   openSettings: 'Buka pengaturan',
   optional: '{{label}} (opsional)',
+  previousDay: 'Hari sebelumnya',
+  nextDay: 'Hari berikutnya',
   previousMonth: 'Bulan sebelumnya',
   reason: 'Alasan',
   reset: 'Atur ulang',

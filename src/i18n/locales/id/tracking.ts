@@ -87,8 +87,6 @@ export const tracking: Translation<typeof english> = {
   trail: {
     title: 'Jejak',
     open: 'Lihat jejak perjalanan',
-    previousDay: 'Hari sebelumnya',
-    nextDay: 'Hari berikutnya',
     distance: 'Jarak',
     positionCount: '{{count}} posisi',
     first: 'Posisi pertama',

@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@/config';
 import type {
   CollectionAccount,
   CollectionAccountPage,
@@ -10,14 +11,12 @@ import { toLocalDate } from '@/shared/format/dates';
 import { advanceSummary, applyReminder, raisePaidTotal, toVisit } from './billingUpdates';
 import type { GetResource, OfflineSource } from '../sourceDefinition';
 
-const PAGE_SIZE = 200;
-
 async function fetchAllAccounts(get: GetResource): Promise<CollectionAccount[]> {
   const accounts: CollectionAccount[] = [];
   let cursor: string | null = null;
   do {
     const page: CollectionAccountPage = await get('/collection/accounts', {
-      limit: PAGE_SIZE,
+      limit: MAX_PAGE_SIZE,
       cursor,
     });
     accounts.push(...page.items);

@@ -5,19 +5,22 @@ import { StyleSheet } from 'react-native';
 
 import { useDevice } from '@/services/device/DeviceContext';
 import { formatLongDate, toLocalDate } from '@/shared/format/dates';
-import { IconButton } from '@/shared/ui/IconButton';
-import { Row } from '@/shared/ui/Layout';
-import { Text } from '@/shared/ui/Text';
-import { Touchable } from '@/shared/ui/Touchable';
 import { TOUCH_TARGET_SIZE } from '@/theme';
 
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
 interface DayPickerProps {
-  /** `YYYY-MM-DD`, today at the latest. */
+  /** `YYYY-MM-DD`, at most `maxDate`. */
   value: string;
+  /** Defaults to the phone's date. */
+  maxDate?: string;
   onChange: (date: string) => void;
 }
 
-export function DayPicker({ value, onChange }: DayPickerProps) {
+export function DayPicker({ value, maxDate = toLocalDate(), onChange }: DayPickerProps) {
   const { t } = useTranslation();
   const { DatePicker } = useDevice();
   const [isOpen, setIsOpen] = useState(false);
@@ -30,29 +33,25 @@ export function DayPicker({ value, onChange }: DayPickerProps) {
 
   return (
     <Row>
-      <IconButton
-        icon="chevron-left"
-        label={t('billingAdmin.transfers.previousDay')}
-        onPress={() => addDays(-1)}
-      />
-      <Touchable onPress={() => setIsOpen(true)} style={styles.label}>
+      <IconButton icon="chevron-left" label={t('common.previousDay')} onPress={() => addDays(-1)} />
+      <Touchable onPress={() => setIsOpen(true)} style={styles.date}>
         <Text variant="subheading" align="center">
           {formatLongDate(value)}
         </Text>
       </Touchable>
       <IconButton
         icon="chevron-right"
-        label={t('billingAdmin.transfers.nextDay')}
-        disabled={value >= toLocalDate()}
+        label={t('common.nextDay')}
+        disabled={value >= maxDate}
         onPress={() => addDays(1)}
       />
       {isOpen && (
         <DatePicker
           mode="date"
           value={moment(value).toDate()}
-          maximumDate={moment().endOf('day').toDate()}
-          onCancel={() => setIsOpen(false)}
+          maximumDate={moment(maxDate).endOf('day').toDate()}
           onSelect={selectDate}
+          onCancel={() => setIsOpen(false)}
         />
       )}
     </Row>
@@ -60,5 +59,5 @@ export function DayPicker({ value, onChange }: DayPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  date: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });
