@@ -7,13 +7,15 @@ import { Provider } from 'react-redux';
 
 import { DeviceContext } from '@/services/device/DeviceContext';
 import type { DeviceServices } from '@/services/device/types';
+import { selectUser } from '@/services/session/sessionSlice';
+import { CurrentUserContext } from '@/services/session/useCurrentUser';
+import { useAppSelector } from '@/services/store/hooks';
 import { ConfirmProvider } from '@/shared/overlay/ConfirmProvider';
 import { PortalHost } from '@/shared/overlay/Portal';
 import { ToastProvider } from '@/shared/overlay/ToastProvider';
 import { Logo } from '@/shared/ui/Logo';
 import { useTheme } from '@/theme';
 
-import { CurrentUserProvider } from './CurrentUserProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Runtime } from './runtime';
@@ -44,33 +46,39 @@ function RuntimeGate({ runtime }: Pick<AppProps, 'runtime'>) {
     runtime.then(setResult, error => setResult({ error }));
   }, [runtime]);
   if (result.error) throw result.error;
-  return result.store ? <StartedApp store={result.store} /> : <LaunchScreen />;
+  if (!result.store) return <LaunchScreen />;
+  return (
+    <Provider store={result.store}>
+      <StartedApp />
+    </Provider>
+  );
 }
 
-function StartedApp({ store }: Pick<Runtime, 'store'>) {
+function StartedApp() {
+  const user = useAppSelector(selectUser);
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   return (
-    <Provider store={store}>
-      <CurrentUserProvider>
-        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-          <ToastProvider>
-            <PortalHost>
-              <ConfirmProvider>
-                <RootNavigator />
-              </ConfirmProvider>
-            </PortalHost>
-          </ToastProvider>
-        </NavigationContainer>
-      </CurrentUserProvider>
-    </Provider>
+    // The key discards every screen, dialog and toast of the previous user or role.
+    <CurrentUserContext key={`${user?.id}:${user?.role}`} value={user}>
+      <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+        <ToastProvider>
+          <PortalHost>
+            <ConfirmProvider>
+              <RootNavigator />
+            </ConfirmProvider>
+          </PortalHost>
+        </ToastProvider>
+      </NavigationContainer>
+    </CurrentUserContext>
   );
 }
 
 /** Continues the native splash screen while the stored state loads. */
 function LaunchScreen() {
-  const backgroundColor = useTheme().colors.hero;
+  const { isDark, colors } = useTheme();
+  const backgroundColor = isDark ? colors.page : colors.hero;
   return (
     <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor }}>
       <Logo size={96} />

@@ -29,7 +29,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {role ? (
-        <Stack.Group navigationKey={role}>
+        <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {renderScreens(role)}
         </Stack.Group>

@@ -61,6 +61,8 @@ export interface FileStorage {
   getFormPart(uri: string): Promise<Blob | null>;
   /** Returns the URI of a new temporary file. */
   writeTemporaryFile(fileName: string, content: Uint8Array): Promise<string>;
+  /** Deletes the temporary files, such as exports, and downloaded photos, where those are on disk. */
+  clearCache?(): Promise<void>;
 }
 
 /** Each method resolves when the share sheet closes, also when the user cancels it. */

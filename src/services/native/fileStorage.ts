@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { FileStorage } from '@/services/device/types';
 
@@ -25,5 +26,12 @@ export const fileStorage: FileStorage = {
     file.create({ overwrite: true });
     file.write(content);
     return file.uri;
+  },
+  async clearCache() {
+    // The subdirectories belong to libraries that keep files open in them.
+    for (const entry of Paths.cache.list()) {
+      if (entry instanceof File) entry.delete();
+    }
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };

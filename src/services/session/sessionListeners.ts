@@ -1,4 +1,5 @@
 import { api } from '@/services/api';
+import { reportFailure } from '@/services/store/reportFailure';
 import type { StartAppListening } from '@/services/store/types';
 
 import { sessionEnded, userRefreshed } from './sessionSlice';
@@ -6,8 +7,11 @@ import { sessionEnded, userRefreshed } from './sessionSlice';
 export function addSessionListeners(startListening: StartAppListening): void {
   startListening({
     matcher: api.endpoints.getSession.matchFulfilled,
-    effect: (action, { dispatch }) => {
-      dispatch(userRefreshed(action.payload.user));
+    effect: ({ payload: { user } }, { dispatch, getState }) => {
+      // The cache may hold records that the new role cannot read. It is reset first, because a reset
+      // also drops the subscriptions that `userRefreshed` starts.
+      if (user.role !== getState().session.user?.role) dispatch(api.util.resetApiState());
+      dispatch(userRefreshed(user));
     },
   });
 
@@ -15,7 +19,9 @@ export function addSessionListeners(startListening: StartAppListening): void {
     actionCreator: sessionEnded,
     effect: async (_action, { dispatch, extra }) => {
       dispatch(api.util.resetApiState());
-      await extra.tokens.deleteToken();
+      await Promise.all([extra.tokens.deleteToken(), extra.device.files.clearCache?.()]).catch(
+        reportFailure(extra.device),
+      );
     },
   });
 }
