@@ -1,5 +1,7 @@
 import { FILE_TRANSFER_TIMEOUT_MS } from '@/config';
 import { sendAuthorizedRequest } from '@/services/api/authorizedRequest';
+import { createTransportError } from '@/services/api/errors';
+import { isCompleteZip } from '@/services/api/isCompleteZip';
 import { useAppDispatch } from '@/services/store/hooks';
 import type { AppThunk } from '@/services/store/types';
 
@@ -26,8 +28,11 @@ function shareSpreadsheet({ url, params, fileName }: SpreadsheetExport): AppThun
       },
     );
     if (result.error) throw result.error;
+    const content = result.data as Uint8Array;
+    // On Android, Expo's fetch resolves with the bytes received so far when the connection drops.
+    if (!isCompleteZip(content)) throw createTransportError('network_error');
     const { files, sharing } = extra.device;
-    const uri = await files.writeTemporaryFile(`${fileName}.xlsx`, result.data as Uint8Array);
+    const uri = await files.writeTemporaryFile(`${fileName}.xlsx`, content);
     await sharing.shareFile(uri, XLSX_MEDIA_TYPE);
   };
 }
