@@ -5,6 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
+import { useControlledText } from '@/shared/hooks/useControlledText';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 import { createStyleHook, spacing, TOUCH_TARGET_SIZE, typography, useTheme } from '@/theme';
@@ -31,6 +32,7 @@ export function TextInput(props: TextInputProps) {
   const { colors } = useTheme();
   const inputRef = useRef<NativeTextInput>(null);
   const focusNext = useFocusNext(inputRef);
+  const controlledText = useControlledText(input);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
@@ -58,6 +60,7 @@ export function TextInput(props: TextInputProps) {
             autoCorrect: false,
           })}
           {...input}
+          {...controlledText}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);

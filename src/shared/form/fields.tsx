@@ -7,12 +7,11 @@ import { type Option, SegmentedControl } from '@/shared/ui/SegmentedControl';
 
 import { DateInput, type DateInputProps } from './DateInput';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { parseMoneyText } from './moneyText';
 import type { Selection } from './rules';
 import { SelectInput } from './SelectInput';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { TextInput, type TextInputProps } from './TextInput';
-
-const MAX_MONEY_DIGIT_COUNT = 12;
 
 export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -42,17 +41,12 @@ export function MoneyField<Values extends FieldValues, Output>(
   props: FieldBinding<Values, Output> & TextInputProps,
 ) {
   const { field } = useController({ control: props.control, name: props.name });
-  function handleChangeText(text: string) {
-    // A pasted `Rp150.000,00` ends in cents, which must not be read as two more digits.
-    const digits = text.replace(/,\d{2}$/, '').replace(/\D/g, '');
-    field.onChange(digits.slice(0, MAX_MONEY_DIGIT_COUNT));
-  }
   return (
     <TextField
       prefix="Rp"
       inputMode="numeric"
-      value={field.value === '' ? '' : formatInteger(Number(field.value))}
-      onChangeText={handleChangeText}
+      value={formatInteger(field.value)}
+      onChangeText={text => field.onChange(parseMoneyText(text, field.value))}
       {...props}
     />
   );

@@ -24,7 +24,10 @@ export function textRule({ minLength = 0, maxLength }: TextLimits) {
 }
 
 /** Converts the text of a `TextField` or `MoneyField` to a number. */
-export function integerRule({ minimum, maximum }: NumberLimits, format = formatInteger) {
+export function integerRule(
+  { minimum, maximum }: NumberLimits,
+  format: (value: number) => string = formatInteger,
+) {
   const rangeRule = z
     .number()
     .min(minimum, { error: () => i18n.t('common.fieldErrors.minimum', { value: format(minimum) }) })

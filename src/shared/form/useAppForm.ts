@@ -45,6 +45,9 @@ export interface FormStatus {
 export interface AppForm<Values extends FieldValues, Output> extends FormStatus {
   control: Control<Values, unknown, Output>;
   setValue: UseFormReturn<Values, unknown, Output>['setValue'];
+  resetField: UseFormReturn<Values, unknown, Output>['resetField'];
+  /** Shows the failure of a request other than `onSubmit`, beside its field if it names one. */
+  showError: (error: unknown) => void;
 }
 
 export function useAppForm<Values extends FieldValues, Output extends FieldValues>({
@@ -101,6 +104,8 @@ export function useAppForm<Values extends FieldValues, Output extends FieldValue
   return {
     control: form.control,
     setValue: form.setValue,
+    resetField: form.resetField,
+    showError,
     submit,
     isSubmitting,
     isDirty,

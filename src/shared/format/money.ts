@@ -7,7 +7,7 @@ const COMPACT_UNITS = [
 ] as const;
 
 /** Groups thousands with points. `Intl` is avoided because its output varies between phones. */
-export function formatInteger(value: number): string {
+export function formatInteger(value: number | string): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, '.');
 }
 

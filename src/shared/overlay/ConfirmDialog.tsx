@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type TextLimits, textRule } from '@/shared/form/rules';
 import { TextInput } from '@/shared/form/TextInput';
@@ -9,6 +9,7 @@ import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import type { IconName } from '@/shared/ui/Icon';
 import { IconCircle } from '@/shared/ui/IconSquare';
+import { InputScrollView } from '@/shared/ui/InputScrollView';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
 import { createStyleHook, radius, spacing, type Tone } from '@/theme';
@@ -41,6 +42,7 @@ interface ConfirmDialogProps extends ConfirmOptions {
 export function ConfirmDialog({ tone = 'brand', input, onClose, ...props }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const marginBottom = useSafeAreaInsets().bottom + spacing.xl;
   const [text, setText] = useState('');
   const [inputError, setInputError] = useState<string>();
   const [submission, setSubmission] = useState<{ isRunning?: boolean; error?: unknown }>({});
@@ -71,9 +73,9 @@ export function ConfirmDialog({ tone = 'brand', input, onClose, ...props }: Conf
       position="center"
       hasInput={text !== ''}
       onClose={handleCancel}
-      style={styles.dialog}
+      style={[styles.dialog, { marginBottom }]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <InputScrollView contentContainerStyle={styles.content}>
         <Column align="center" gap="md">
           <IconCircle icon={props.icon} tone={tone} />
           <Text role="heading" variant="heading" align="center">
@@ -97,7 +99,7 @@ export function ConfirmDialog({ tone = 'brand', input, onClose, ...props }: Conf
         {submission.error ? (
           <Banner tone="danger" message={getErrorMessage(submission.error)} />
         ) : null}
-      </ScrollView>
+      </InputScrollView>
       <Row wrap gap="md" style={styles.buttons}>
         <Button
           grow

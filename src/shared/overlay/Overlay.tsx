@@ -1,5 +1,7 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   KeyboardAvoidingView,
@@ -29,11 +31,26 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The scrim and panel behind `Dialog` and `Sheet`. It is open while it is mounted. */
-export function Overlay({ label, position, onClose, hasInput, style, children }: OverlayProps) {
+/**
+ * The scrim and panel behind `ConfirmDialog` and `Sheet`. It is open while it is mounted, and hidden
+ * while another screen covers its own, such as one opened by a notification.
+ */
+export function Overlay(props: OverlayProps) {
+  const isInsideScreen = useContext(NavigationContext) !== undefined;
+  return isInsideScreen ? <ScreenOverlay {...props} /> : <VisibleOverlay {...props} />;
+}
+
+function ScreenOverlay(props: OverlayProps) {
+  return useIsFocused() ? <VisibleOverlay {...props} /> : null;
+}
+
+function VisibleOverlay({ label, position, onClose, hasInput, style, children }: OverlayProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const close = useEffectEvent(onClose);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return;
@@ -55,6 +72,7 @@ export function Overlay({ label, position, onClose, hasInput, style, children }:
         />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.frame, { justifyContent: position, paddingTop: insets.top + spacing.lg }]}
         >
           <Panel label={label} onClose={onClose} style={style}>

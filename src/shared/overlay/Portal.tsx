@@ -1,6 +1,5 @@
 import {
   createContext,
-  Fragment,
   type ReactNode,
   useCallback,
   useContext,
@@ -8,7 +7,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 type SetPortalContent = (id: string, content: ReactNode | undefined) => void;
 
@@ -18,7 +17,8 @@ const PortalContext = createContext<SetPortalContent>(() => {
 
 /**
  * Draws portals above the navigator. React Native's `Modal` is not used: iOS cannot present a
- * dialog, the camera or the share sheet while another modal is open or closing.
+ * dialog, the camera or the share sheet while another modal is open or closing. A screen reader
+ * reaches only the topmost layer.
  */
 export function PortalHost({ children }: { children: ReactNode }) {
   const [contentById, setContentById] = useState(new Map<string, ReactNode>());
@@ -36,8 +36,15 @@ export function PortalHost({ children }: { children: ReactNode }) {
       <View aria-hidden={contentById.size > 0} collapsable={false} style={{ flex: 1 }}>
         {children}
       </View>
-      {[...contentById].map(([id, content]) => (
-        <Fragment key={id}>{content}</Fragment>
+      {[...contentById].map(([id, content], index) => (
+        <View
+          key={id}
+          aria-hidden={index < contentById.size - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {content}
+        </View>
       ))}
     </PortalContext>
   );

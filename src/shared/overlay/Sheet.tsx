@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/shared/ui/IconButton';
+import { InputScrollView } from '@/shared/ui/InputScrollView';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
 import { createStyleHook, radius, spacing } from '@/theme';
@@ -46,9 +46,7 @@ export function Sheet({ title, onClose, hasList, hasInput, footer, children }: S
       {hasList ? (
         children
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
       )}
       {footer ? (
         <Column gap="sm" style={styles.footer}>

@@ -37,7 +37,12 @@ export function Screen({ title, actions, toolbar, footer, backIcon, children }: 
   const hasHeader = title !== undefined;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise be a gap above it.
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       {isFocused && (
         <StatusBar barStyle={isDark || !hasHeader ? 'light-content' : 'dark-content'} />
       )}

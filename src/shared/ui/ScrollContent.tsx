@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 import { type Space, spacing } from '@/theme';
 
+import { InputScrollView } from './InputScrollView';
 import { Column } from './Layout';
 
 interface ScrollContentProps {
@@ -16,8 +17,7 @@ interface ScrollContentProps {
 
 export function ScrollContent({ hero, onRefresh, gap = 'md', children }: ScrollContentProps) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <InputScrollView
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={styles.container}
     >
@@ -25,7 +25,7 @@ export function ScrollContent({ hero, onRefresh, gap = 'md', children }: ScrollC
       <Column gap={gap} style={styles.content}>
         {children}
       </Column>
-    </ScrollView>
+    </InputScrollView>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useControlledText } from '@/shared/hooks/useControlledText';
 import { createStyleHook, radius, spacing, TOUCH_TARGET_SIZE, typography, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
@@ -17,14 +18,14 @@ interface SearchBarProps {
 export function SearchBar({ value, onChangeText, placeholder }: SearchBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const controlledText = useControlledText({ value, onChangeText });
   return (
     <View style={styles.bar}>
       <Icon name="magnify" color="secondaryText" />
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        value={value}
-        onChangeText={onChangeText}
+        {...controlledText}
         placeholder={placeholder}
         placeholderTextColor={useTheme().colors.secondaryText}
         autoCapitalize="none"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { selectSessionEndReason } from '@/services/session/sessionSlice';
@@ -11,6 +11,7 @@ import { TextField } from '@/shared/form/fields';
 import { FocusOrder } from '@/shared/form/FocusOrder';
 import { SubmitButton } from '@/shared/form/SubmitButton';
 import { Banner } from '@/shared/ui/Banner';
+import { InputScrollView } from '@/shared/ui/InputScrollView';
 import { Column } from '@/shared/ui/Layout';
 import { Logo } from '@/shared/ui/Logo';
 import { Text } from '@/shared/ui/Text';
@@ -35,11 +36,7 @@ export function SignInScreen() {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar barStyle="light-content" />
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <InputScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <Logo />
           <Text variant="display" color="onPrimary" style={styles.name}>
@@ -91,7 +88,7 @@ export function SignInScreen() {
           </Text>
           <SignInFooter onChangeServer={openServerSheet} />
         </Column>
-      </ScrollView>
+      </InputScrollView>
       {isServerSheetOpen && <ServerAddressSheet onClose={() => setIsServerSheetOpen(false)} />}
     </KeyboardAvoidingView>
   );
