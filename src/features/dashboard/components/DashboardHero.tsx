@@ -79,8 +79,13 @@ function StatusTiles({ dashboard }: { dashboard: Dashboard }) {
         },
         {
           label: t('dashboard.routersOnline'),
-          value: `${dashboard.routersOnlineCount} / ${dashboard.routerCount}`,
-          onPress: () => navigation.navigate('RouterList'),
+          value: dashboard.routersOnlineCount,
+          onPress: () => navigation.navigate('RouterList', { status: 'online' }),
+        },
+        {
+          label: t('dashboard.routersOffline'),
+          value: dashboard.routersOfflineCount,
+          onPress: () => navigation.navigate('RouterList', { status: 'offline' }),
         },
       ]}
     />

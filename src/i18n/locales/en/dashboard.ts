@@ -4,6 +4,7 @@ export const dashboard = {
   collected: '{{percent}}% of {{month}} collected',
   staffCheckedIn: 'Staff checked in',
   routersOnline: 'Routers online',
+  routersOffline: 'Routers offline',
   activeTickets: '{{count}} active tickets',
   activeTickets_one: '{{count}} active ticket',
   activeTicketsTitle: 'Active tickets',

@@ -6,6 +6,7 @@ export const dashboard: Translation<typeof english> = {
   collected: '{{percent}}% tagihan {{month}} terkumpul',
   staffCheckedIn: 'Staf hadir',
   routersOnline: 'Router online',
+  routersOffline: 'Router offline',
   activeTickets: '{{count}} tiket aktif',
   activeTicketsTitle: 'Tiket aktif',
   needsAttention: 'Perlu perhatian',
