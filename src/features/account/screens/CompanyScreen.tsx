@@ -78,7 +78,9 @@ function CompanyForm({ settings }: { settings: SettingsResponse }) {
   const alertEmail = useWatch({ control, name: 'alertEmail' });
   const testMail = useAction(async () => {
     // The server sends to its stored address, so the typed one is stored first.
-    await updateSettings({ settingsUpdate: { alertEmail } }).unwrap();
+    const { error } = await updateSettings({ settingsUpdate: { alertEmail: alertEmail.trim() } });
+    if (error) return form.showError(error);
+    form.resetField('alertEmail', { defaultValue: alertEmail });
     await sendTestMail().unwrap();
     toast.showSuccess(t('account.company.testSent'));
   });
@@ -116,6 +118,7 @@ function CompanyForm({ settings }: { settings: SettingsResponse }) {
               hint={t('account.company.alertEmailHint')}
               isOptional
               inputMode="email"
+              autoCorrect={false}
               autoCapitalize="none"
             />
             <Button
