@@ -1,5 +1,6 @@
 import { expect, logins, test as base } from '../support/fixtures';
 import type { Phone } from '../support/phone';
+import type { ApiCall, Server } from '../support/server';
 
 interface Network {
   routerId: string;
@@ -164,7 +165,7 @@ test('each mismatch is fixed from its row', async ({ phone, network, adminApi })
   expect(await network.readSecret('dian')).toMatchObject({ disabled: false, profile: '10M' });
 });
 
-test('205 secrets are imported as subscribers', async ({ phone, server, adminApi }) => {
+async function openImportOf205Secrets(phone: Phone, server: Server, adminApi: ApiCall) {
   const secrets = Array.from({ length: 205 }, (_, index) => ({
     name: `user${index}`,
     disabled: index < 3,
@@ -178,9 +179,35 @@ test('205 secrets are imported as subscribers', async ({ phone, server, adminApi
   await phone.tap('Select all');
   await phone.tap('Import 205 secrets');
   await phone.select('Plan', /Home 20/);
+  return id;
+}
+
+test('205 secrets are imported as subscribers', async ({ phone, server, adminApi }) => {
+  const id = await openImportOf205Secrets(phone, server, adminApi);
+
   await phone.tap('Import');
 
   await phone.expectText('205 subscribers imported · 3 isolated');
+  await phone.expectText('Everything matches');
+  expect((await adminApi('GET', `/routers/${id}`)).subscriberCount).toBe(205);
+});
+
+test('an interrupted import is finished with other options', async ({
+  phone,
+  server,
+  adminApi,
+}) => {
+  const id = await openImportOf205Secrets(phone, server, adminApi);
+  await phone.page.route(/import/, route =>
+    route.request().postDataJSON()?.pppUsernames.length === 5 ? route.abort() : route.continue(),
+  );
+  await phone.tap('Import');
+  await phone.expectText(/^Cannot reach the server/);
+  await phone.page.unrouteAll();
+
+  await phone.choose('Username');
+  await phone.tap('Import');
+
   await phone.expectText('Everything matches');
   expect((await adminApi('GET', `/routers/${id}`)).subscriberCount).toBe(205);
 });

@@ -46,7 +46,10 @@ export const { useListUnlinkedSecretsQuery } = api.injectEndpoints({
 
 interface SecretImport extends SecretImportRequest {
   routerId: string;
-  /** A retry with the same key repeats the results of the batches that were already imported. */
+  /**
+   * A retry with the same key and options repeats the results of the batches that were already
+   * imported. With other options, it reports their secrets as skipped.
+   */
   idempotencyKey: string;
   onProgress: (processedCount: number) => void;
 }
@@ -66,7 +69,7 @@ export function importSecrets({
       const batch = pppUsernames.slice(offset, offset + BATCH_SIZE);
       const request = api.endpoints.importPppSecrets.initiate({
         routerId,
-        'Idempotency-Key': `${idempotencyKey}-${offset}`,
+        'Idempotency-Key': [idempotencyKey, options.planId, options.nameSource, offset].join('-'),
         secretImportRequest: { ...options, pppUsernames: batch },
       });
       const response = await dispatch(request).unwrap();

@@ -58,7 +58,7 @@ export const routers = {
     apiUserHint: 'A router user with the api, read and write policies.',
     apiPassword: 'API password',
     passwordKept: 'Leave empty to keep the saved password.',
-    passwordAgain: 'Type it again, because the host, port or TLS setting changed.',
+    passwordAgain: 'Type it again, because the host, port, TLS setting or certificate changed.',
     isolation: 'Isolation',
     isolationProfile: 'Isolation profile',
     isolationProfileHint:

@@ -60,7 +60,7 @@ export const routers: Translation<typeof english> = {
     apiUserHint: 'User router dengan policy api, read, dan write.',
     apiPassword: 'Kata sandi API',
     passwordKept: 'Kosongkan untuk tetap memakai yang tersimpan.',
-    passwordAgain: 'Ketik ulang, karena host, port, atau TLS berubah.',
+    passwordAgain: 'Ketik ulang, karena host, port, TLS, atau sertifikat berubah.',
     isolation: 'Isolir',
     isolationProfile: 'Profil isolir',
     isolationProfileHint:
