@@ -23,7 +23,7 @@ class DemoScale:
 
     subscriber_count: int = 812
     ticket_count: int = 420
-    invoice_month_count: int = 3
+    invoice_month_count: int = 12
     seed: int = 1
 
 

@@ -1,6 +1,6 @@
 """Conversion of a `POST /payments` request to a payment."""
 
-from datetime import date, datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy.orm import Session
 
@@ -10,29 +10,13 @@ from sambung.billing.errors import PaymentAlreadyUnappliedError
 from sambung.billing.payments import post_payment
 from sambung.billing.queries.access import get_visible_invoice
 from sambung.billing.schemas.payments import PaymentCreate
+from sambung.billing.transfer_dates import get_transfer_time
 from sambung.billing.unapplied_payments import find_by_payment_key
 from sambung.capture_time import RequestTime
 from sambung.errors import ForbiddenError, ValidationFailedError
 from sambung.models.billing import Invoice, Payment, PaymentMethod, UnappliedPayment
 from sambung.models.user import Role
-from sambung.periods import get_day_start, get_local_date
-from sambung.settings.queries import get_time_zone
 from sambung.uploads.queries import check_own_upload
-
-MAX_TRANSFER_AGE = timedelta(days=366)
-
-
-def get_transfer_time(session: Session, *, transfer_date: date, now: datetime) -> datetime:
-    """Return `now` for today, and local noon for an earlier date."""
-    time_zone = get_time_zone(session)
-    today = get_local_date(now, time_zone)
-    if transfer_date > today:
-        raise ValidationFailedError({"transferDate": "too_large"})
-    if transfer_date < today - MAX_TRANSFER_AGE:
-        raise ValidationFailedError({"transferDate": "too_small"})
-    if transfer_date == today:
-        return now
-    return get_day_start(transfer_date, time_zone) + timedelta(hours=12)
 
 
 def get_collection_time(

@@ -1,5 +1,6 @@
 """Money from a refused payment, which is held until it is applied to invoices or refunded."""
 
+from contextlib import suppress
 from datetime import datetime
 from typing import TypeVar
 
@@ -7,10 +8,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
-from sambung.billing.cash import adjust_cash_balance, get_cash_balance
+from sambung.billing.cash import adjust_cash_balance, check_cash_holder, get_cash_balance
 from sambung.billing.errors import AmountExceedsRemainderError, UnappliedPaymentSettledError
 from sambung.billing.payments import post_payment
 from sambung.billing.schemas.unapplied_payments import RefundCreate, UnappliedPaymentCreate
+from sambung.billing.transfer_dates import get_transfer_time
 from sambung.capture_time import RequestTime
 from sambung.errors import ApiError, ValidationFailedError
 from sambung.models.billing import (
@@ -49,6 +51,32 @@ def get_usable_proof_url(session: Session, *, actor: Actor, url: str | None) -> 
     return url
 
 
+def find_collector_id(session: Session, *, actor: Actor, collector_id: str | None) -> str | None:
+    """Return the collector who received the money, or None if the office did."""
+    if actor.role is not Role.ADMIN:
+        return actor.id
+    if collector_id is None:
+        return None
+    try:
+        check_cash_holder(session, collector_id)
+    except ApiError:
+        return None
+    return collector_id
+
+
+def get_received_time(
+    session: Session, *, actor: Actor, values: UnappliedPaymentCreate, timing: RequestTime
+) -> datetime:
+    """Use an administrator's valid `transfer_date`, and otherwise `captured_at`."""
+    is_transfer = values.method is PaymentMethod.TRANSFER
+    if actor.role is Role.ADMIN and is_transfer and values.transfer_date is not None:
+        with suppress(ValidationFailedError):
+            return get_transfer_time(
+                session, transfer_date=values.transfer_date, now=timing.received_at
+            )
+    return timing.correct(values.captured_at)
+
+
 def store_unapplied_payment(
     session: Session, *, actor: Actor, values: UnappliedPaymentCreate, timing: RequestTime
 ) -> Payment | UnappliedPayment:
@@ -64,6 +92,7 @@ def store_unapplied_payment(
     invoice = session.get(Invoice, values.invoice_id) if values.invoice_id else None
     subscriber_id = invoice.subscriber_id if invoice else values.subscriber_id
     subscriber = session.get(Subscriber, subscriber_id) if subscriber_id else None
+    collector_id = find_collector_id(session, actor=actor, collector_id=values.collector_id)
     unapplied_payment = UnappliedPayment(
         amount=values.amount,
         remaining_amount=values.amount,
@@ -73,15 +102,17 @@ def store_unapplied_payment(
         subscriber_id=subscriber.id if subscriber else None,
         payer_name=subscriber.name if subscriber else values.payer_name or "",
         refusal_code=values.refusal_code or "",
-        collected_by=actor.id,
-        collected_at=timing.correct(values.captured_at),
-        is_collector_cash=actor.role is not Role.ADMIN and values.method is PaymentMethod.CASH,
+        collected_by=collector_id or actor.id,
+        collected_at=get_received_time(session, actor=actor, values=values, timing=timing),
+        is_collector_cash=collector_id is not None and values.method is PaymentMethod.CASH,
         recorded_by=actor.id,
         recorded_at=timing.received_at,
         payment_key=key if duplicate is None else None,
     )
     if unapplied_payment.is_collector_cash:
-        adjust_cash_balance(session, collector_id=actor.id, difference=values.amount)
+        adjust_cash_balance(
+            session, collector_id=unapplied_payment.collected_by, difference=values.amount
+        )
     session.add(unapplied_payment)
     session.flush()
     return unapplied_payment

@@ -82,6 +82,17 @@ def test_arrears_are_grouped_by_days_overdue(admin, factory):
     assert [item["invoiceCount"] for item in get_report(admin)["arrears"]] == [1, 2, 2, 2, 1]
 
 
+def test_each_arrears_bucket_lists_its_invoices(admin, factory):
+    for day_count in (-1, 0, 1, 30, 31, 60, 61, 90, 91):
+        factory.create_invoice(
+            due_date=date(2027, 1, 12) - timedelta(days=day_count), amount=100_000 + day_count
+        )
+
+    for bucket in get_report(admin)["arrears"]:
+        page = admin.get("/invoices", params={"status": "outstanding", "age": bucket["age"]}).json()
+        assert sum(invoice["balance"] for invoice in page["items"]) == bucket["total"]
+
+
 @pytest.mark.parametrize(
     ("sheet_name", "header", "expected_total"),
     [

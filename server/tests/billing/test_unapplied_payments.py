@@ -29,6 +29,33 @@ def test_unapplied_cash_counts_in_the_collectors_summary(collector, path):
     assert select_fields(summary, "cashBalance", "collectedToday") == (150_000, 150_000)
 
 
+def test_administrators_unapplied_cash_counts_for_the_collector_who_received_it(admin, collector):
+    post_unapplied_payment(admin, 150_000, collectorId=collector.id)
+
+    assert get_cash_balance(collector) == 150_000
+
+
+def test_unknown_collector_leaves_the_cash_with_the_office(admin):
+    result = post_unapplied_payment(admin, collectorId="unknown").json()["unappliedPayment"]
+
+    assert select_fields(result, "collectedBy", "isCollectorCash") == (admin.id, False)
+
+
+def test_collector_cannot_charge_unapplied_cash_to_another(collector, other_collector):
+    post_unapplied_payment(collector, 150_000, collectorId=other_collector.id)
+
+    assert (get_cash_balance(collector), get_cash_balance(other_collector)) == (150_000, 0)
+
+
+@pytest.mark.parametrize(
+    ("transfer_date", "expected_date"), [("2026-12-30", "2026-12-30"), ("2030-01-01", "2027-01-12")]
+)
+def test_unapplied_transfer_keeps_a_valid_transfer_date(admin, transfer_date, expected_date):
+    result = post_unapplied_payment(admin, method="transfer", transferDate=transfer_date).json()
+
+    assert result["unappliedPayment"]["collectedAt"].startswith(expected_date)
+
+
 @pytest.mark.parametrize(
     "fields",
     [

@@ -63,7 +63,7 @@ def create_unapplied_payment(
             return UnappliedPaymentResult(
                 receipt=get_receipt(session, actor=actor, payment_id=record.id)
             )
-        publish_billing_change(session)
+        publish_billing_change(session, [record.collected_by])
         return UnappliedPaymentResult(
             unapplied_payment=queries.get_unapplied_payment_response(
                 session, actor=actor, unapplied_payment_id=record.id

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
 from sambung.billing.queries.access import build_owner_condition
+from sambung.billing.queries.arrears import build_age_condition
 from sambung.billing.queries.columns import Statement, exclude_from_index
 from sambung.billing.queries.invoices import INVOICE_ROWS, get_invoice_fields
 from sambung.billing.schemas.invoices import InvoicePage, InvoiceQuery
@@ -59,6 +60,8 @@ def select_matching_keys(
         conditions.append(collector_id.is_(None))
     if query.overdue:
         conditions.append(Invoice.due_date < today)
+    if query.age is not None:
+        conditions.append(build_age_condition(query.age, today))
     if query.reminded is not None:
         conditions.append(Invoice.reminded_at.is_not(None) == query.reminded)
     if query.search:

@@ -1,11 +1,12 @@
 """The monthly billing report. Void invoices and reversed records count in no figure."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import case, func, select
 from sqlalchemy.orm import Session
 
+from sambung.billing.queries.arrears import get_arrears_age
 from sambung.billing.queries.columns import build_month_condition, fetch_amount_total
 from sambung.billing.queries.payments import IS_EFFECTIVE
 from sambung.billing.queries.totals import get_open_unapplied_total, get_period_totals
@@ -30,19 +31,6 @@ from sambung.periods import add_months, format_period, get_local_date
 from sambung.settings.queries import get_time_zone
 
 CHART_MONTH_COUNT = 12
-MAX_OVERDUE_DAYS_BY_AGE = {
-    ArrearsAge.NOT_DUE: 0,
-    ArrearsAge.DAYS_1_TO_30: 30,
-    ArrearsAge.DAYS_31_TO_60: 60,
-    ArrearsAge.DAYS_61_TO_90: 90,
-}
-
-
-def get_arrears_age(due_date: date, today: date) -> ArrearsAge:
-    for age, max_day_count in MAX_OVERDUE_DAYS_BY_AGE.items():
-        if today - due_date <= timedelta(days=max_day_count):
-            return age
-    return ArrearsAge.OVER_90_DAYS
 
 
 def list_arrears(session: Session, today: date) -> list[ArrearsBucket]:

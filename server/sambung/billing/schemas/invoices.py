@@ -5,6 +5,7 @@ from pydantic import Field, model_validator
 
 from sambung.billing.schemas.common import AmountTotal, BilledSubscriber, Note, PositiveRupiah
 from sambung.billing.schemas.payments import PaymentResponse
+from sambung.billing.schemas.reports import ArrearsAge
 from sambung.billing.schemas.visits import VisitResponse
 from sambung.capture_time import QueuedRequest
 from sambung.models.billing import InvoiceKind, InvoiceStatus
@@ -90,6 +91,7 @@ class InvoiceQuery(PageQuery):
     collector_id: Identifier | None = None
     unassigned: bool = False
     overdue: bool = False
+    age: ArrearsAge | None = Field(None, description="By due date, as in the report's arrears")
     reminded: bool | None = None
     search: SearchText = ""
 

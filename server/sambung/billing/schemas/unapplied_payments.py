@@ -17,6 +17,7 @@ from sambung.models.billing import PaymentMethod, RefundSource
 from sambung.pagination import Page, PageQuery
 from sambung.schemas import (
     Identifier,
+    LocalDate,
     Name,
     Reason,
     RequestModel,
@@ -48,6 +49,12 @@ class UnappliedPaymentCreate(QueuedRequest):
     payer_name: Annotated[Name | None, NullIfInvalid] = None
     proof_url: Annotated[ProofUrl | None, NullIfInvalid] = None
     refusal_code: Annotated[Identifier | None, NullIfInvalid] = None
+    transfer_date: Annotated[LocalDate | None, NullIfInvalid] = Field(
+        None, description="Administrator only: the earlier date of a transfer"
+    )
+    collector_id: Annotated[Identifier | None, NullIfInvalid] = Field(
+        None, description="Administrator only: the collector who received the money"
+    )
     captured_at: Annotated[AwareDatetime | None, NullIfInvalid] = None
 
 
