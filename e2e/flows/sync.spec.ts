@@ -1,3 +1,4 @@
+import { buildPaymentPayload } from '../../test/billing/builders';
 import { expect, logins, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { seedQueue } from '../support/queue';
@@ -105,10 +106,7 @@ test('cash for an invoice that was also paid at the office is reported to it', a
   const payment = { invoiceId: invoice.id, amount: 200_000, method: 'cash' };
   await signInOffline(phone, 'rina');
   await seedQueue(phone, [
-    {
-      kind: 'payment',
-      payload: { ...payment, subscriberId: subscriber.id, subscriberName: subscriber.name },
-    },
+    { kind: 'payment', payload: buildPaymentPayload(200_000, subscriber, invoice) },
   ]);
   await adminApi('POST', '/payments', payment);
 

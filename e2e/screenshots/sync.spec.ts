@@ -1,15 +1,14 @@
+import { buildAccount, buildInvoice, buildPaymentPayload } from '../../test/billing/builders';
 import { capture, scrollDown } from '../support/capture';
 import { logins, test } from '../support/fixtures';
 import { seedQueue } from '../support/queue';
 
 const TICKET = { ticketId: 't1', ticketNumber: 1042, ticketTitle: 'No internet, red LOS light' };
-const PAYMENT = {
-  subscriberId: 's1',
-  subscriberName: 'Raden Mas Bambang Sutrisno Hadiwijaya Kusumaningrat Prawiro',
-  invoiceId: 'i1',
-  amount: 1_200_000,
-  method: 'cash',
-};
+const PAYMENT = buildPaymentPayload(
+  1_200_000,
+  buildAccount({ name: 'Raden Mas Bambang Sutrisno Hadiwijaya Kusumaningrat Prawiro' }),
+  buildInvoice({ amount: 1_200_000 }),
+);
 const NOTE = {
   ...TICKET,
   text: 'Drop cable was cut at pole 14. Spliced it, signal is now -19 dBm.',
@@ -50,7 +49,10 @@ test('the queue', async ({ phone }) => {
       payload: PAYMENT,
       fields: { status: 'rejected', errorCode: 'invoice_void', replacedBy: followUp },
     },
-    { kind: 'unappliedPayment', payload: PAYMENT },
+    {
+      kind: 'unappliedPayment',
+      payload: { ...PAYMENT, paymentKey: 'seeded-1', refusalCode: 'invoice_void' },
+    },
   ]);
   await capture(phone, 'sync-banner-not-sent');
   await phone.openFromMore('Pending sync');

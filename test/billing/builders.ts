@@ -1,4 +1,4 @@
-import type { CollectionAccount, CompactInvoice } from '@/services/api';
+import type { BilledSubscriber, CollectionAccount, CompactInvoice } from '@/services/api';
 
 export function buildInvoice(fields: Partial<CompactInvoice> = {}): CompactInvoice {
   return {
@@ -32,16 +32,31 @@ export function buildAccount(fields: Partial<CollectionAccount> = {}): Collectio
   };
 }
 
+/** The queued payload of a cash payment. */
+export function buildPaymentPayload(
+  amount: number,
+  subscriber: BilledSubscriber = buildAccount(),
+  invoice = buildInvoice(),
+) {
+  return {
+    amount,
+    method: 'cash' as const,
+    invoiceId: invoice.id,
+    subscriberId: subscriber.id,
+    subscriberName: subscriber.name,
+    snapshot: { subscriber, invoice },
+  };
+}
+
 /** A pending cash payment on the default invoice. */
 export function buildPaymentAction(amount: number, fields: object = {}): any {
-  const snapshot = { subscriber: buildAccount(), invoice: buildInvoice() };
   return {
     id: 'a1',
     kind: 'payment',
     status: 'pending',
     isInDoubt: false,
     createdAt: '2027-01-12T05:00:00Z',
-    payload: { subscriberId: 's1', invoiceId: 'i1', amount, method: 'cash', snapshot },
+    payload: buildPaymentPayload(amount),
     ...fields,
   };
 }

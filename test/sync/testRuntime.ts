@@ -10,6 +10,7 @@ import {
 
 import { createFakeQueueServer } from './fakeQueueServer';
 import { createFakeDevice, type FakeDevice } from '../../dev/fakes/createFakeDevice';
+import { buildPaymentPayload } from '../billing/builders';
 
 const SETTLE_STEP_MS = 1;
 const SETTLE_STEP_COUNT = 20;
@@ -118,7 +119,5 @@ export function createTicketPhoto(photoUri: string, ticketId = 't1'): NewAction 
 }
 
 export function createPayment(amount: number, photoUri?: string): NewAction {
-  const subscriber = { subscriberId: 's1', subscriberName: 'Siti Aminah' };
-  const payload = { ...subscriber, invoiceId: 'i1', amount, method: 'cash' } as const;
-  return { kind: 'payment', payload, photoUri };
+  return { kind: 'payment', payload: buildPaymentPayload(amount), photoUri };
 }
