@@ -1,4 +1,4 @@
-import { createSubscribers, generateInvoices, OVERDUE_TIME } from '../support/billingAdmin';
+import { createSubscribers, generateInvoices, OVERDUE_TIME } from '../support/billing';
 import { expect, logins, test } from '../support/fixtures';
 
 const NAMES = ['Siti Rahayu', 'Bambang Wijaya'];

@@ -1,4 +1,4 @@
-import { createSubscribers, generateInvoices, OVERDUE_TIME } from '../support/billingAdmin';
+import { createSubscribers, generateInvoices, OVERDUE_TIME } from '../support/billing';
 import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
 import { logins, test } from '../support/fixtures';
 

@@ -9,6 +9,7 @@ import type {
 import type { AppliedAction } from '@/services/sync';
 import { applyInvoiceActions } from '@/shared/billing/applyInvoiceActions';
 import { getOverdueDays, isOutstanding } from '@/shared/billing/invoices';
+import { compareText } from '@/shared/format/compareText';
 
 export type InvoiceItem = CompactInvoice &
   Pick<
@@ -52,8 +53,8 @@ export function listLocalInvoices(
   }
   return invoices.sort(
     (first, second) =>
-      second.period.localeCompare(first.period) ||
-      first.subscriberName.localeCompare(second.subscriberName),
+      compareText(second.period, first.period) ||
+      compareText(first.subscriberName, second.subscriberName),
   );
 }
 
@@ -74,13 +75,17 @@ function matchesSearch({ subscriber }: LocalInvoice, search: string): boolean {
 }
 
 /** Applies the filters of `GET /invoices` that a collector can set. */
-export function matchesFilters(invoice: LocalInvoice, filters: ListInvoicesApiArg): boolean {
+export function matchesFilters(
+  invoice: LocalInvoice,
+  filters: ListInvoicesApiArg,
+  today: string,
+): boolean {
   const { status, month, subscriberId, overdue, reminded = null, search } = filters;
   return (
     (status === 'outstanding' ? isOutstanding(invoice) : !status || invoice.status === status) &&
     (!month || invoice.period === month) &&
     (!subscriberId || invoice.subscriberId === subscriberId) &&
-    (!overdue || getOverdueDays(invoice) > 0) &&
+    (!overdue || getOverdueDays(invoice, today) > 0) &&
     (reminded === null || reminded === (invoice.remindedAt !== null)) &&
     (!search || matchesSearch(invoice, search))
   );

@@ -6,6 +6,7 @@ export interface PaymentInput extends Pick<
   PaymentCreate,
   'amount' | 'method' | 'transferDate' | 'collectorId'
 > {
+  collectorName?: string;
   photoUri?: string;
 }
 

@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 import type { PaymentResponse, Receipt } from '@/services/api';
 import { getActionError, type QueuedAction } from '@/services/sync';
 import { getBalance } from '@/shared/billing/invoices';
@@ -45,10 +47,11 @@ export function toQueuedReceipt(
   const recordedReceipt = getRecordedReceipt(action);
   if (recordedReceipt) return { ...recordedReceipt, actionId, isInDoubt: false };
 
-  const { amount, method, snapshot } = action.payload;
+  const { amount, method, snapshot, collectorName, transferDate } = action.payload;
   const { subscriber, invoice } = snapshot;
   const receipt: QueuedReceipt = {
-    ...localFields,
+    proofUrl: localFields.proofUrl,
+    collectedByName: collectorName ?? localFields.collectedByName,
     id: actionId,
     actionId,
     isInDoubt: action.isInDoubt,
@@ -64,7 +67,7 @@ export function toQueuedReceipt(
     amount,
     method,
     balanceAfter: getBalance(invoice) - amount,
-    collectedAt: action.createdAt,
+    collectedAt: transferDate ? moment(transferDate).hour(12).toISOString() : action.createdAt,
     restoreStatus: null,
     reversedAt: null,
     reversedByName: null,

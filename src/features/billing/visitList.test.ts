@@ -5,7 +5,10 @@ const TODAY = '2027-01-12';
 const POSITION = { lat: -6.93, lng: 107.71 };
 
 function listIds(accounts, order) {
-  return sortVisits(planVisits(accounts, TODAY, POSITION), order).map(visit => visit.id);
+  return sortVisits(
+    planVisits(accounts, { today: TODAY, timeZone: 'Asia/Jakarta' }, POSITION),
+    order,
+  ).map(visit => visit.id);
 }
 
 it.each([
@@ -14,7 +17,9 @@ it.each([
 ])('a promise for %s defers the visit: %s', (promisedDate, isDeferred) => {
   const lastVisit = { promisedDate, visitedAt: '2027-01-10T12:00:00' };
 
-  expect(planVisits([buildAccount({ lastVisit })], TODAY, null)).toMatchObject([{ isDeferred }]);
+  expect(
+    planVisits([buildAccount({ lastVisit })], { today: TODAY, timeZone: 'Asia/Jakarta' }, null),
+  ).toMatchObject([{ isDeferred }]);
 });
 
 it('sorts by distance, then no pin, then already visited today', () => {

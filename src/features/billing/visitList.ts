@@ -1,7 +1,8 @@
 import type { CollectionAccount } from '@/services/api';
 import type { Coordinates } from '@/services/device/location';
 import { getOverdueDays, getTotalBalance, isOutstanding } from '@/shared/billing/invoices';
-import { toLocalDate } from '@/shared/format/dates';
+import { toCompanyDate } from '@/shared/format/companyDate';
+import { compareText } from '@/shared/format/compareText';
 import { getCoordinates, getDistanceM } from '@/shared/format/distance';
 
 export type VisitOrder = 'distance' | 'overdue';
@@ -19,7 +20,7 @@ export interface PlannedVisit extends CollectionAccount {
 
 export function planVisits(
   accounts: CollectionAccount[],
-  today: string,
+  { today, timeZone }: { today: string; timeZone: string | undefined },
   position: Coordinates | null,
 ): PlannedVisit[] {
   return accounts.flatMap(account => {
@@ -34,7 +35,7 @@ export function planVisits(
       overdueDays: Math.max(...invoices.map(invoice => getOverdueDays(invoice, today))),
       distanceM: position && pin && getDistanceM(position, pin),
       isDeferred: (lastVisit?.promisedDate ?? today) > today,
-      wasVisitedToday: lastVisit !== null && toLocalDate(lastVisit.visitedAt) === today,
+      wasVisitedToday: lastVisit !== null && toCompanyDate(lastVisit.visitedAt, timeZone) === today,
     };
   });
 }
@@ -50,7 +51,7 @@ export function sortVisits(visits: PlannedVisit[], order: VisitOrder): PlannedVi
       Number(first.wasVisitedToday) - Number(second.wasVisitedToday) ||
       (order === 'distance' ? compareDistances(first, second) : 0) ||
       second.overdueDays - first.overdueDays ||
-      first.name.localeCompare(second.name),
+      compareText(first.name, second.name),
   );
 }
 
@@ -60,5 +61,5 @@ export function countVisitsByArea(visits: PlannedVisit[]): [area: string, count:
   for (const { area } of visits) {
     if (area !== '') counts.set(area, (counts.get(area) ?? 0) + 1);
   }
-  return [...counts].sort(([first], [second]) => first.localeCompare(second));
+  return [...counts].sort(([first], [second]) => compareText(first, second));
 }

@@ -1,4 +1,5 @@
 import type { CompactInvoice } from '@/services/api';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { Column } from '@/shared/ui/Layout';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -14,14 +15,18 @@ interface InvoiceRowProps {
 
 /** One invoice of a known subscriber, for a `ListGroup`. */
 export function InvoiceRow({ invoice, onPress }: InvoiceRowProps) {
+  const today = useCompanyDate();
   const hasPendingPayment = useHasPendingPayment([invoice.id]);
   return (
     <ListRow
       title={formatInvoiceTitle(invoice)}
-      subtitle={formatInvoiceProgress(invoice)}
+      subtitle={formatInvoiceProgress(invoice, today)}
       trailing={
         <Column gap="xs" align="flex-end">
-          <InvoiceStatusBadge status={invoice.status} isOverdue={getOverdueDays(invoice) > 0} />
+          <InvoiceStatusBadge
+            status={invoice.status}
+            isOverdue={getOverdueDays(invoice, today) > 0}
+          />
           {hasPendingPayment && <PendingBadge />}
         </Column>
       }

@@ -7,6 +7,7 @@ import { DateField, SwitchField } from '@/shared/form/fields';
 import { FormSheet } from '@/shared/form/FormSheet';
 import { optionalRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { ListGroup } from '@/shared/ui/ListRow';
 
@@ -25,6 +26,7 @@ export function IsolationPolicySheet({ subscriberId, policy, onClose }: Isolatio
   const { t } = useTranslation();
   const toast = useToast();
   const [updatePolicy] = useUpdateIsolationPolicyMutation();
+  const today = useCompanyDate();
   const form = useAppForm({
     schema,
     defaultValues: {
@@ -46,8 +48,8 @@ export function IsolationPolicySheet({ subscriberId, policy, onClose }: Isolatio
         name="isolationDeferredUntil"
         label={t('billingAdmin.policy.promise')}
         hint={t('billingAdmin.policy.promiseHint')}
-        minimumDate={moment().startOf('day').toDate()}
-        maximumDate={moment().add(1, 'year').toDate()}
+        minimumDate={moment(today).toDate()}
+        maximumDate={moment(today).add(1, 'year').toDate()}
       />
       <ListGroup>
         <SwitchField

@@ -11,6 +11,7 @@ import {
 import { InvoiceStatusBadge } from '@/shared/billing/InvoiceStatusBadge';
 import { useHasPendingPayment } from '@/shared/billing/useHasPendingPayment';
 import { joinDetails } from '@/shared/format/text';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { Badge } from '@/shared/ui/Badge';
@@ -29,6 +30,7 @@ interface InvoiceCardProps {
 export function InvoiceCard({ invoice, ...cardProps }: InvoiceCardProps) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
+  const today = useCompanyDate();
   const hasPendingPayment = useHasPendingPayment([invoice.id]);
   const isOwed = isOutstanding(invoice);
   return (
@@ -46,8 +48,8 @@ export function InvoiceCard({ invoice, ...cardProps }: InvoiceCardProps) {
           <InvoiceStatusBadge status={invoice.status} />
           {isOwed && (
             <Badge
-              tone={getOverdueDays(invoice) > 0 ? 'danger' : 'neutral'}
-              label={formatDueStatus(invoice)}
+              tone={getOverdueDays(invoice, today) > 0 ? 'danger' : 'neutral'}
+              label={formatDueStatus(invoice, today)}
             />
           )}
           {isOwed && invoice.subscriberStatus !== 'active' && (

@@ -6,6 +6,7 @@ import { getOverdueDays, getTotalBalance, isOutstanding } from '@/shared/billing
 import { formatPeriod } from '@/shared/format/dates';
 import { formatInteger, formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
@@ -23,11 +24,12 @@ function sumBalances(invoices: CompactInvoice[]): AmountTotal {
 /** A collector's totals come from the offline cache, so they include the queued payments. */
 function useTotals() {
   const isAdmin = useCurrentUser().role === 'admin';
+  const today = useCompanyDate();
   const summary = useGetInvoiceSummaryQuery(undefined, { skip: !isAdmin }).data;
   const invoices = useCachedAccounts().data?.flatMap(account => account.invoices);
   const cachedTotals = invoices && {
     outstanding: sumBalances(invoices.filter(isOutstanding)),
-    overdue: sumBalances(invoices.filter(invoice => getOverdueDays(invoice) > 0)),
+    overdue: sumBalances(invoices.filter(invoice => getOverdueDays(invoice, today) > 0)),
   };
   return {
     totals: summary ?? cachedTotals,
@@ -50,7 +52,7 @@ export function InvoiceListHeader({ state }: { state: InvoiceFilters }) {
       onPress={() => navigation.navigate('Reminders', { filters })}
     />
   );
-  if (!totals || state.isNarrowed || filters.collectorId) return reminderButton;
+  if (!totals || state.isNarrowed || filters.collectorId || filters.age) return reminderButton;
 
   return (
     <>

@@ -9,6 +9,7 @@ import {
 import { InvoiceStatusBadge } from '@/shared/billing/InvoiceStatusBadge';
 import { useHasPendingPayment } from '@/shared/billing/useHasPendingPayment';
 import { formatDate, formatDateTime } from '@/shared/format/dates';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { Card } from '@/shared/ui/Card';
 import { Column, Divider } from '@/shared/ui/Layout';
@@ -22,8 +23,9 @@ import type { InvoiceOverview } from '../hooks/useInvoiceDetail';
 export function InvoiceSummaryCard({ overview }: { overview: InvoiceOverview }) {
   const { t } = useTranslation();
   const { invoice, detail } = overview;
+  const today = useCompanyDate();
   const hasPendingPayment = useHasPendingPayment([invoice.id]);
-  const isOverdue = getOverdueDays(invoice) > 0;
+  const isOverdue = getOverdueDays(invoice, today) > 0;
 
   const facts = [{ label: t('billing.invoice.dueDate'), value: formatDate(invoice.dueDate) }];
   if (detail) {
@@ -42,7 +44,7 @@ export function InvoiceSummaryCard({ overview }: { overview: InvoiceOverview }) 
         subtitle={
           isOutstanding(invoice) && (
             <Text variant="caption" tone={isOverdue ? 'danger' : undefined}>
-              {formatDueStatus(invoice)}
+              {formatDueStatus(invoice, today)}
             </Text>
           )
         }

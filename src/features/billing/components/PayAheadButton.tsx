@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type CompactInvoice, useCreateAdvanceInvoiceMutation } from '@/services/api';
 import { addMonths, toPeriod } from '@/shared/format/dates';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { ConfirmDialog } from '@/shared/overlay/ConfirmDialog';
 import { Button } from '@/shared/ui/Button';
 import { MonthPicker } from '@/shared/ui/MonthPicker';
@@ -18,18 +19,19 @@ interface PayAheadProps {
 }
 
 /** The month after the current one, or after the latest that is already in `invoices`. */
-function getNextPeriod(invoices: CompactInvoice[]): string {
+function getNextPeriod(invoices: CompactInvoice[], today: string): string {
   const latestPeriod = invoices
     .filter(invoice => invoice.kind === 'monthly')
-    .reduce((latest, { period }) => (period > latest ? period : latest), toPeriod());
+    .reduce((latest, { period }) => (period > latest ? period : latest), toPeriod(today));
   return addMonths(latestPeriod, 1);
 }
 
 function PayAheadDialog({ account, onAdded, onClose }: PayAheadProps & { onClose: () => void }) {
   const { t } = useTranslation();
   const [createAdvanceInvoice] = useCreateAdvanceInvoiceMutation();
+  const today = useCompanyDate();
   const [keyPrefix] = useState(() => nanoid());
-  const [period, setPeriod] = useState(() => getNextPeriod(account.invoices));
+  const [period, setPeriod] = useState(() => getNextPeriod(account.invoices, today));
   const { id: subscriberId, name } = account.subscriber;
 
   async function addInvoice() {
@@ -52,7 +54,7 @@ function PayAheadDialog({ account, onAdded, onClose }: PayAheadProps & { onClose
       <MonthPicker
         value={period}
         onChange={setPeriod}
-        maxPeriod={addMonths(toPeriod(), MAX_MONTHS_AHEAD)}
+        maxPeriod={addMonths(toPeriod(today), MAX_MONTHS_AHEAD)}
       />
     </ConfirmDialog>
   );

@@ -11,6 +11,7 @@ import {
 import { InvoiceStatusBadge } from '@/shared/billing/InvoiceStatusBadge';
 import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Avatar } from '@/shared/ui/IconSquare';
@@ -33,6 +34,7 @@ interface PayableInvoicesProps {
 export function PayableInvoices({ subscriber, state }: PayableInvoicesProps) {
   const { t } = useTranslation();
   const { invoices, selectedInvoices, selectInvoices } = state;
+  const today = useCompanyDate();
   const heading = { leading: <Avatar name={subscriber.name} />, title: subscriber.name };
   const [firstInvoice] = selectedInvoices;
 
@@ -45,7 +47,7 @@ export function PayableInvoices({ subscriber, state }: PayableInvoicesProps) {
           trailing={
             <InvoiceStatusBadge
               status={firstInvoice.status}
-              isOverdue={getOverdueDays(firstInvoice) > 0}
+              isOverdue={getOverdueDays(firstInvoice, today) > 0}
             />
           }
         />
@@ -92,7 +94,7 @@ export function PayableInvoices({ subscriber, state }: PayableInvoicesProps) {
             <Summary
               leading={<CheckboxIcon isChecked={isChecked} />}
               title={formatInvoiceTitle(invoice)}
-              subtitle={formatDueStatus(invoice)}
+              subtitle={formatDueStatus(invoice, today)}
               trailing={<Text variant="strong">{formatRupiah(getBalance(invoice))}</Text>}
             />
           </Touchable>

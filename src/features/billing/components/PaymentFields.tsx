@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { DateField, MoneyField, SegmentedField, SelectField } from '@/shared/form/fields';
 import { formatRupiah } from '@/shared/format/money';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { CollectorPicker } from '@/shared/pickers/StaffPicker';
 import { Button } from '@/shared/ui/Button';
 import { spacing } from '@/theme';
@@ -19,6 +20,7 @@ const MAX_TRANSFER_AGE_DAYS = 366;
 export function PaymentFields({ state }: { state: PaymentFormState }) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
+  const today = useCompanyDate();
   const { form, balance, selectedInvoices } = state;
   const { control } = form;
   const [amount, method, photoUri] = useWatch({
@@ -72,8 +74,8 @@ export function PaymentFields({ state }: { state: PaymentFormState }) {
           name="transfer.date"
           label={t('billing.form.transferDate')}
           placeholder={t('billing.form.today')}
-          minimumDate={moment().subtract(MAX_TRANSFER_AGE_DAYS, 'days').toDate()}
-          maximumDate={new Date()}
+          minimumDate={moment(today).subtract(MAX_TRANSFER_AGE_DAYS, 'days').toDate()}
+          maximumDate={moment(today).endOf('day').toDate()}
         />
       )}
       {isAdmin && (

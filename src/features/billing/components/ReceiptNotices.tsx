@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RestoreStatus } from '@/services/api';
+import { formatInvoiceTitle } from '@/shared/billing/invoices';
 import { formatDateTime } from '@/shared/format/dates';
 import { getErrorMessage } from '@/shared/format/errors';
 import { formatRupiah } from '@/shared/format/money';
@@ -39,13 +40,14 @@ export function ReceiptNotices({ entries }: { entries: ReceiptEntries }) {
       )}
       {entries
         .filter(entry => entry.queueStatus === 'unapplied')
-        .map(({ id, amount, refusal }) => (
+        .map(({ id, amount, invoiceKind: kind, period, refusal }) => (
           <Banner
             key={id}
             tone="danger"
             icon="cash-clock"
             message={t('billing.receipt.unapplied', {
               amount: formatRupiah(amount),
+              invoice: formatInvoiceTitle({ kind, period }),
               reason: getErrorMessage(refusal),
             })}
           />

@@ -5,6 +5,7 @@ import { InvoiceStatusBadge } from '@/shared/billing/InvoiceStatusBadge';
 import { useHasPendingPayment } from '@/shared/billing/useHasPendingPayment';
 import { formatDistance } from '@/shared/format/distance';
 import { joinDetails } from '@/shared/format/text';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { Badge } from '@/shared/ui/Badge';
@@ -21,10 +22,11 @@ interface VisitCardProps {
 export function VisitCard({ visit, onPress }: VisitCardProps) {
   const { t } = useTranslation();
   const { invoices, overdueDays, distanceM, lastVisit } = visit;
+  const today = useCompanyDate();
   const hasPendingPayment = useHasPendingPayment(invoices.map(invoice => invoice.id));
   const dueLabel =
     invoices.length === 1 && invoices[0]
-      ? formatDueStatus(invoices[0])
+      ? formatDueStatus(invoices[0], today)
       : joinDetails(
           t('billing.invoiceCount', { count: invoices.length }),
           overdueDays > 0 && t('billing.today.dayCount', { count: overdueDays }),

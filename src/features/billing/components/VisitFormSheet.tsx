@@ -11,6 +11,7 @@ import { FormSheet } from '@/shared/form/FormSheet';
 import { textRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
 import { toLocalDate } from '@/shared/format/dates';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { Chips } from '@/shared/ui/Chips';
 
@@ -23,8 +24,8 @@ const schema = z.object({
   note: textRule(fieldLimits.VisitCreate.note),
 });
 
-function getFutureDate(dayCount: number): string {
-  return toLocalDate(moment().add(dayCount, 'days'));
+function addDays(date: string, dayCount: number): string {
+  return toLocalDate(moment(date).add(dayCount, 'days'));
 }
 
 interface VisitFormSheetProps {
@@ -36,9 +37,10 @@ export function VisitFormSheet({ subscriber, onClose }: VisitFormSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
+  const today = useCompanyDate();
   const form = useAppForm({
     schema,
-    defaultValues: { outcome: 'not_home', promisedDate: getFutureDate(1), note: '' },
+    defaultValues: { outcome: 'not_home', promisedDate: addDays(today, 1), note: '' },
     async onSubmit(values) {
       const payload = {
         ...values,
@@ -69,13 +71,13 @@ export function VisitFormSheet({ subscriber, onClose }: VisitFormSheetProps) {
             name="promisedDate"
             label={t('billing.visit.promisedDate')}
             hint={t('billing.visit.promisedHint')}
-            minimumDate={new Date()}
+            minimumDate={moment(today).toDate()}
           />
           <Chips
             wrap
             accessibilityLabel={t('billing.visit.promisedDate')}
             options={SUGGESTED_DAY_COUNTS.map(count => ({
-              value: getFutureDate(count),
+              value: addDays(today, count),
               label:
                 count === 1 ? t('billing.visit.tomorrow') : t('billing.visit.inDays', { count }),
             }))}

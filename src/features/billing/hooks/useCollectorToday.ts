@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { advanceSummary } from '@/services/offline/sources/billingUpdates';
 import { useOfflineData } from '@/services/offline/useOfflineData';
-import { toLocalDate } from '@/shared/format/dates';
+import { toCompanyDate } from '@/shared/format/companyDate';
+import { useCompanyTimeZone } from '@/shared/hooks/useCompanyDate';
 import { useNow } from '@/shared/hooks/useNow';
 import { useCurrentPosition } from '@/shared/location/useCurrentPosition';
 
@@ -16,14 +17,15 @@ export function useCollectorToday() {
   const accounts = useOfflineData('collectionAccounts');
   const summary = useOfflineData('collectionSummary');
   const position = useCurrentPosition();
-  const today = toLocalDate(useNow(DATE_CHECK_INTERVAL_MS));
+  const timeZone = useCompanyTimeZone();
+  const today = toCompanyDate(useNow(DATE_CHECK_INTERVAL_MS), timeZone);
   const [preferredOrder, setOrder] = useState<VisitOrder>('distance');
   const [selectedFilter, setFilter] = useState<VisitFilter>('all');
   const order = position ? preferredOrder : 'overdue';
 
   const visits = useMemo(
-    () => sortVisits(planVisits(accounts.data ?? [], today, position), order),
-    [accounts.data, today, position, order],
+    () => sortVisits(planVisits(accounts.data ?? [], { today, timeZone }, position), order),
+    [accounts.data, today, timeZone, position, order],
   );
   const dueVisits = visits.filter(visit => !visit.isDeferred);
   const deferredVisits = visits.filter(visit => visit.isDeferred);

@@ -5,6 +5,7 @@ import { selectIsOnline } from '@/services/store/deviceStatusSlice';
 import { useAppSelector } from '@/services/store/hooks';
 import { useActionsSince } from '@/services/sync';
 import { applyInvoiceActions } from '@/shared/billing/applyInvoiceActions';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 
 import { useLocalInvoices } from './useLocalInvoices';
 import { type InvoiceItem, isOutstandingFilter, matchesFilters } from '../localInvoices';
@@ -19,6 +20,7 @@ export function useInvoiceList(filters: ListInvoicesApiArg): InvoiceListQuery {
   const isCollector = useCurrentUser().role === 'collector';
   const isOnline = useAppSelector(selectIsOnline);
   const { accounts, invoices } = useLocalInvoices();
+  const today = useCompanyDate();
   const isCached = isCollector && isOutstandingFilter(filters);
   const server = usePagedQuery('listInvoices', filters, { skip: isCached });
   const actions = useActionsSince(server.fulfilledTimeStamp);
@@ -26,7 +28,7 @@ export function useInvoiceList(filters: ListInvoicesApiArg): InvoiceListQuery {
 
   if (isCached || (invoices && isServerUnavailable)) {
     return {
-      items: invoices?.filter(invoice => matchesFilters(invoice, filters)),
+      items: invoices?.filter(invoice => matchesFilters(invoice, filters, today)),
       error: accounts.error,
       fulfilledTimeStamp: accounts.fulfilledTimeStamp,
       refetch: isCached ? accounts.refetch : server.refetch,

@@ -1,16 +1,17 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { CompactInvoice } from '@/services/api';
 import { useAppDispatch } from '@/services/store/hooks';
 import { enqueueActions, type NewAction, submitAction } from '@/services/sync';
 import { getTotalBalance, isOutstanding, sortOldestFirst } from '@/shared/billing/invoices';
-import { moneyRule, optionalSelectionRule } from '@/shared/form/rules';
+import { moneyRule, optionalSelectionRule, type Selection } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 
 import type { BillingAccount } from './useBillingAccount';
-import { createPaymentActions } from '../paymentActions';
+import { createPaymentActions, type PaymentInput } from '../paymentActions';
 
 function createSchema(balance: number) {
   return z.object({
@@ -61,7 +62,11 @@ export function usePaymentForm(account: BillingAccount, invoiceId: string | unde
         photoUri: transfer.photoUri || undefined,
         transferDate: transfer.date || null,
       };
-      const input = { ...values, ...(values.method === 'transfer' && transferFields) };
+      const input: PaymentInput = {
+        ...values,
+        collectorName: collector?.name,
+        ...(values.method === 'transfer' && transferFields),
+      };
       setSubmittedInvoices(invoices);
       try {
         const actions = createPaymentActions(account.subscriber, selectedInvoices, input);
@@ -73,6 +78,8 @@ export function usePaymentForm(account: BillingAccount, invoiceId: string | unde
       }
     },
   });
+
+  const collector: Selection | null = useWatch({ control: form.control, name: 'collectorId' });
 
   function fillBalance() {
     form.setValue('amount', String(balance), { shouldValidate: balance > 0 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { InvoiceGenerationPreview } from '@/services/api';
 import { formatPeriod, toPeriod } from '@/shared/format/dates';
 import { formatInteger } from '@/shared/format/money';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
@@ -19,6 +20,7 @@ const COUNT_ROWS = [
 ] as const;
 
 export function GenerationPreview({ preview }: { preview: InvoiceGenerationPreview }) {
+  const today = useCompanyDate();
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const month = formatPeriod(preview.period);
@@ -49,7 +51,7 @@ export function GenerationPreview({ preview }: { preview: InvoiceGenerationPrevi
 
   return (
     <>
-      {preview.period < toPeriod() && (
+      {preview.period < toPeriod(today) && (
         <Banner tone="warning" message={t('billingAdmin.generate.pastMonth')} />
       )}
       <TotalCard

@@ -8,6 +8,7 @@ import { Column, Divider } from '@/shared/ui/Layout';
 import { Summary } from '@/shared/ui/ListRow';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Section } from '@/shared/ui/Section';
+import { Touchable } from '@/shared/ui/Touchable';
 import type { Tone } from '@/theme';
 
 import { Figure } from './Figure';
@@ -31,23 +32,32 @@ export function ReportArrears({ buckets }: { buckets: ArrearsBucket[] }) {
     onPress: () => navigation.navigate('InvoiceList', { title, filters: { overdue: true } }),
   };
 
+  function openInvoices(age: ArrearsAge) {
+    navigation.navigate('InvoiceList', {
+      title: t(`billingAdmin.report.ages.${age}`),
+      filters: { status: 'outstanding', age },
+    });
+  }
+
   return (
     <Section title={t('billingAdmin.report.arrears')} action={action}>
       <Card>
         {buckets.map(({ age, invoiceCount, total }) => (
-          <Column key={age} gap="xs">
-            <Summary
-              title={t(`billingAdmin.report.ages.${age}`)}
-              subtitle={t('billing.invoiceCount', { count: invoiceCount })}
-              trailing={<Figure value={formatRupiah(total)} />}
-            />
-            <ProgressBar
-              height={6}
-              tone={AGE_TONES[age]}
-              fraction={grandTotal === 0 ? 0 : total / grandTotal}
-              label={t(`billingAdmin.report.ages.${age}`)}
-            />
-          </Column>
+          <Touchable key={age} disabled={invoiceCount === 0} onPress={() => openInvoices(age)}>
+            <Column gap="xs">
+              <Summary
+                title={t(`billingAdmin.report.ages.${age}`)}
+                subtitle={t('billing.invoiceCount', { count: invoiceCount })}
+                trailing={<Figure isLink={invoiceCount > 0} value={formatRupiah(total)} />}
+              />
+              <ProgressBar
+                height={6}
+                tone={AGE_TONES[age]}
+                fraction={grandTotal === 0 ? 0 : total / grandTotal}
+                label={t(`billingAdmin.report.ages.${age}`)}
+              />
+            </Column>
+          </Touchable>
         ))}
         <Divider />
         <Summary

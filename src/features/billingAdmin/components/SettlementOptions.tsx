@@ -9,6 +9,7 @@ import {
 } from '@/services/api';
 import { formatDueStatus, formatInvoiceTitle } from '@/shared/billing/invoices';
 import { formatRupiah } from '@/shared/format/money';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { ListGroup, ListRow } from '@/shared/ui/ListRow';
 import { Section } from '@/shared/ui/Section';
@@ -21,6 +22,7 @@ import { RefundSheet } from './RefundSheet';
 /** The ways to settle an open unapplied payment, with their sheets. */
 export function SettlementOptions({ payment }: { payment: UnappliedPaymentDetail }) {
   const { t } = useTranslation();
+  const today = useCompanyDate();
   const confirm = useConfirm();
   const [createAdvanceInvoice] = useCreateAdvanceInvoiceMutation();
   const [selectedInvoice, setSelectedInvoice] = useState<InvoiceResponse>();
@@ -47,7 +49,7 @@ export function SettlementOptions({ payment }: { payment: UnappliedPaymentDetail
             key={invoice.id}
             icon="receipt-text-outline"
             title={formatInvoiceTitle(invoice)}
-            subtitle={formatDueStatus(invoice)}
+            subtitle={formatDueStatus(invoice, today)}
             trailing={<Figure isLink value={formatRupiah(invoice.balance)} />}
             onPress={() => setSelectedInvoice(invoice)}
           />

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { fieldLimits, useCreateInvoiceMutation } from '@/services/api';
 import { textRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
-import { toLocalDate, toPeriod } from '@/shared/format/dates';
+import { toPeriod } from '@/shared/format/dates';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
@@ -26,13 +27,14 @@ export function useInvoiceForm(subscriberId: string) {
   const toast = useToast();
   const [createInvoice] = useCreateInvoiceMutation();
 
+  const today = useCompanyDate();
   return useAppForm({
     schema,
     defaultValues: {
       kind: 'installation',
       amount: '',
-      period: toPeriod(),
-      dueDate: toLocalDate(),
+      period: toPeriod(today),
+      dueDate: today,
       note: '',
     },
     async onSubmit(values, { idempotencyKey }) {

@@ -10,12 +10,14 @@ import {
 } from '@/services/api';
 import { formatPeriod, toPeriod } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 
 export function useInvoiceGeneration() {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const [period, setPeriod] = useState(() => toPeriod());
+  const today = useCompanyDate();
+  const [period, setPeriod] = useState(() => toPeriod(today));
   const [result, setResult] = useState<InvoiceGenerationResult>();
   const query = usePreviewInvoiceGenerationQuery({ period }, { refetchOnMountOrArgChange: true });
   const [generateInvoices] = useGenerateInvoicesMutation();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type BillingReport, useGetBillingReportQuery } from '@/services/api';
 import { toPeriod } from '@/shared/format/dates';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useSpreadsheetExport } from '@/shared/hooks/useSpreadsheetExport';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Button } from '@/shared/ui/Button';
@@ -27,7 +28,8 @@ function hasFigures({ months, arrears, collectors, ...report }: BillingReport): 
 
 export function BillingReportScreen({ navigation }: StackScreenProps<'BillingReport'>) {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(() => toPeriod());
+  const today = useCompanyDate();
+  const [month, setMonth] = useState(() => toPeriod(today));
   const query = useGetBillingReportQuery({ month });
   const spreadsheetExport = useSpreadsheetExport();
 
@@ -49,7 +51,7 @@ export function BillingReportScreen({ navigation }: StackScreenProps<'BillingRep
           onPress={exportReport}
         />
       }
-      toolbar={<MonthPicker value={month} onChange={setMonth} />}
+      toolbar={<MonthPicker value={month} maxPeriod={toPeriod(today)} onChange={setMonth} />}
     >
       <QueryContent query={query}>
         {report =>

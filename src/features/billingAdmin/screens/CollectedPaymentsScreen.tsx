@@ -5,6 +5,7 @@ import { type GetPaymentSummaryApiArg, useGetPaymentSummaryQuery } from '@/servi
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { PaymentRow } from '@/shared/billing/PaymentRow';
 import { toPeriod } from '@/shared/format/dates';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -17,9 +18,13 @@ import { TotalCard } from '../components/TotalCard';
 
 export function CollectedPaymentsScreen({ route }: StackScreenProps<'CollectedPayments'>) {
   const { title, filters } = route.params;
-  const [month, setMonth] = useState(() => filters.month ?? toPeriod());
+  const today = useCompanyDate();
+  const [month, setMonth] = useState(() => filters.month ?? toPeriod(today));
   return (
-    <Screen title={title} toolbar={<MonthPicker value={month} onChange={setMonth} />}>
+    <Screen
+      title={title}
+      toolbar={<MonthPicker value={month} maxPeriod={toPeriod(today)} onChange={setMonth} />}
+    >
       {/* The key drops the previous month's rows while the next ones load. */}
       <CollectedPaymentList key={month} filters={{ ...filters, month }} />
     </Screen>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { addMonths, formatPeriod, toPeriod } from '@/shared/format/dates';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -15,6 +16,7 @@ import { useInvoiceGeneration } from '../hooks/useInvoiceGeneration';
 import { MAX_MONTHS_AHEAD } from '../limits';
 
 export function GenerateInvoicesScreen({ navigation }: StackScreenProps<'GenerateInvoices'>) {
+  const today = useCompanyDate();
   const { t } = useTranslation();
   const { period, selectPeriod, query, result, confirmGeneration } = useInvoiceGeneration();
   const preview = query.currentData;
@@ -48,7 +50,7 @@ export function GenerateInvoicesScreen({ navigation }: StackScreenProps<'Generat
         <MonthPicker
           value={period}
           onChange={selectPeriod}
-          maxPeriod={addMonths(toPeriod(), MAX_MONTHS_AHEAD)}
+          maxPeriod={addMonths(toPeriod(today), MAX_MONTHS_AHEAD)}
         />
       }
       footer={renderFooter()}

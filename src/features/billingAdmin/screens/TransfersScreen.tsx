@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetPaymentSummaryQuery } from '@/services/api';
-import { toLocalDate } from '@/shared/format/dates';
+import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { DayPicker } from '@/shared/ui/DayPicker';
 import { Screen } from '@/shared/ui/Screen';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
@@ -11,8 +11,9 @@ import { TransferList, type TransferView } from '../components/TransferList';
 
 export function TransfersScreen() {
   const { t } = useTranslation();
+  const today = useCompanyDate();
   const [view, setView] = useState<TransferView>('day');
-  const [date, setDate] = useState(() => toLocalDate());
+  const [date, setDate] = useState(today);
   const unverifiedCount = useGetPaymentSummaryQuery({ unverified: true }).data?.unverified.count;
 
   const toolbar = (
@@ -28,7 +29,7 @@ export function TransfersScreen() {
         value={view}
         onChange={setView}
       />
-      {view === 'day' && <DayPicker value={date} onChange={setDate} />}
+      {view === 'day' && <DayPicker value={date} maxDate={today} onChange={setDate} />}
     </>
   );
 

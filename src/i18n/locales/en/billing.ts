@@ -142,7 +142,7 @@ export const billing = {
     thanks: 'Thank you',
     pending: 'Saved on this phone. The receipt gets its number once it is sent.',
     unapplied:
-      '{{amount}} could not go on its invoice. {{reason}} The money still counts as received, and the office will apply or refund it.',
+      '{{amount}} could not go on its invoice ({{invoice}}). {{reason}} The money still counts as received, and the office will apply or refund it.',
     rejected: 'The office does not know about this payment yet.',
     restore: {
       pending: 'The connection will be restored as soon as the router answers.',

@@ -6,7 +6,7 @@ import type {
   CompactInvoice,
 } from '@/services/api';
 import type { AppliedAction } from '@/services/sync/types';
-import { toLocalDate } from '@/shared/format/dates';
+import { toCompanyDate } from '@/shared/format/companyDate';
 
 import { advanceSummary, applyReminder, raisePaidTotal, toVisit } from './billingUpdates';
 import type { GetResource, OfflineSource } from '../sourceDefinition';
@@ -59,7 +59,7 @@ const collectionSummary: OfflineSource<CollectionSummary> = {
   applyAction(previousSummary, action) {
     if (action.kind !== 'payment' && action.kind !== 'unappliedPayment') return previousSummary;
     const { amount, method } = action.payload;
-    const date = toLocalDate(action.createdAt);
+    const date = toCompanyDate(action.createdAt, previousSummary.timeZone);
     const summary = advanceSummary(previousSummary, date);
     const isEarlierDay = date < summary.date;
     return {

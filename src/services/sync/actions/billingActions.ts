@@ -24,6 +24,8 @@ interface SubscriberReference {
 
 interface PaymentPayload
   extends SubscriberReference, Omit<PaymentCreate, 'capturedAt' | 'proofUrl'> {
+  /** The name of `collectorId`, for the provisional receipt. */
+  collectorName?: string;
   /** The state before this payment, from which its receipt and its invoice open offline. */
   snapshot: { subscriber: BilledSubscriber; invoice: CompactInvoice };
 }
@@ -89,6 +91,8 @@ export const billingActions: ActionDefinitions<BillingActionTypes> = {
           paymentKey,
           refusalCode,
           payerName: payload.subscriberName,
+          transferDate: payload.transferDate,
+          collectorId: payload.collectorId,
           proofUrl: await client.uploadOptionalPhoto(),
         },
         isAcknowledgement: response => Boolean(response.unappliedPayment ?? response.receipt),
