@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,17 +35,22 @@ function useStatusLine(): string {
   );
 }
 
+/**
+ * Returns to Today, which offers Check out after the shift. It must not subscribe while Today is
+ * focused: the first subscriber consumes the press that launched the app, such as a ticket's.
+ */
 function useReminderPresses(): void {
   const { notifications } = useDevice();
   const navigation = useAppNavigation();
-  useEffect(
-    () =>
-      notifications.onPress(data => {
-        if (data.reminderId !== CHECK_OUT_REMINDER_ID) return;
-        navigation.navigate('Tabs', { screen: 'Attendance' }, { pop: true });
-      }),
-    [navigation, notifications],
-  );
+  const isFocused = useIsFocused();
+  const screen = useCurrentUser().role === 'collector' ? 'CollectorToday' : 'TechnicianToday';
+  useEffect(() => {
+    if (isFocused) return;
+    return notifications.onPress(data => {
+      if (data.reminderId !== CHECK_OUT_REMINDER_ID) return;
+      navigation.navigate('Tabs', { screen }, { pop: true });
+    });
+  }, [isFocused, navigation, notifications, screen]);
 }
 
 /** The top of an employee's Today screen: who they are, and whether they are being tracked. */
