@@ -18,10 +18,12 @@ type Segment = 'today' | 'month' | 'review';
 
 export function AttendanceBoardScreen({ navigation, route }: StackScreenProps<'AttendanceBoard'>) {
   const { t } = useTranslation();
-  const [segment, setSegment] = useState<Segment>('today');
-  const [month, setMonth] = useState(toPeriod);
+  const [segment, setSegment] = useState<Segment>(route.params?.segment ?? 'today');
+  const [selectedMonth, setMonth] = useState<string>();
   const model = useAttendanceBoard(route.params?.filter);
   const board = model.query.data;
+  const currentMonth = toPeriod(board?.date);
+  const month = selectedMonth ?? currentMonth;
   const reviewLabel = [t('attendance.board.review'), board?.needsReviewCount];
 
   const toolbar = (
@@ -46,7 +48,9 @@ export function AttendanceBoardScreen({ navigation, route }: StackScreenProps<'A
           }))}
         />
       )}
-      {segment === 'month' && <MonthPicker value={month} onChange={setMonth} />}
+      {segment === 'month' && (
+        <MonthPicker value={month} maxPeriod={currentMonth} onChange={setMonth} />
+      )}
     </>
   );
 

@@ -79,7 +79,9 @@ export function StaffAttendanceScreen({ navigation, route }: StackScreenProps<'S
   return (
     <Screen
       title={t('attendance.title')}
-      toolbar={<MonthPicker value={month} onChange={setMonth} />}
+      toolbar={
+        <MonthPicker value={month} maxPeriod={toPeriod(query.data?.today)} onChange={setMonth} />
+      }
       actions={
         name && (
           <IconButton

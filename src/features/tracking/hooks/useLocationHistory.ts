@@ -1,5 +1,4 @@
 import { api, type LocationHistory } from '@/services/api';
-import { toLocalDate } from '@/shared/format/dates';
 import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 
 const POLLING_INTERVAL_MS = 60_000;
@@ -17,7 +16,10 @@ const historyApi = api.injectEndpoints({
 });
 
 export function useLocationHistory(userId: string, date: string) {
-  const shouldPoll = useIsScreenActive() && date >= toLocalDate();
+  const { currentData } = historyApi.endpoints.pollLocationHistory.useQueryState({ userId, date });
+  // The phone's date cannot decide this: a record stays open past midnight, in the company's time zone.
+  const isRecordOpen = Boolean(currentData?.checkInAt && !currentData.checkOutAt);
+  const shouldPoll = useIsScreenActive() && isRecordOpen;
   return historyApi.usePollLocationHistoryQuery(
     { userId, date },
     { refetchOnMountOrArgChange: true, pollingInterval: shouldPoll ? POLLING_INTERVAL_MS : 0 },
