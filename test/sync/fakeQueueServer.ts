@@ -1,6 +1,7 @@
 /** The server's rules that the queue depends on: sessions, idempotency keys and refusals. */
 import type { NotificationResponse } from '@/services/api';
 
+import { buildToday } from '../attendance/buildAttendance';
 import { createErrorResponse, createJsonResponse } from '../fakeApi';
 
 export const FAULTS = [
@@ -68,7 +69,7 @@ export function createFakeQueueServer() {
       case '/settings':
         return respond({ companyName: 'Sambung Net' });
       case '/attendance/today':
-        return respond({ record: null });
+        return respond(buildToday());
       case '/tickets/active':
         return respond({ items: tickets.filter(ticket => ticket.status !== 'cancelled') });
       case '/collection/accounts':

@@ -8,7 +8,8 @@ from sambung.attendance.records import get_visible_user
 from sambung.attendance.schedule_endpoints import day_off_router, schedule_router
 from sambung.attendance.schemas import (
     AttendanceBoard,
-    AttendanceCapture,
+    AttendanceCheckIn,
+    AttendanceCheckOut,
     AttendanceCorrectionCreate,
     AttendanceDay,
     AttendanceDayQuery,
@@ -34,7 +35,7 @@ record_router = APIRouter(prefix="/attendance", tags=["attendance"])
 
 @record_router.post("/check-in", status_code=201)
 def check_in(
-    body: AttendanceCapture, actor: FieldStaff, timing: Timing, idempotent: Idempotent
+    body: AttendanceCheckIn, actor: FieldStaff, timing: Timing, idempotent: Idempotent
 ) -> AttendanceRecordResponse:
     def write_check_in(session: Session) -> AttendanceRecordResponse:
         record = service.check_in(session, actor=actor, capture=body, timing=timing)
@@ -45,7 +46,7 @@ def check_in(
 
 @record_router.post("/check-out")
 def check_out(
-    body: AttendanceCapture, actor: FieldStaff, timing: Timing, idempotent: Idempotent
+    body: AttendanceCheckOut, actor: FieldStaff, timing: Timing, idempotent: Idempotent
 ) -> AttendanceRecordResponse:
     def write_check_out(session: Session) -> AttendanceRecordResponse:
         record = service.check_out(session, actor=actor, capture=body, timing=timing)

@@ -30,7 +30,13 @@ CORRECTION_COLUMNS = (
     *("name", "date", "previous_check_in", "previous_check_out", "check_in", "check_out"),
     *("reason", "corrected_by", "corrected_at"),
 )
-REMARK_FLAGS = ("lateness_excused", "clock_turned_back", "position_mocked", "needs_review")
+REMARK_FLAGS = (
+    "lateness_excused",
+    "clock_turned_back",
+    "position_mocked",
+    "position_missing",
+    "needs_review",
+)
 
 Cells = Sequence[CellValue]
 

@@ -23,10 +23,8 @@ from sambung.schemas import (
 
 
 class AttendanceCapture(QueuedRequest):
-    """The body of a check-in or a check-out."""
+    """The fields that a check-in and a check-out share."""
 
-    lat: Latitude
-    lng: Longitude
     accuracy_m: Annotated[float, Field(ge=0)] | None = None
     mocked: bool = False
     last_contact_at: Annotated[
@@ -36,6 +34,18 @@ class AttendanceCapture(QueuedRequest):
             "phone had received at the capture. Store it with the queued action."
         ),
     ] = None
+
+
+class AttendanceCheckIn(AttendanceCapture):
+    lat: Latitude
+    lng: Longitude
+
+
+class AttendanceCheckOut(AttendanceCapture):
+    """`lat` and `lng` may both be null, so that an employee can always end their tracking."""
+
+    lat: Latitude | None = None
+    lng: Longitude | None = None
 
 
 class AttendanceQuery(PageQuery):
@@ -92,6 +102,7 @@ class AttendanceRecordResponse(ResponseModel):
     automatic_check_out_at: dt.datetime | None
     clock_turned_back: bool
     position_mocked: bool
+    position_missing: bool
     needs_review: bool
     reviewed_at: dt.datetime | None
     corrected_at: dt.datetime | None

@@ -15,10 +15,11 @@ from sambung.attendance.errors import (
     NotCheckedInError,
 )
 from sambung.attendance.live_messages import publish_attendance_change
-from sambung.attendance.schemas import AttendanceCapture
+from sambung.attendance.schemas import AttendanceCapture, AttendanceCheckIn, AttendanceCheckOut
 from sambung.attendance.work_calendar import load_work_day
 from sambung.auth.actor import Actor
 from sambung.capture_time import RequestTime
+from sambung.errors import ValidationFailedError
 from sambung.models.attendance import AttendanceRecord, AttendanceSource
 from sambung.models.user import User
 from sambung.settings.queries import get_company_date
@@ -49,12 +50,18 @@ def resolve_capture_time(
 
 
 def mark_for_review(
-    record: AttendanceRecord, *, clock_turned_back: bool = False, position_mocked: bool = False
+    record: AttendanceRecord,
+    *,
+    clock_turned_back: bool = False,
+    position_mocked: bool = False,
+    position_missing: bool = False,
 ) -> None:
     if clock_turned_back:
         record.clock_turned_back = record.needs_review = True
     if position_mocked:
         record.position_mocked = record.needs_review = True
+    if position_missing:
+        record.position_missing = record.needs_review = True
 
 
 def prepare_check_in_record(session: Session, *, user: User, at: datetime) -> AttendanceRecord:
@@ -75,7 +82,7 @@ def prepare_check_in_record(session: Session, *, user: User, at: datetime) -> At
 
 
 def check_in(
-    session: Session, *, actor: Actor, capture: AttendanceCapture, timing: RequestTime
+    session: Session, *, actor: Actor, capture: AttendanceCheckIn, timing: RequestTime
 ) -> AttendanceRecord:
     time = resolve_capture_time(actor, capture, timing)
     user = session.get_one(User, actor.id)
@@ -126,8 +133,10 @@ def get_check_out_record(session: Session, *, user_id: str, at: datetime) -> Att
 
 
 def check_out(
-    session: Session, *, actor: Actor, capture: AttendanceCapture, timing: RequestTime
+    session: Session, *, actor: Actor, capture: AttendanceCheckOut, timing: RequestTime
 ) -> AttendanceRecord:
+    if (capture.lat is None) != (capture.lng is None):
+        raise ValidationFailedError({"lat" if capture.lat is None else "lng": "required"})
     time = resolve_capture_time(actor, capture, timing)
     record = get_check_out_record(session, user_id=actor.id, at=time.at)
     record.check_out_at = time.at
@@ -137,7 +146,10 @@ def check_out(
     record.check_out_lng = capture.lng
     record.check_out_accuracy_m = capture.accuracy_m
     mark_for_review(
-        record, clock_turned_back=time.clock_turned_back, position_mocked=capture.mocked
+        record,
+        clock_turned_back=time.clock_turned_back,
+        position_mocked=capture.mocked,
+        position_missing=capture.lat is None,
     )
     publish_attendance_change(session)
     return record

@@ -66,6 +66,7 @@ class AttendanceRecord(Entity):
 
     clock_turned_back: Mapped[bool] = mapped_column(default=False)
     position_mocked: Mapped[bool] = mapped_column(default=False)
+    position_missing: Mapped[bool] = mapped_column(default=False)
     needs_review: Mapped[bool] = mapped_column(default=False)
     reviewed_by: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     reviewed_at: Mapped[dt.datetime | None]

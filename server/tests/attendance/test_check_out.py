@@ -12,6 +12,31 @@ def test_check_out_stores_time_and_position(phone):
     assert (record["checkOutAt"], record["checkOutLat"]) == (format_utc("17:02"), -6.95)
 
 
+def test_check_out_without_a_position_closes_the_record(phone):
+    phone.check_in("08:00")
+
+    record = phone.check_out("17:02", lat=None, lng=None, accuracyM=None).json()
+
+    assert (record["checkOutAt"], record["checkOutLat"]) == (format_utc("17:02"), None)
+
+
+def test_check_out_without_a_position_is_marked_for_review(phone):
+    phone.check_in("08:00")
+
+    record = phone.check_out("17:02", lat=None, lng=None, accuracyM=None).json()
+
+    assert (record["positionMissing"], record["needsReview"]) == (True, True)
+
+
+@pytest.mark.parametrize("field_name", ["lat", "lng"])
+def test_check_out_with_one_coordinate_returns_422(phone, field_name):
+    phone.check_in("08:00")
+
+    response = phone.check_out("17:02", **{field_name: None})
+
+    assert (response.status_code, response.json()["fieldErrors"]) == (422, {field_name: "required"})
+
+
 def test_check_out_without_check_in_returns_409(phone):
     assert get_error(phone.check_out("17:00")) == (409, "not_checked_in")
 

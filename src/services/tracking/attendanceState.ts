@@ -96,9 +96,11 @@ function applyCapture(
     const newRecord = createRecord(today, timestamp);
     return record?.checkInAt && record.date >= newRecord.date ? record : newRecord;
   }
-  if (!record?.checkInAt || Date.parse(record.checkInAt) > timestamp + MINUTE_MS) return record;
+  if (!record?.checkInAt) return record;
   if (record.checkOutAt && record.checkOutSource !== 'automatic') return record;
-  return { ...record, checkOutAt: toIsoString(timestamp), checkOutSource: 'offline' };
+  // A queued check-out must stop the tracking even if the phone's clock has moved back.
+  const checkOutAt = toIsoString(Math.max(timestamp, Date.parse(record.checkInAt)));
+  return { ...record, checkOutAt, checkOutSource: 'offline' };
 }
 
 function closeIfOverdue(record: LocalRecord, now: number): LocalRecord {
@@ -129,6 +131,8 @@ export function getAttendanceState(inputs: AttendanceInputs, deviceTime: number)
 }
 
 export function selectAttendanceInputs(state: RootState): AttendanceInputs | undefined {
+  // An employee who was made an administrator still has a snapshot, which is never refreshed.
+  if (state.session.user?.role === 'admin') return undefined;
   const snapshot = selectSnapshot(state, 'attendanceToday');
   return (
     snapshot && {

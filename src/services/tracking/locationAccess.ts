@@ -23,9 +23,25 @@ export function isBlockingProblem(problem: AccessProblem | null): boolean {
   return problem === 'undetermined' || problem === 'denied' || problem === 'serviceOff';
 }
 
-function storeAccess(access: LocationAccess): AppThunk<LocationAccess> {
+/**
+ * After each launch, iOS reports a refused background permission as `undetermined`, but shows no
+ * prompt for it until the foreground permission has been reset.
+ */
+function keepBackgroundRefusal(
+  access: LocationAccess,
+  previous: LocationAccess | null,
+): LocationAccess {
+  const wasAnswered = previous?.foreground === 'granted' && previous.background !== 'undetermined';
+  return wasAnswered && access.foreground === 'granted' && access.background === 'undetermined'
+    ? { ...access, background: 'denied' }
+    : access;
+}
+
+function storeAccess(reportedAccess: LocationAccess): AppThunk<LocationAccess> {
   return (dispatch, getState) => {
-    if (!shallowEqual(access, selectLocationAccess(getState()))) dispatch(accessChanged(access));
+    const previous = selectLocationAccess(getState());
+    const access = keepBackgroundRefusal(reportedAccess, previous);
+    if (!shallowEqual(access, previous)) dispatch(accessChanged(access));
     return access;
   };
 }

@@ -8,7 +8,7 @@ import type { AppThunk, RootState } from '@/services/store/types';
 import { selectPendingCount } from '@/services/sync/selectors';
 import { synchronize } from '@/services/sync/synchronize';
 
-import { getOpenAttendance } from './attendanceState';
+import { type AttendanceState, getOpenAttendance } from './attendanceState';
 import { getAccessProblem } from './locationAccess';
 import { samplePositions } from './sampling';
 import { positionsSampled } from './trackingSlice';
@@ -23,6 +23,11 @@ function getCurrentTicketId(state: RootState): string | null {
     tickets.find(({ status }) => status === 'in_progress') ??
     tickets.find(({ status }) => status === 'on_the_way');
   return ticket?.id ?? null;
+}
+
+/** The first delivery can include a position that the system cached before the check-in. */
+function isAfterCheckIn({ at }: Position, { record, clockOffsetMs }: AttendanceState): boolean {
+  return !record?.checkInAt || Date.parse(at) + clockOffsetMs >= Date.parse(record.checkInAt);
 }
 
 /** Returns whether any of `positions` became a ping. */
@@ -71,8 +76,10 @@ export function createPositionHandler(store: AppStore, uploadPings: () => Promis
   }
 
   return async function handlePositions(positions: Position[]): Promise<void> {
-    if (!getOpenAttendance(store.getState())) return;
-    const hasNewPings = store.dispatch(bufferPositions(positions));
+    const attendance = getOpenAttendance(store.getState());
+    if (!attendance) return;
+    const workPositions = positions.filter(position => isAfterCheckIn(position, attendance));
+    const hasNewPings = store.dispatch(bufferPositions(workPositions));
     if (hasNewPings) await store.dispatch(flushPersistedState());
     await Promise.all([hasNewPings && uploadPings(), synchronizeInBackground()]);
     await store.dispatch(flushPersistedState());

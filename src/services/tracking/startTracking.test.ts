@@ -1,8 +1,10 @@
 import { type Runtime, startRuntime } from '@/app/runtime';
 import { api, type AttendanceRecordResponse } from '@/services/api';
-import { sessionEnded, sessionStarted } from '@/services/session/sessionSlice';
+import { sessionEnded, sessionStarted, userRefreshed } from '@/services/session/sessionSlice';
+import { flushPersistedState } from '@/services/store/persistence';
 
 import { captureAttendance } from './captureAttendance';
+import { refreshLocationAccess, resolveAccessProblem } from './locationAccess';
 import { PING_BATCH_SIZE } from './pingUploader';
 import { MAX_BUFFERED_PING_COUNT, selectBufferedPings } from './trackingSlice';
 import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
@@ -91,6 +93,15 @@ it('stores the last contact and the mock flag with a check-in', async () => {
     mocked: true,
     lastContactAt: expect.stringMatching(/^2027-01-12T09:00:00/),
   });
+});
+
+it('drops a position from before the check-in', async () => {
+  const { device, listBatches } = await startApp();
+  const cachedPosition = { ...DEFAULT_FIX, at: toInstant('07:51') };
+
+  await Promise.all([device.location.emitPositions([cachedPosition]), settle()]);
+
+  expect(listBatches()).toEqual([]);
 });
 
 it('holds pings until their check-in is acknowledged', async () => {
@@ -193,6 +204,34 @@ it('resumes after an offline relaunch, with its buffer', async () => {
   expect(getBufferedPings()).toHaveLength(2);
 });
 
+it('keeps tracking after a start in the background', async () => {
+  const { device } = await startApp();
+  device.lifecycle.setForeground(false);
+  await settle();
+  stopRuntime();
+  const stopTracking = jest.spyOn(device.location, 'stopTracking');
+
+  runtime = await startRuntime(device);
+  await settle();
+
+  expect(stopTracking).not.toHaveBeenCalled();
+});
+
+it('opens the settings for a refused background permission that iOS reports as undetermined', async () => {
+  const { device } = await startApp();
+  device.location.setAccess({ background: 'denied' });
+  await runtime.store.dispatch(refreshLocationAccess());
+  await runtime.store.dispatch(flushPersistedState());
+  stopRuntime();
+  device.location.setAccess({ background: 'undetermined' });
+  runtime = await startRuntime(device);
+  await settle();
+
+  await runtime.store.dispatch(resolveAccessProblem('backgroundDenied'));
+
+  expect(device.links.openedSettings).toEqual(['app']);
+});
+
 it('retries a failed start', async () => {
   const { device } = await startApp({ isCheckedIn: false });
   jest.spyOn(device.location, 'startTracking').mockRejectedValueOnce(new Error('Not allowed'));
@@ -222,6 +261,45 @@ describe('stops', () => {
     device.connectivity.setOnline(false);
 
     await capture('checkOut');
+
+    expect(device.location.getTrackingOptions()).toBeNull();
+  });
+
+  it('at a check-out without a GPS fix', async () => {
+    const { device } = await startApp();
+    device.connectivity.setOnline(false);
+    device.location.setPosition(null);
+
+    await capture('checkOut');
+
+    expect(device.location.getTrackingOptions()).toBeNull();
+  });
+
+  it('at an offline check-out after the clock moved to before the check-in', async () => {
+    const { device } = await startApp();
+    device.connectivity.setOnline(false);
+    jest.setSystemTime(Date.parse(toInstant('07:00')));
+
+    await capture('checkOut');
+
+    expect(device.location.getTrackingOptions()).toBeNull();
+  });
+
+  it('when the employee is made an administrator', async () => {
+    const { device } = await startApp();
+
+    runtime.store.dispatch(userRefreshed({ ...buildUser('technician'), role: 'admin' }));
+
+    expect(device.location.getTrackingOptions()).toBeNull();
+  });
+
+  it('at the automatic check-out, on a background fetch without any position', async () => {
+    const { device } = await startApp();
+    device.lifecycle.setForeground(false);
+    device.connectivity.setOnline(false);
+    jest.setSystemTime(Date.parse(toInstant('21:01')));
+
+    await Promise.all([device.lifecycle.triggerBackgroundFetch(), settle()]);
 
     expect(device.location.getTrackingOptions()).toBeNull();
   });

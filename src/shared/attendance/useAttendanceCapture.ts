@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Position } from '@/services/device/location';
 import { useAppDispatch, useAppSelector } from '@/services/store/hooks';
 import type { AttendanceState } from '@/services/tracking/attendanceState';
-import { captureAttendance } from '@/services/tracking/captureAttendance';
+import { captureAttendance, checkOutWithoutPosition } from '@/services/tracking/captureAttendance';
 import { requestLocationAccess, resolveAccessProblem } from '@/services/tracking/locationAccess';
 import { selectLocationAccess } from '@/services/tracking/trackingSlice';
 import { formatTime } from '@/shared/format/dates';
@@ -30,13 +30,31 @@ export function useAttendanceCapture(attendance: AttendanceState, knownPosition?
     });
   }
 
+  function offerCheckOutWithoutPosition(): void {
+    confirm({
+      icon: 'map-marker-off-outline',
+      tone: 'warning',
+      title: t('attendance.checkOutWithoutPosition.title'),
+      message: t('attendance.checkOutWithoutPosition.message'),
+      confirmLabel: t('attendance.checkOut'),
+      async onConfirm() {
+        await dispatch(checkOutWithoutPosition());
+        toast.showSuccess(t('attendance.recorded.withoutPosition'));
+      },
+    });
+  }
+
   const capture = useAction(async (kind: 'checkIn' | 'checkOut') => {
     const result = await dispatch(captureAttendance(kind, knownPosition));
     if (result === 'recorded') {
       if (kind === 'checkIn' && canAskForBackground) explainBackgroundPermission();
       else toast.showSuccess(t(`attendance.recorded.${kind}`));
+    } else if (result === 'recordedWithoutPosition') {
+      toast.showSuccess(t('attendance.recorded.withoutPosition'));
     } else if (result === 'noPosition') {
       toast.showError(t('attendance.noPosition'));
+    } else if (kind === 'checkOut') {
+      offerCheckOutWithoutPosition();
     } else {
       confirm({
         icon: 'map-marker-off-outline',

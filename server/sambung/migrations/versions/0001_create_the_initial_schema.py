@@ -230,6 +230,7 @@ def upgrade() -> None:
         sa.Column("automatic_check_out_at", sa.DateTime(), nullable=True),
         sa.Column("clock_turned_back", sa.Boolean(), nullable=False),
         sa.Column("position_mocked", sa.Boolean(), nullable=False),
+        sa.Column("position_missing", sa.Boolean(), nullable=False),
         sa.Column("needs_review", sa.Boolean(), nullable=False),
         sa.Column("reviewed_by", sa.Text(), nullable=True),
         sa.Column("reviewed_at", sa.DateTime(), nullable=True),

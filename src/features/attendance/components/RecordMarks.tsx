@@ -13,6 +13,12 @@ export function RecordMarks({ record }: { record: AttendanceRecordResponse | nul
       ['clockTurnedBack', record.needsReview && record.clockTurnedBack, 'danger', 'flag-outline'],
       ['positionMocked', record.needsReview && record.positionMocked, 'danger', 'flag-outline'],
       [
+        'positionMissing',
+        record.needsReview && record.positionMissing,
+        'warning',
+        'map-marker-off-outline',
+      ],
+      [
         'offline',
         [record.checkInSource, record.checkOutSource].includes('offline'),
         'neutral',

@@ -13,6 +13,7 @@ import { Text } from '@/shared/ui/Text';
 const MARKS = [
   { name: 'clockTurnedBack', icon: 'clock-alert-outline' },
   { name: 'positionMocked', icon: 'map-marker-question-outline' },
+  { name: 'positionMissing', icon: 'map-marker-off-outline' },
 ] as const;
 
 interface ReviewCardProps {

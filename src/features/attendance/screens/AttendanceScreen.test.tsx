@@ -62,3 +62,10 @@ it('explains the background permission before asking for it', async () => {
 
   expect((await device.location.getAccess()).background).toBe('granted');
 });
+
+it("shows today's record when the calendar cannot load", async () => {
+  await openAttendance({}, { isCheckedIn: true });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByText('On time')).toBeOnTheScreen();
+});

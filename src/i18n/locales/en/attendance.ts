@@ -9,7 +9,11 @@ export const attendance = {
   onTimeUntil: 'on time until {{time}}',
   closesAt: 'If you forget, your day closes by itself at {{time}}.',
   noPosition: 'Your location was not found. Go outside or near a window, and try again.',
-  recorded: { checkIn: 'You are checked in', checkOut: 'You are checked out' },
+  recorded: {
+    checkIn: 'You are checked in',
+    checkOut: 'You are checked out',
+    withoutPosition: 'You are checked out, without a location',
+  },
   prompt: { checkInTitle: 'Start your working day' },
   reminder: {
     title: 'Your shift has ended',
@@ -18,6 +22,11 @@ export const attendance = {
   earlyCheckOut: {
     title: 'Check out now?',
     message: 'Your shift runs until {{time}}. You cannot check in again today.',
+  },
+  checkOutWithoutPosition: {
+    title: 'Check out without a location?',
+    message:
+      'Sambung cannot use location on this phone now. Your check-out still counts, and your administrator sees that it has no location.',
   },
   leaveTypes: { annual: 'Annual leave', sick: 'Sick leave', other: 'Other leave' },
   dayOffReasons: {
@@ -58,6 +67,7 @@ export const attendance = {
   marks: {
     clockTurnedBack: 'Doubtful time',
     positionMocked: 'Doubtful location',
+    positionMissing: 'No check-out location',
     offline: 'Recorded offline',
     automatic: 'Closed automatically',
     corrected: 'Corrected',
@@ -99,11 +109,16 @@ export const attendance = {
       title: 'Location may be fake',
       message: 'The phone reported a position from a mock location app.',
     },
+    positionMissing: {
+      title: 'Checked out without a location',
+      message: 'The phone found no position, or its location was off.',
+    },
     accept: 'Mark as reviewed',
     saved: 'Marked as reviewed',
     reviewedBy: 'Reviewed by {{name}}, {{time}}',
     emptyTitle: 'Nothing to review',
-    emptyMessage: 'A record appears here if its time or its location looks faked.',
+    emptyMessage:
+      'A record appears here if its time or location looks faked, or its check-out has no location.',
   },
   correction: {
     open: 'Correct this day',

@@ -20,13 +20,13 @@ export const tracking = {
     denied: {
       title: 'Location permission is off',
       message:
-        'Checking in and out records where you are, so it needs your location. Allow it for Sambung in settings.',
+        'Checking in records where you are, so it needs your location. Allow it for Sambung in settings.',
       warning: 'Your location is not shared, because location permission is off.',
       action: 'Open settings',
     },
     serviceOff: {
       title: 'Location is switched off',
-      message: 'Checking in and out records where you are. Switch on location on this phone.',
+      message: 'Checking in records where you are. Switch on location on this phone.',
       warning: 'Your location is not shared, because location is switched off on this phone.',
       action: 'Switch on',
     },

@@ -12,7 +12,11 @@ export const attendance: Translation<typeof english> = {
   onTimeUntil: 'tepat waktu sampai {{time}}',
   closesAt: 'Jika lupa, absensi ditutup otomatis pukul {{time}}.',
   noPosition: 'Lokasi belum ditemukan. Keluar ruangan atau dekati jendela, lalu coba lagi.',
-  recorded: { checkIn: 'Absen masuk tercatat', checkOut: 'Absen pulang tercatat' },
+  recorded: {
+    checkIn: 'Absen masuk tercatat',
+    checkOut: 'Absen pulang tercatat',
+    withoutPosition: 'Absen pulang tercatat, tanpa lokasi',
+  },
   prompt: { checkInTitle: 'Mulai hari kerja Anda' },
   reminder: {
     title: 'Jam kerja sudah selesai',
@@ -21,6 +25,11 @@ export const attendance: Translation<typeof english> = {
   earlyCheckOut: {
     title: 'Absen pulang sekarang?',
     message: 'Jam kerja Anda sampai pukul {{time}}. Anda tidak bisa absen masuk lagi hari ini.',
+  },
+  checkOutWithoutPosition: {
+    title: 'Absen pulang tanpa lokasi?',
+    message:
+      'Sambung sedang tidak bisa memakai lokasi di HP ini. Absen pulang tetap dihitung, dan admin melihat bahwa lokasinya tidak ada.',
   },
   leaveTypes: { annual: 'Cuti tahunan', sick: 'Sakit', other: 'Izin' },
   dayOffReasons: {
@@ -61,6 +70,7 @@ export const attendance: Translation<typeof english> = {
   marks: {
     clockTurnedBack: 'Jam mencurigakan',
     positionMocked: 'Lokasi mencurigakan',
+    positionMissing: 'Pulang tanpa lokasi',
     offline: 'Dicatat offline',
     automatic: 'Ditutup otomatis',
     corrected: 'Dikoreksi',
@@ -102,11 +112,16 @@ export const attendance: Translation<typeof english> = {
       title: 'Lokasi mungkin palsu',
       message: 'HP melaporkan posisi dari aplikasi lokasi palsu.',
     },
+    positionMissing: {
+      title: 'Absen pulang tanpa lokasi',
+      message: 'HP tidak menemukan posisi, atau GPS-nya mati.',
+    },
     accept: 'Tandai sudah dicek',
     saved: 'Ditandai sudah dicek',
     reviewedBy: 'Dicek oleh {{name}}, {{time}}',
     emptyTitle: 'Tidak ada yang perlu dicek',
-    emptyMessage: 'Absensi muncul di sini jika waktu atau lokasinya tampak dipalsukan.',
+    emptyMessage:
+      'Absensi muncul di sini jika waktu atau lokasinya tampak dipalsukan, atau absen pulangnya tanpa lokasi.',
   },
   correction: {
     open: 'Koreksi absensi',

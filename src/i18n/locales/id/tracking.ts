@@ -23,13 +23,13 @@ export const tracking: Translation<typeof english> = {
     denied: {
       title: 'Izin lokasi mati',
       message:
-        'Absen masuk dan pulang mencatat posisi Anda, jadi perlu izin lokasi. Izinkan Sambung di pengaturan.',
+        'Absen masuk mencatat posisi Anda, jadi perlu izin lokasi. Izinkan Sambung di pengaturan.',
       warning: 'Lokasi tidak dibagikan karena izin lokasi mati.',
       action: 'Buka pengaturan',
     },
     serviceOff: {
       title: 'GPS mati',
-      message: 'Absen masuk dan pulang mencatat posisi Anda. Nyalakan lokasi di HP ini.',
+      message: 'Absen masuk mencatat posisi Anda. Nyalakan lokasi di HP ini.',
       warning: 'Lokasi tidak dibagikan karena GPS di HP ini mati.',
       action: 'Nyalakan',
     },

@@ -1,14 +1,21 @@
 import { i18n } from '@/i18n';
-import type { AttendanceCapture, AttendanceRecordResponse } from '@/services/api';
+import type {
+  AttendanceCheckIn,
+  AttendanceCheckOut,
+  AttendanceRecordResponse,
+} from '@/services/api';
 
 import type { ActionDefinitions } from '../actionDefinition';
 
-interface AttendanceAction {
-  payload: Omit<AttendanceCapture, 'capturedAt'>;
+interface AttendanceAction<Body> {
+  payload: Omit<Body, 'capturedAt'>;
   response: AttendanceRecordResponse;
 }
 
-export type AttendanceActionTypes = { checkIn: AttendanceAction; checkOut: AttendanceAction };
+export type AttendanceActionTypes = {
+  checkIn: AttendanceAction<AttendanceCheckIn>;
+  checkOut: AttendanceAction<AttendanceCheckOut>;
+};
 
 export const attendanceActions: ActionDefinitions<AttendanceActionTypes> = {
   checkIn: {
