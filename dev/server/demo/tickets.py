@@ -116,7 +116,8 @@ def build_active_tickets(dataset: Dataset) -> list[TicketDraft]:
 
 
 def insert_drafts(dataset: Dataset, drafts: list[TicketDraft]) -> None:
-    terms_by_title = {text.title: extract_terms(text.title) for text in texts.TICKET_TEXTS}
+    descriptions = {draft.row["description"] for draft in drafts}
+    terms_by_description = {text: extract_terms(text) for text in descriptions}
     events = [event for draft in drafts for event in draft.events]
     dataset.insert_rows(Ticket, [draft.row for draft in drafts])
     dataset.insert_rows(TicketEvent, events)
@@ -125,7 +126,7 @@ def insert_drafts(dataset: Dataset, drafts: list[TicketDraft]) -> None:
         [
             {"ticket_id": draft.row["id"], "term": term}
             for draft in drafts
-            for term in terms_by_title[draft.text.title]
+            for term in terms_by_description[draft.row["description"]]
         ],
     )
     uploads, photos = [], []

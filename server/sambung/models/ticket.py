@@ -137,7 +137,7 @@ class TicketPhoto(Entity):
 
 
 class TicketTerm(Base):
-    """An inverted index of the words in ticket titles."""
+    """An inverted index of the words in ticket descriptions."""
 
     __tablename__ = "ticket_terms"
     __table_args__ = (Index(None, "term", "ticket_id"),)

@@ -1,4 +1,4 @@
-"""Search by ticket number, subscriber number, subscriber or router name, and title words."""
+"""Search by ticket number, subscriber number, subscriber or router name, and description words."""
 
 import re
 from dataclasses import dataclass
@@ -68,8 +68,8 @@ def count_rows(session: Session, statement: Select[Any], limit: int) -> int:
     return session.execute(select(func.count()).select_from(rows)).scalar_one()
 
 
-def plan_title_search(session: Session, terms: list[str]) -> SearchPlan:
-    """Match the titles that have a word starting with each of `terms`."""
+def plan_description_search(session: Session, terms: list[str]) -> SearchPlan:
+    """Match the descriptions that have a word starting with each of `terms`."""
     terms = sorted(terms, key=len, reverse=True)
     leading_term, is_rare = terms[0], False
     for term in terms:
@@ -118,7 +118,7 @@ def plan_search(session: Session, search: str) -> SearchPlan:
         )
         plans += [plan_lookup(Ticket.router_id.in_(router_ids)), plan_name_search(session, name)]
         if terms := extract_terms(search)[:MAX_SEARCH_TERM_COUNT]:
-            plans.append(plan_title_search(session, terms))
+            plans.append(plan_description_search(session, terms))
     return SearchPlan(
         [condition for plan in plans for condition in plan.conditions],
         [lookup for plan in plans for lookup in plan.lookups],

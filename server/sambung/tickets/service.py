@@ -41,10 +41,10 @@ def check_new_ticket(session: Session, *, actor: Actor, values: TicketCreate) ->
     check_router_ticket_type(values.router_id, values.type)
 
 
-def index_title(session: Session, ticket: Ticket) -> None:
+def index_description(session: Session, ticket: Ticket) -> None:
     session.execute(delete(TicketTerm).where(TicketTerm.ticket_id == ticket.id))
     session.add_all(
-        TicketTerm(ticket_id=ticket.id, term=term) for term in extract_terms(ticket.title)
+        TicketTerm(ticket_id=ticket.id, term=term) for term in extract_terms(ticket.description)
     )
 
 
@@ -61,7 +61,7 @@ def create_ticket(session: Session, *, values: TicketCreate, change: Change) -> 
     )
     session.add(ticket)
     session.flush()
-    index_title(session, ticket)
+    index_description(session, ticket)
     add_event(session, ticket, change, TicketEventKind.CREATED, status=ticket.status)
     if values.assignee_id:
         assign_ticket(session, ticket=ticket, assignee_id=values.assignee_id, change=change)
@@ -82,7 +82,7 @@ def update_ticket(
             setattr(ticket, attribute_name, value)
     check_router_ticket_type(ticket.router_id, ticket.type)
     if "description" in changes:
-        index_title(session, ticket)
+        index_description(session, ticket)
     if changes:
         record_change(session, ticket, change, TicketEventKind.UPDATED, changes=changes)
 

@@ -173,12 +173,13 @@ def search_strategy(request, monkeypatch):
         ("mati", [2, 1]),
         ("mer int", [1]),
         ("modem merah", []),
-        ("pagi", []),
+        ("pagi", [1]),
+        ("merah sejak", [1]),
         ("%", []),
         ("9" * 40, []),
     ],
 )
-def test_search_matches_numbers_names_and_title_words(admin, factory, text, expected_numbers):
+def test_search_matches_numbers_names_and_description_words(admin, factory, text, expected_numbers):
     siti = factory.create_subscriber(name="Siti Rahayu", number="000412")
     create_ticket(admin, siti, description="Internet mati, LOS merah\nSejak pagi")
     create_ticket(admin, factory.create_subscriber(name="Budi"), description="Modem mati")
