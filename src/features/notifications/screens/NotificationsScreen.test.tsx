@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { CHECK_OUT_REMINDER_ID } from '@/services/tracking/checkOutReminder';
+
 import { createFakeNotifications } from '../../../../dev/fakes/notifications';
 import { createPage } from '../../../../test/fakeApi';
 import { press, renderApp } from '../../../../test/renderApp';
@@ -55,4 +57,13 @@ it('opens the ticket of the notification that launched the app', async () => {
   expect(fakeApi.listRequests('POST /notifications/read')).toMatchObject([
     { body: { notificationIds: ['n1'] } },
   ]);
+});
+
+it('opens Attendance for the check-out reminder that launched the app', async () => {
+  const notifications = createFakeNotifications();
+  notifications.emitPress({ reminderId: CHECK_OUT_REMINDER_ID });
+
+  await renderApp({ role: 'technician', device: { notifications } });
+
+  expect(await screen.findByRole('tab', { name: 'Attendance', selected: true })).toBeVisible();
 });
