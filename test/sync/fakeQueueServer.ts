@@ -43,6 +43,12 @@ const FAULT_RESPONSES: Record<Exclude<Fault, 'lostResponse'>, () => Response> = 
   requestTimeout: () => new Response('', { status: 408 }),
 };
 
+function rejectOnAbort(signal: RequestInit['signal']): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
+}
+
 export function createFakeQueueServer() {
   const writes: RecordedWrite[] = [];
   const notifications: NotificationResponse[] = [];
@@ -150,7 +156,7 @@ export function createFakeQueueServer() {
       const gate = gates.get(url.pathname);
       gates.delete(url.pathname);
       const response = await handleRequest(url, init);
-      await gate;
+      if (gate) await Promise.race([gate, rejectOnAbort(init.signal)]);
       return fault ? FAULT_RESPONSES.lostRequest() : response;
     },
     /** Applies `fault` to the next queued write whose path starts with `pathPrefix`. */

@@ -14,7 +14,7 @@ import type { PendingAction } from './types';
 
 type JsonObject = Record<string, unknown>;
 
-/** The action's user signed out, or moved it to "Not sent", between two steps of an attempt. */
+/** The action's user signed out, discarded it or moved it to "Not sent" between two steps of an attempt. */
 export class AttemptInterruptedError extends Error {}
 
 function hasId(response: JsonObject): boolean {

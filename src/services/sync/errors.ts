@@ -1,6 +1,7 @@
 import type { ApiError, ErrorCode } from '@/services/api/errors';
 
 export type QueueErrorCode =
+  | 'action_already_sent'
   | 'earlier_action_not_sent'
   | 'photo_missing'
   | 'queue_full'

@@ -114,6 +114,17 @@ export function stopAction(actionId: string): AppThunk<Promise<void>> {
   return commitQueue(queue => markRejected(queue, actionId, 'stopped_by_user'));
 }
 
+/** Deletes a pending action with its photo, unless the server may have recorded it. */
+export function discardAction(actionId: string): AppThunk<Promise<void>> {
+  return commitQueue(queue => {
+    const action = findAction(queue, actionId);
+    if (action?.status === 'delivered' || action?.isInDoubt) {
+      throw createQueueError('action_already_sent');
+    }
+    return removeAction(queue, actionId);
+  });
+}
+
 export function retryAction(actionId: string): AppThunk<Promise<void>> {
   return commitQueue(queue => markRetried(queue, actionId));
 }

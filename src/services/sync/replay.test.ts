@@ -1,3 +1,4 @@
+import { discardAction, selectActionById, selectDevicePendingCount, stopAction } from '.';
 import type { Fault } from '../../../test/sync/fakeQueueServer';
 import {
   createNote,
@@ -7,7 +8,6 @@ import {
   startTestRuntime,
   waitForRetry,
 } from '../../../test/sync/testRuntime';
-import { selectActionById, selectDevicePendingCount, stopAction } from '.';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -110,6 +110,23 @@ describe('replay', () => {
   });
 });
 
+describe('timeouts', () => {
+  it.each([
+    { path: '/tickets/t1/photos', timeoutMs: 20_000 },
+    { path: '/uploads', timeoutMs: 120_000 },
+  ])('ends an attempt after $timeoutMs ms without a response from $path', async options => {
+    const app = await startTestRuntime();
+    app.server.delayNextResponse(options.path);
+    await app.enqueue(createTicketPhoto(await app.createPhoto()));
+
+    await jest.advanceTimersByTimeAsync(options.timeoutMs - 100);
+    expect(app.getPendingActions()).toMatchObject([{ errorCode: null }]);
+    await jest.advanceTimersByTimeAsync(200);
+
+    expect(app.getPendingActions()).toMatchObject([{ errorCode: 'timeout' }]);
+  });
+});
+
 describe('sessions', () => {
   it('keeps the action when the token has expired, and sends it after the next sign-in', async () => {
     const app = await startTestRuntime();
@@ -190,6 +207,38 @@ describe('photos', () => {
     await waitForRetry();
 
     expect(app.server.requestPaths.filter(path => path === '/uploads')).toHaveLength(1);
+  });
+
+  it('deletes the file of a discarded photo', async () => {
+    const app = await startTestRuntime();
+    await app.setOnline(false);
+    const id = await app.enqueue(createTicketPhoto(await app.createPhoto()));
+
+    await app.store.dispatch(discardAction(id));
+
+    expect(app.device.files.getDurableFileNames()).toEqual([]);
+  });
+
+  it('does not attach a photo that was discarded during its upload', async () => {
+    const app = await startTestRuntime();
+    const releaseResponse = app.server.delayNextResponse('/uploads');
+    const id = await app.enqueue(createTicketPhoto(await app.createPhoto()));
+    await app.store.dispatch(discardAction(id));
+
+    releaseResponse();
+    await settle();
+
+    expect(app.server.writes.map(write => write.path)).toEqual(['/uploads']);
+  });
+
+  it('refuses to discard a photo that the server may have attached', async () => {
+    const app = await startTestRuntime();
+    app.server.injectFault('lostResponse', '/tickets');
+    const id = await app.enqueue(createTicketPhoto(await app.createPhoto()));
+
+    await expect(app.store.dispatch(discardAction(id))).rejects.toMatchObject({
+      code: 'action_already_sent',
+    });
   });
 
   it('lists a photo whose file is gone as not sent, and continues', async () => {

@@ -80,6 +80,8 @@ export const sync = {
     reminder: 'Reminder sent',
   },
   errors: {
+    action_already_sent:
+      'This change may already have reached the office. Try again once it is sent.',
     earlier_action_not_sent: 'An earlier change was not sent, and this one depends on it.',
     photo_missing: 'The photo is no longer on this phone.',
     queue_full: 'Too many changes are waiting. Connect to the internet to send them first.',

@@ -79,6 +79,8 @@ export const sync: Translation<typeof english> = {
     reminder: 'Pengingat dikirim',
   },
   errors: {
+    action_already_sent:
+      'Perubahan ini mungkin sudah sampai di kantor. Coba lagi setelah terkirim.',
     earlier_action_not_sent: 'Perubahan sebelumnya tidak terkirim, jadi yang ini ikut tertahan.',
     photo_missing: 'Foto sudah tidak ada di HP ini.',
     queue_full: 'Terlalu banyak perubahan menunggu. Sambungkan ke internet dulu untuk mengirimnya.',
