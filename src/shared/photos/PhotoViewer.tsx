@@ -19,10 +19,18 @@ interface PhotoViewerProps {
   onClose: () => void;
   /** Adds a Delete button for the photo at `index`. */
   onDelete?: (index: number) => void;
+  /** Limits the Delete button to some of the photos. */
+  isDeletable?: (index: number) => boolean;
 }
 
 /** Covers the screen while it is mounted. */
-export function PhotoViewer({ uris, initialIndex = 0, onClose, onDelete }: PhotoViewerProps) {
+export function PhotoViewer({
+  uris,
+  initialIndex = 0,
+  onClose,
+  onDelete,
+  isDeletable = () => true,
+}: PhotoViewerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -30,6 +38,10 @@ export function PhotoViewer({ uris, initialIndex = 0, onClose, onDelete }: Photo
   const index = Math.min(selectedIndex, uris.length - 1);
   const uri = uris[index];
   if (uri === undefined) return null;
+
+  function changePage(step: number) {
+    if (uris[index + step] !== undefined) setSelectedIndex(index + step);
+  }
 
   const title =
     uris.length === 1
@@ -43,7 +55,7 @@ export function PhotoViewer({ uris, initialIndex = 0, onClose, onDelete }: Photo
         <Text role="heading" variant="subheading" color="onPrimary" style={styles.title}>
           {title}
         </Text>
-        {onDelete && (
+        {onDelete && isDeletable(index) && (
           <IconButton
             variant="hero"
             icon="trash-can-outline"
@@ -52,7 +64,7 @@ export function PhotoViewer({ uris, initialIndex = 0, onClose, onDelete }: Photo
           />
         )}
       </Row>
-      <Zoomable key={uri}>
+      <Zoomable key={uri} onSwipe={changePage}>
         <PhotoImage
           uri={uri}
           label={title}
@@ -72,14 +84,14 @@ export function PhotoViewer({ uris, initialIndex = 0, onClose, onDelete }: Photo
               icon="chevron-left"
               label={t('sync.photos.previous')}
               disabled={index === 0}
-              onPress={() => setSelectedIndex(index - 1)}
+              onPress={() => changePage(-1)}
             />
             <IconButton
               variant="hero"
               icon="chevron-right"
               label={t('sync.photos.next')}
               disabled={index === uris.length - 1}
-              onPress={() => setSelectedIndex(index + 1)}
+              onPress={() => changePage(1)}
             />
           </Row>
         )}

@@ -12,9 +12,16 @@ import { MOTION_DURATION_MS } from '@/theme';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const MIN_SWIPE_DISTANCE = 60;
+
+interface ZoomableProps {
+  /** Called with 1 for a swipe to the left and -1 for one to the right, unless zoomed. */
+  onSwipe: (step: number) => void;
+  children: ReactNode;
+}
 
 /** Zooms `children` with a pinch or a double tap, and pans them while zoomed. */
-export function Zoomable({ children }: { children: ReactNode }) {
+export function Zoomable({ onSwipe, children }: ZoomableProps) {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -33,6 +40,13 @@ export function Zoomable({ children }: { children: ReactNode }) {
     offsetX.set(clampOffset(offsetX.get() + event.changeX, width));
     offsetY.set(clampOffset(offsetY.get() + event.changeY, height));
   });
+  const swipe = Gesture.Pan()
+    .maxPointers(1)
+    .runOnJS(true)
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted || scale.get() > 1 || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
+      onSwipe(translationX < 0 ? 1 : -1);
+    });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(() => {
@@ -48,7 +62,7 @@ export function Zoomable({ children }: { children: ReactNode }) {
   }));
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, swipe, doubleTap)}>
       <Animated.View style={styles.frame}>
         <Animated.View style={[styles.content, transformStyle]}>{children}</Animated.View>
       </Animated.View>
