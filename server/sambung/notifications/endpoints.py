@@ -8,6 +8,7 @@ from sambung.notifications import queries, service
 from sambung.notifications.schemas import (
     NotificationPage,
     NotificationQuery,
+    NotificationReadAllQuery,
     NotificationReadRequest,
     UnreadCountResponse,
 )
@@ -32,11 +33,19 @@ def get_unread_notification_count(actor: AnyStaff, context: Context) -> UnreadCo
 
 
 def write_read_marks(
-    context: AppContext, user_id: str, notification_ids: list[str] | None
+    context: AppContext,
+    user_id: str,
+    *,
+    notification_ids: list[str] | None = None,
+    ticket_id: str | None = None,
 ) -> UnreadCountResponse:
     with context.database.write() as session:
         service.mark_notifications_read(
-            session, user_id=user_id, notification_ids=notification_ids, now=context.clock.now()
+            session,
+            user_id=user_id,
+            notification_ids=notification_ids,
+            ticket_id=ticket_id,
+            now=context.clock.now(),
         )
         unread_count = queries.count_unread_notifications(session, user_id)
     return UnreadCountResponse(unread_count=unread_count)
@@ -46,12 +55,14 @@ def write_read_marks(
 def mark_notifications_read(
     body: NotificationReadRequest, actor: AnyStaff, context: Context
 ) -> UnreadCountResponse:
-    return write_read_marks(context, actor.id, body.notification_ids)
+    return write_read_marks(context, actor.id, notification_ids=body.notification_ids)
 
 
 @router.post("/notifications/read-all")
-def mark_all_notifications_read(actor: AnyStaff, context: Context) -> UnreadCountResponse:
-    return write_read_marks(context, actor.id, None)
+def mark_all_notifications_read(
+    query: Annotated[NotificationReadAllQuery, Query()], actor: AnyStaff, context: Context
+) -> UnreadCountResponse:
+    return write_read_marks(context, actor.id, ticket_id=query.ticket_id)
 
 
 @router.websocket("/live-updates")

@@ -43,6 +43,10 @@ class NotificationReadRequest(RequestModel):
     notification_ids: Annotated[list[Identifier], Field(min_length=1, max_length=200)]
 
 
+class NotificationReadAllQuery(RequestModel):
+    ticket_id: Identifier | None = None
+
+
 class UnreadCountResponse(ResponseModel):
     unread_count: int
 

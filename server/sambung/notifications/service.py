@@ -58,12 +58,19 @@ def publish_invalidation(session: Session, *, user_ids: Iterable[str], tags: lis
 
 
 def mark_notifications_read(
-    session: Session, *, user_id: str, notification_ids: list[str] | None, now: datetime
+    session: Session,
+    *,
+    user_id: str,
+    notification_ids: list[str] | None,
+    ticket_id: str | None,
+    now: datetime,
 ) -> None:
-    """Mark the user's `notification_ids` as read, or all of their notifications if it is None."""
+    """Mark the user's notifications as read, narrowed by `notification_ids` and `ticket_id`."""
     statement = update(Notification).where(
         Notification.user_id == user_id, Notification.read_at.is_(None)
     )
     if notification_ids is not None:
         statement = statement.where(Notification.id.in_(notification_ids))
+    if ticket_id is not None:
+        statement = statement.where(Notification.content["ticket_id"].as_string() == ticket_id)
     session.execute(statement.values(read_at=now))

@@ -77,7 +77,7 @@ def announce_change(
     *,
     recipient_ids: set[str] | None = None,
 ) -> None:
-    """Notify `recipient_ids` but the author, and refresh the other administrators' screens.
+    """Notify `recipient_ids` but the author, and refresh the screens of the ticket's readers.
 
     By default the assignee is notified. So are the administrators, unless one of them made the
     change and there is an assignee to tell.
@@ -101,7 +101,7 @@ def announce_change(
         ),
         now=change.received_at,
     )
-    viewer_ids = (recipient_ids | administrator_ids) - {change.actor.id}
+    viewer_ids = (recipient_ids | administrator_ids | {ticket.created_by}) - {change.actor.id}
     publish_invalidation(session, user_ids=viewer_ids, tags=INVALIDATED_TAGS)
 
 

@@ -40,6 +40,20 @@ def test_user_cannot_mark_a_notification_of_another(admin, technician, notify):
     assert list_notifications(admin)[0]["readAt"] is None
 
 
+def test_read_all_with_ticket_id_leaves_other_notifications_unread(
+    admin, technician, factory, notify
+):
+    tickets = [factory.create_ticket(assignee_id=technician.id) for _ in range(2)]
+    for ticket in tickets:
+        admin.post(f"/tickets/{ticket.id}/notes", {"text": "Call first"})
+    notify(technician, "A")
+
+    technician.post(f"/notifications/read-all?ticketId={tickets[0].id}")
+
+    items = technician.get("/notifications", params={"unreadOnly": True}).json()["items"]
+    assert [item["content"]["ticketId"] for item in items] == [None, tickets[1].id]
+
+
 def test_read_all_affects_only_the_caller(admin, technician, notify):
     notify(admin, "A", "B")
     notify(technician, "C")

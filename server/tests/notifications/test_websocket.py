@@ -47,6 +47,17 @@ def test_other_administrator_gets_an_invalidation(admin, technician, factory, si
     assert message == {"type": "invalidation", "tags": ["tickets", "dashboard", "reports"]}
 
 
+def test_collector_who_opened_the_ticket_gets_an_invalidation(
+    admin, technician, collector, factory
+):
+    ticket = factory.create_ticket(created_by=collector.id)
+
+    with connect(collector) as websocket:
+        admin.post(f"/tickets/{ticket.id}/assign", {"assigneeId": technician.id})
+
+        assert websocket.receive_json()["type"] == "invalidation"
+
+
 def test_author_and_unrelated_staff_receive_nothing(admin, technician, collector, factory, notify):
     ticket = factory.create_ticket(assignee_id=technician.id)
     for api_client in (admin, collector):

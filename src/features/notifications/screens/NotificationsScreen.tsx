@@ -24,7 +24,7 @@ export function NotificationsScreen() {
   const notifications = usePagedQuery('listNotifications', {});
   const openNotification = useOpenNotification();
   const [markAllRead] = useMarkAllNotificationsReadMutation();
-  const markingAllRead = useAction(() => markAllRead().unwrap());
+  const markingAllRead = useAction(() => markAllRead({}).unwrap());
   const unreadCount = notifications.firstPage?.unreadCount ?? 0;
 
   return (
