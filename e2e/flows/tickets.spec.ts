@@ -225,6 +225,21 @@ test('a technician opens a ticket while offline', async ({ phone, createTicket, 
     .toMatchObject([{ title: 'The pole is leaning', subscriberName: 'Siti Rahayu' }]);
 });
 
+test('an open task says when it is reassigned', async ({ phone, createTicket, adminApi }) => {
+  const ticketPath = await createTicket('on_the_way');
+  const colleague = await adminApi('POST', '/users', {
+    username: 'budi',
+    displayName: 'Budi Santoso',
+    role: 'technician',
+    password: logins.password,
+  });
+  await openTask(phone);
+
+  await adminApi('POST', `${ticketPath}/assign`, { assigneeId: colleague.id });
+
+  await phone.expectText('This ticket is no longer yours');
+});
+
 test('a double tap takes one step', async ({ phone, createTicket }) => {
   await createTicket('assigned');
   await openTask(phone);

@@ -1,12 +1,5 @@
 import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
 import { logins, test } from '../support/fixtures';
-import type { Phone } from '../support/phone';
-
-/** A list with a further page always ends in a skeleton, so this waits for `text` instead. */
-async function captureLongList(phone: Phone, name: string, text: RegExp) {
-  await phone.expectText(text);
-  await capture(phone, name, { isLoading: true });
-}
 
 test('tickets on a new server', async ({ phone }) => {
   await phone.signIn(logins.admin);
@@ -45,7 +38,7 @@ test.describe('with demo data', () => {
   test('ticket list and form', async ({ phone, adminApi }) => {
     await phone.signIn(logins.admin);
     await phone.openTab('Tickets');
-    await captureLongList(phone, 'tickets-list', /^Assign$/);
+    await capture(phone, 'tickets-list');
     await phone.tap('Filters');
     await capture(phone, 'tickets-filters');
     await phone.tap('Close');
@@ -96,6 +89,9 @@ test.describe('with demo data', () => {
     await capture(phone, 'tickets-detail-resolved');
     await scrollDown(phone);
     await capture(phone, 'tickets-detail-timeline');
+    await phone.tap('Photo 1');
+    await capture(phone, 'tickets-photo-viewer');
+    await phone.tap('Close');
     await phone.tap('Reopen');
     await capture(phone, 'tickets-reopen');
   });
@@ -113,6 +109,34 @@ test.describe('with demo data', () => {
     await capture(phone, 'tickets-task');
     await scrollDown(phone);
     await capture(phone, 'tickets-task-site');
+  });
+
+  test('a reassigned task', async ({ phone, adminApi, server }) => {
+    const technicianApi = await server.signIn(logins.technician);
+    const [ticket] = (await technicianApi('GET', '/tickets?status=on_the_way')).items;
+    const assignees: { id: string }[] = (await adminApi('GET', '/tickets/assignees')).items;
+    const colleague = assignees.find(({ id }) => id !== ticket.assigneeId);
+    await phone.signIn(logins.technician);
+    await phone.openTab('Tasks');
+    await phone.tap(/#\d+.*On the way/);
+    await adminApi('POST', `/tickets/${ticket.id}/assign`, { assigneeId: colleague?.id });
+    await phone.expectText('This ticket is no longer yours');
+    await capture(phone, 'tickets-task-reassigned');
+  });
+
+  test("a collector's ticket", async ({ phone }) => {
+    await phone.signIn(logins.collector);
+    await phone.openFromMore('Tickets I opened');
+    await capture(phone, 'tickets-opened-empty');
+    await phone.tap('New');
+    await phone.select('Subscriber', /\d{6}/);
+    await phone.fill('Description', 'Kabel kendur di depan rumah');
+    await phone.tap(/^Appointment/);
+    await phone.tap('OK');
+    await capture(phone, 'tickets-form-appointment');
+    await phone.tap('Create ticket');
+    await phone.expectText(/^Ticket #\d+$/);
+    await capture(phone, 'tickets-detail-opened');
   });
 
   test('an offline visit', async ({ phone }) => {

@@ -23,6 +23,26 @@ describe('findCurrentJob', () => {
     expect(findCurrentJob([buildTicket(), olderTicket], NOW)).toBe(olderTicket);
   });
 
+  it('prefers a due appointment to an older ticket', () => {
+    const olderTicket = buildTicket({ updatedAt: '2027-01-11T02:00:00Z' });
+    const appointment = buildTicket({
+      updatedAt: '2027-01-12T02:00:00Z',
+      scheduledAt: '2027-01-12T03:20:00Z',
+    });
+
+    expect(findCurrentJob([olderTicket, appointment], NOW)).toBe(appointment);
+  });
+
+  it('does not prefer an appointment that was handed back after its time', () => {
+    const olderTicket = buildTicket({ updatedAt: '2027-01-11T02:00:00Z' });
+    const appointment = buildTicket({
+      updatedAt: '2027-01-12T02:50:00Z',
+      scheduledAt: '2027-01-12T02:30:00Z',
+    });
+
+    expect(findCurrentJob([appointment, olderTicket], NOW)).toBe(olderTicket);
+  });
+
   it('ignores an appointment that is over an hour away', () => {
     const tickets = [buildTicket({ scheduledAt: '2027-01-12T04:01:00Z' })];
 

@@ -34,15 +34,25 @@ function compareUpdateTimes(first: TicketSummary, second: TicketSummary): number
   return Date.parse(first.updatedAt) - Date.parse(second.updatedAt);
 }
 
+/** False once the ticket has changed after the appointment's time, as by a hand-back. */
+function isAwaitingAppointment({ scheduledAt, updatedAt }: TicketSummary): boolean {
+  return scheduledAt !== null && Date.parse(scheduledAt) > Date.parse(updatedAt);
+}
+
 function compareUrgency(first: TicketSummary, second: TicketSummary): number {
   const priorityDifference =
     TICKET_PRIORITIES.indexOf(second.priority) - TICKET_PRIORITIES.indexOf(first.priority);
-  return priorityDifference || compareUpdateTimes(first, second);
+  return (
+    priorityDifference ||
+    Number(isAwaitingAppointment(second)) - Number(isAwaitingAppointment(first)) ||
+    compareUpdateTimes(first, second)
+  );
 }
 
 /**
  * Returns the started ticket that changed last. Without one, returns the assigned ticket of the
- * highest priority that has waited longest, ignoring appointments over an hour after `now`.
+ * highest priority: an appointment first, then the one that has waited longest. It ignores
+ * appointments over an hour after `now`.
  */
 export function findCurrentJob<Ticket extends TicketSummary>(
   tickets: Ticket[],

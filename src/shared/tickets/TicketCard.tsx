@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { TicketSummary } from '@/services/api';
 import { formatRelativeTime } from '@/shared/format/dates';
@@ -53,15 +53,15 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
           {props.note}
         </Text>
       ) : null}
-      <Row wrap style={[styles.badges, action && styles.besideAction]}>
-        <TicketBadges ticket={ticket} />
-        {props.badge}
+      <Row align="flex-end" style={action && styles.besideAction}>
+        <Row wrap style={styles.badges}>
+          <TicketBadges ticket={ticket} />
+          {props.badge}
+        </Row>
         {!action && (
-          <View style={styles.caption}>
-            <Text variant="caption" align="right" numberOfLines={1}>
-              {caption ?? ticket.assigneeName}
-            </Text>
-          </View>
+          <Text variant="caption" align="right" numberOfLines={2} style={styles.caption}>
+            {caption ?? ticket.assigneeName}
+          </Text>
         )}
       </Row>
     </Card>
@@ -69,7 +69,7 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
 }
 
 const styles = StyleSheet.create({
-  badges: { gap: spacing.xs + 2 },
+  badges: { flex: 1, gap: spacing.xs + 2 },
   besideAction: { marginRight: '30%' },
-  caption: { flexGrow: 1, maxWidth: '100%' },
+  caption: { maxWidth: '54%', marginBottom: 2 },
 });

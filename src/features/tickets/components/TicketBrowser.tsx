@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListTicketsApiArg, TicketSummary } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { SyncBanner } from '@/shared/sync/SyncBanner';
 import { TicketCard } from '@/shared/tickets/TicketCard';
 import { Button } from '@/shared/ui/Button';
 import { Row } from '@/shared/ui/Layout';
@@ -59,6 +60,7 @@ export function TicketBrowser({ filters, empty, ...screenProps }: TicketBrowserP
     <Screen {...screenProps} footer={closing.isSelecting && <ClosingButtons closing={closing} />}>
       <PagedList
         query={tickets}
+        banner={<SyncBanner query={tickets} />}
         scrollResetKey={JSON.stringify(filters)}
         header={closing.isAvailable && <ClosingHeader closing={closing} />}
         renderItem={renderTicket}

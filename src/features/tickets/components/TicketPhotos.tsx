@@ -2,10 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { type TicketDetail, useRemoveTicketPhotoMutation } from '@/services/api';
-import { useCurrentUser } from '@/services/session/useCurrentUser';
-import { useConfirm } from '@/shared/overlay/ConfirmProvider';
-import { useToast } from '@/shared/overlay/ToastProvider';
+import type { TicketDetail } from '@/services/api';
 import { Photo } from '@/shared/photos/Photo';
 import { PhotoViewer } from '@/shared/photos/PhotoViewer';
 import { usePhotoPicker } from '@/shared/photos/usePhotoPicker';
@@ -18,6 +15,7 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { createStyleHook, radius, spacing, useTheme } from '@/theme';
 
+import { useTicketPhotos } from '../hooks/useTicketPhotos';
 import { useTicketQueue } from '../hooks/useTicketQueue';
 import { MAX_PHOTO_COUNT } from '../ticketRules';
 import type { TimelineEntry } from '../timeline';
@@ -33,9 +31,9 @@ export function TicketPhotos({ ticket, timeline }: TicketPhotosProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [viewedIndex, setViewedIndex] = useState<number>();
-  const confirmRemoval = usePhotoRemoval(ticket, () => setViewedIndex(undefined));
-  const pendingUris = timeline.flatMap(entry => (entry.isPending && entry.photoUrl) || []);
-  const uris = [...ticket.photos.map(photo => photo.url), ...pendingUris];
+  const closeViewer = () => setViewedIndex(undefined);
+  const { photos, confirmRemoval } = useTicketPhotos(ticket, timeline);
+  const uris = photos.map(photo => photo.uri);
   const isEditable = !isFinal(ticket.status);
   if (!isEditable && uris.length === 0) return null;
 
@@ -46,13 +44,13 @@ export function TicketPhotos({ ticket, timeline }: TicketPhotosProps) {
         caption={t('tickets.photos.count', { count: uris.length, maxCount: MAX_PHOTO_COUNT })}
       />
       <Row wrap>
-        {uris.map((uri, index) => (
+        {photos.map(({ id, uri, isPending }, index) => (
           <Photo
-            key={uri}
+            key={id}
             uri={uri}
             size={PHOTO_SIZE}
             label={t('tickets.photos.label', { number: index + 1 })}
-            isPending={index >= ticket.photos.length}
+            isPending={isPending}
             onPress={() => setViewedIndex(index)}
           />
         ))}
@@ -67,39 +65,13 @@ export function TicketPhotos({ ticket, timeline }: TicketPhotosProps) {
         <PhotoViewer
           uris={uris}
           initialIndex={viewedIndex}
-          onClose={() => setViewedIndex(undefined)}
-          onDelete={isEditable ? confirmRemoval : undefined}
+          onClose={closeViewer}
+          isDeletable={index => photos[index]?.isRemovable ?? false}
+          onDelete={index => confirmRemoval(index, closeViewer)}
         />
       )}
     </Card>
   );
-}
-
-/** Returns a function that removes the photo at an index after a confirmation, or says why not. */
-function usePhotoRemoval(ticket: TicketDetail, onRemoved: () => void) {
-  const { t } = useTranslation();
-  const user = useCurrentUser();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const [removePhoto] = useRemoveTicketPhotoMutation();
-  return (index: number) => {
-    const photo = ticket.photos[index];
-    if (!photo) return toast.showError(t('tickets.photos.notSentYet'));
-    if (user.role !== 'admin' && photo.addedBy !== user.id) {
-      return toast.showError(t('tickets.photos.notOwn'));
-    }
-    confirm({
-      icon: 'image-remove-outline',
-      tone: 'danger',
-      title: t('tickets.photos.removeTitle'),
-      message: t('tickets.photos.removeMessage'),
-      confirmLabel: t('tickets.photos.remove'),
-      async onConfirm() {
-        await removePhoto({ ticketId: ticket.id, photoId: photo.id }).unwrap();
-        onRemoved();
-      },
-    });
-  };
 }
 
 function AddPhotoButton({ ticket }: { ticket: TicketDetail }) {

@@ -1,7 +1,10 @@
+import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
+import type { ListTicketsApiArg } from '@/services/api';
 import { CheckInCard } from '@/shared/attendance/CheckInCard';
 import { TodayHero } from '@/shared/attendance/TodayHero';
+import { toPeriod } from '@/shared/format/dates';
 import { EMPTY_VALUE } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { SyncBanner } from '@/shared/sync/SyncBanner';
@@ -27,24 +30,33 @@ export function TechnicianTodayScreen() {
   const currentJob = findCurrentJob(unfinishedTickets, now);
   const otherTickets = unfinishedTickets.filter(ticket => ticket !== currentJob);
 
-  function openTasks(segment: 'active' | 'history') {
-    navigation.navigate('Tabs', { screen: 'Tasks', params: { segment } });
+  function openTasks() {
+    navigation.navigate('Tabs', { screen: 'Tasks', params: { segment: 'active' } });
+  }
+
+  function openResolvedTickets(title: string, interval: ListTicketsApiArg) {
+    navigation.navigate('TicketList', { title, filters: { ...interval, dateField: 'resolved' } });
   }
 
   const tiles = [
     {
       label: t('tickets.today.toDo'),
       value: query.data?.toDoCount ?? EMPTY_VALUE,
-      onPress: () => openTasks('active'),
+      onPress: openTasks,
     },
     {
       label: t('tickets.today.resolvedToday'),
       value: query.data?.resolvedTodayCount ?? EMPTY_VALUE,
+      onPress: () =>
+        openResolvedTickets(t('tickets.today.resolvedToday'), {
+          startAt: moment(now).startOf('day').toISOString(),
+        }),
     },
     {
       label: t('tickets.today.thisMonth'),
       value: query.data?.resolvedThisMonthCount ?? EMPTY_VALUE,
-      onPress: () => openTasks('history'),
+      onPress: () =>
+        openResolvedTickets(t('tickets.today.resolvedThisMonth'), { month: toPeriod(now) }),
     },
   ];
 
@@ -74,7 +86,7 @@ export function TechnicianTodayScreen() {
         {otherTickets.length > 0 && (
           <Section
             title={t(currentJob ? 'tickets.today.otherTasks' : 'tickets.today.laterTasks')}
-            action={{ label: t('tickets.today.allTasks'), onPress: () => openTasks('active') }}
+            action={{ label: t('tickets.today.allTasks'), onPress: openTasks }}
           >
             <Column gap="sm">
               {otherTickets.slice(0, MAX_OTHER_TASK_COUNT).map(ticket => (

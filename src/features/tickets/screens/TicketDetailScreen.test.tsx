@@ -9,9 +9,16 @@ import { fill, press, renderApp } from '../../../../test/renderApp';
 
 const COUNTS = { toDoCount: 1, resolvedTodayCount: 0, resolvedThisMonthCount: 0 };
 
+function buildPhoto(id: string, addedBy = 'technician-1') {
+  return { id, url: `/uploads/${id}.jpg`, addedBy, createdAt: '2027-01-12T02:00:00Z' };
+}
+
 /** No write reaches the server, so queued actions stay pending. */
 async function openAsTechnician(overrides: Partial<TicketDetail>) {
-  const handlers = { 'GET /tickets/active': { ...COUNTS, items: [buildTicket(overrides)] } };
+  const handlers = {
+    'GET /tickets/active': { ...COUNTS, items: [buildTicket(overrides)] },
+    'GET /notifications/unread-count': { unreadCount: 1 },
+  };
   const app = await renderApp({ role: 'technician', handlers });
   await press(/No internet/);
   await screen.findByText('Ticket #1042');
@@ -44,6 +51,15 @@ describe('for the assignee', () => {
     );
   });
 
+  it("marks the ticket's notifications as read", async () => {
+    const { fakeApi } = await openAsTechnician({});
+
+    await waitFor(() => {
+      const [request] = fakeApi.listRequests('POST /notifications/read-all');
+      expect(request?.query.get('ticketId')).toBe('ticket-1');
+    });
+  });
+
   it('refuses a resolution note of nine characters after trimming', async () => {
     const { store } = await openAsTechnician({ status: 'in_progress' });
 
@@ -56,19 +72,36 @@ describe('for the assignee', () => {
   });
 
   it('counts a pending photo towards the limit of five', async () => {
-    const photos = ['a', 'b', 'c', 'd'].map(id => ({
-      id,
-      url: `/uploads/${id}.jpg`,
-      addedBy: 'technician-1',
-      createdAt: '2027-01-12T02:00:00Z',
-    }));
-    await openAsTechnician({ photos });
+    await openAsTechnician({ photos: ['a', 'b', 'c', 'd'].map(id => buildPhoto(id)) });
 
     await press('Add a photo');
     await press('Take a photo');
 
     await screen.findByText('5 of 5');
     expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+  });
+
+  it('removes a pending photo from the queue', async () => {
+    const { store } = await openAsTechnician({});
+    await press('Add a photo');
+    await press('Take a photo');
+
+    await press('Photo 1');
+    await press('Delete');
+    await press('Remove');
+
+    await screen.findByText('0 of 5');
+    expect(selectPendingActions(store.getState())).toEqual([]);
+  });
+
+  it("does not offer to delete another user's photo", async () => {
+    await openAsTechnician({ photos: [buildPhoto('a'), buildPhoto('b', 'admin-1')] });
+    await press('Photo 1');
+    await screen.findByRole('button', { name: 'Delete' });
+
+    await press('Next photo');
+
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
   });
 });
 

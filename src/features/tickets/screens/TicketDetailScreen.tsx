@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TicketDetail } from '@/services/api';
+import { hasErrorCode } from '@/services/api/errors';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import type { StackScreenProps } from '@/shared/navigation/types';
+import { useMarkTicketNotificationsRead } from '@/shared/notifications/useMarkTicketNotificationsRead';
 import { SyncBanner } from '@/shared/sync/SyncBanner';
 import { isFinal } from '@/shared/tickets/ticketStatuses';
 import { QueryContent, QueryGate } from '@/shared/ui/QueryContent';
@@ -17,6 +19,7 @@ import { SubjectCard } from '../components/SubjectCard';
 import { ResolutionCard, TicketOverview } from '../components/TicketOverview';
 import { TicketPhotos } from '../components/TicketPhotos';
 import { TicketTimeline } from '../components/TicketTimeline';
+import { TicketUnavailable } from '../components/TicketUnavailable';
 import { useTicketDetail } from '../hooks/useTicketDetail';
 import { useTimeline } from '../hooks/useTimeline';
 import { getNextStatus } from '../ticketRules';
@@ -25,6 +28,8 @@ export function TicketDetailScreen({ route }: StackScreenProps<'TicketDetail'>) 
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useTicketDetail(route.params.ticketId);
+  useMarkTicketNotificationsRead(route.params.ticketId);
+  if (!query.data && hasErrorCode(query.error, 'not_found')) return <TicketUnavailable />;
 
   function renderMenu(ticket: TicketDetail) {
     if (user.role === 'admin') return <AdministratorMenu ticket={ticket} />;

@@ -24,13 +24,14 @@ export const tickets = {
   },
   list: {
     new: 'New',
-    search: 'Number, subscriber or title',
+    search: 'Number, subscriber or problem',
     scheduledToday: 'Scheduled today',
     emptyTitle: 'No tickets yet',
     emptyMessage:
       'Open one for a complaint, an installation or maintenance, and follow it to the end.',
     noneWithStatus: 'No tickets with this status',
     noneHere: 'No tickets here',
+    noneOpenedMessage: 'When a subscriber has a problem, open a ticket and the office assigns it.',
   },
   form: {
     addTitle: 'New ticket',
@@ -84,6 +85,11 @@ export const tickets = {
     nextStep: 'Next: {{status}}',
     newTicketHint: 'For another problem at this address',
   },
+  unavailable: {
+    title: 'This ticket is no longer yours',
+    message: 'The office has passed it on. There is nothing more for you to do.',
+    action: 'Go back',
+  },
   site: {
     title: 'For the repair',
     number: 'Subscriber no.',
@@ -107,9 +113,8 @@ export const tickets = {
     hint: 'Show the fault, and the finished work.',
     remove: 'Remove',
     removeTitle: 'Remove this photo?',
-    removeMessage: 'It makes room for another. The timeline keeps it.',
-    notSentYet: 'This photo can be removed once it has been sent.',
-    notOwn: 'You can remove only the photos that you added.',
+    removeMessage: 'This makes room for another. The photo stays in the timeline.',
+    discardMessage: 'It has not been sent, so it is deleted for good.',
   },
   timeline: {
     title: 'Timeline',
@@ -205,6 +210,7 @@ export const tickets = {
     toDo: 'To do',
     resolvedToday: 'Resolved today',
     thisMonth: 'This month',
+    resolvedThisMonth: 'Resolved this month',
     currentJob: 'Current job',
     upNext: 'Up next',
     otherTasks: 'Other tasks',

@@ -27,13 +27,15 @@ export const tickets: Translation<typeof english> = {
   },
   list: {
     new: 'Buat',
-    search: 'Nomor, pelanggan, atau judul',
+    search: 'Nomor, pelanggan, keluhan',
     scheduledToday: 'Dijadwalkan hari ini',
     emptyTitle: 'Belum ada tiket',
     emptyMessage:
       'Buat tiket untuk keluhan, pemasangan, atau perawatan, lalu pantau sampai selesai.',
     noneWithStatus: 'Tidak ada tiket dengan status ini',
     noneHere: 'Tidak ada tiket',
+    noneOpenedMessage:
+      'Jika pelanggan mengalami gangguan, buat tiket. Kantor akan menugaskan teknisi.',
   },
   form: {
     addTitle: 'Tiket baru',
@@ -85,6 +87,11 @@ export const tickets: Translation<typeof english> = {
     nextStep: 'Lanjut: {{status}}',
     newTicketHint: 'Untuk masalah lain di alamat ini',
   },
+  unavailable: {
+    title: 'Tiket ini bukan tugas Anda lagi',
+    message: 'Kantor sudah mengalihkannya. Anda tidak perlu menindaklanjutinya.',
+    action: 'Kembali',
+  },
   site: {
     title: 'Data teknis',
     number: 'No. pelanggan',
@@ -109,8 +116,7 @@ export const tickets: Translation<typeof english> = {
     remove: 'Hapus',
     removeTitle: 'Hapus foto ini?',
     removeMessage: 'Tempatnya bisa diisi foto lain. Foto tetap ada di riwayat tiket.',
-    notSentYet: 'Foto ini bisa dihapus setelah terkirim.',
-    notOwn: 'Anda hanya bisa menghapus foto yang Anda tambahkan.',
+    discardMessage: 'Foto ini belum terkirim, jadi akan terhapus permanen.',
   },
   timeline: {
     title: 'Riwayat',
@@ -203,6 +209,7 @@ export const tickets: Translation<typeof english> = {
     toDo: 'Belum selesai',
     resolvedToday: 'Selesai hari ini',
     thisMonth: 'Bulan ini',
+    resolvedThisMonth: 'Selesai bulan ini',
     currentJob: 'Sedang ditangani',
     upNext: 'Berikutnya',
     otherTasks: 'Tugas lain',
