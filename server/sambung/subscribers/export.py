@@ -1,8 +1,8 @@
 """The subscriber list as a spreadsheet whose headers and values the import reads back unchanged."""
 
+from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Row
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
@@ -34,6 +34,9 @@ HEADERS_BY_COLUMN = {
     "outstanding_balance": {"en": "Invoice balance (Rp)", "id": "Saldo faktur (Rp)"},
     "notes": {"en": "Notes", "id": "Catatan"},
 }
+EXPORT_STATEMENT = DETAIL_STATEMENT.with_only_columns(
+    *(DETAIL_STATEMENT.selected_columns[column_name] for column_name in HEADERS_BY_COLUMN)
+)
 STATUS_LABELS = {
     SubscriberStatus.ACTIVE: {"en": "Active", "id": "Aktif"},
     SubscriberStatus.ISOLATED: {"en": "Isolated", "id": "Isolir"},
@@ -41,19 +44,18 @@ STATUS_LABELS = {
 }
 
 
-def list_cells(row: Row[*tuple[Any, ...]], language: str) -> list[CellValue]:
-    values = row._asdict() | {
-        "phone": format_local_phone(row.phone),
-        "status": STATUS_LABELS[row.status][language],
-    }
-    return [values[column_name] for column_name in HEADERS_BY_COLUMN]
+def list_cells(row: Sequence[Any], language: str) -> list[CellValue]:
+    values = dict(zip(HEADERS_BY_COLUMN, row, strict=True))
+    values["phone"] = format_local_phone(values["phone"])
+    values["status"] = STATUS_LABELS[values["status"]][language]
+    return list(values.values())
 
 
 def build_subscriber_sheet(
     session: Session, *, actor: Actor, query: SubscriberExportQuery
 ) -> Sheet:
     """Return a sheet whose rows are read from `session` as they are written."""
-    statement = apply_filter(DETAIL_STATEMENT, actor=actor, filters=query, status=query.status)
+    statement = apply_filter(EXPORT_STATEMENT, actor=actor, filters=query, status=query.status)
     rows = session.execute(statement.order_by(*SORT_KEY).execution_options(yield_per=1000))
     return Sheet(
         name=SHEET_NAMES[query.language],

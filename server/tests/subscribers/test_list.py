@@ -115,3 +115,10 @@ def test_areas_can_be_searched(admin, factory):
     items = admin.get("/subscribers/areas", params={"search": "CIB"}).json()["items"]
 
     assert [item["area"] for item in items] == ["Cibiru"]
+
+
+@pytest.mark.parametrize(("name", "search"), [("Ma'ruf", "ma\u2019r"), ("Ma\u2019ruf", "ma'r")])
+def test_curly_and_straight_apostrophes_match(factory, list_names, name, search):
+    factory.create_subscriber(name=name)
+
+    assert list_names(search=search) == [name]

@@ -16,6 +16,7 @@ INVISIBLE_PATTERN = re.compile(
 )
 # Spreadsheets are told to keep a value as text by '0812 or ="0812".
 TEXT_MARKER_PATTERN = re.compile(r"""'([+0-9].*)|="(.*)\"""")
+FULL_WIDTH_TO_ASCII = {0xFF01 + offset: ord("!") + offset for offset in range(94)}
 EMPTY_MARKERS = {"-", "--", "\u2013", "\u2014", "n/a", "#n/a", "null"}
 
 
@@ -35,7 +36,9 @@ class SourceSheet:
 
 
 def clean_cell(text: str) -> str:
-    text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text))
+    text = INVISIBLE_PATTERN.sub("", text)
+    if not text.isascii():
+        text = unicodedata.normalize("NFC", text).translate(FULL_WIDTH_TO_ASCII)
     text = text.replace("\r\n", "\n").strip()
     if match := TEXT_MARKER_PATTERN.fullmatch(text):
         text = (match[1] or match[2]).strip()

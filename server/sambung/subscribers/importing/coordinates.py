@@ -13,11 +13,18 @@ COORDINATE = (
 )
 COORDINATE_PATTERN = re.compile(COORDINATE)
 PAIR_PATTERN = re.compile(rf"\(?(?P<lat>{COORDINATE})[,;/ ]+(?P<lng>{COORDINATE})\)?")
-MAP_LINK_PATTERN = re.compile(
-    r"(?:https?://\S*[?&](?:q|query|ll)=|geo:)(-?[0-9.]+)(?:,|%2c)(-?[0-9.]+)(?:[&?]\S*)?"
+LINK_PAIR = r"(-?[0-9.]+)(?:,|%2c)(?:\+|%20| )?(-?[0-9.]+)"
+# In order of precedence: a link's `@` pair is only the centre of the sender's view.
+MAP_LINK_PATTERNS = (
+    re.compile(r"!3d(-?[0-9.]+)!4d(-?[0-9.]+)"),
+    re.compile(rf"[?&](?:q|query|ll|coordinate|daddr|destination)=(?:loc:)?{LINK_PAIR}"),
+    re.compile(rf"(?:/place/|/search/|geo:){LINK_PAIR}"),
+    re.compile(rf"/@{LINK_PAIR}"),
 )
+# Indonesia ends at 6.08 degrees north. Java is 6 to 9 degrees south, so more is a lost minus sign.
+MAX_LATITUDE = 6.1
 NEGATIVE_HEMISPHERES = {"s", "ls", "w", "bb"}
-ASCII_SYMBOLS = str.maketrans("\u2212\u2013\u2019\u2032\u201d\u2033", "--''\"\"")
+ASCII_SYMBOLS = str.maketrans("\u2212\u2013\u2019\u2032\u201d\u2033\u00ba", "--''\"\"°")
 
 Pin = tuple[float, float]
 
@@ -37,13 +44,16 @@ def parse_coordinate(text: str, *, limit: int) -> float:
 def parse_pin(lat_text: str, lng_text: str) -> Pin | None:
     """Return None for 0, 0, which other systems store for a missing pin."""
     pin = parse_coordinate(lat_text, limit=90), parse_coordinate(lng_text, limit=180)
+    if pin[0] > MAX_LATITUDE:
+        raise CellError(ImportWarningCode.INVALID_COORDINATES)
     return pin if any(pin) else None
 
 
 def parse_pin_cell(text: str) -> Pin | None:
     text = text.casefold().translate(ASCII_SYMBOLS)
-    if match := MAP_LINK_PATTERN.fullmatch(text):
-        return parse_pin(match[1], match[2])
+    for pattern in MAP_LINK_PATTERNS:
+        if match := pattern.search(text):
+            return parse_pin(match[1], match[2])
     match = PAIR_PATTERN.fullmatch(text)
     # -6,93 is one coordinate with a decimal comma, not two integers.
     if match is None or (text != "0,0" and COORDINATE_PATTERN.fullmatch(text)):

@@ -10,6 +10,7 @@ from sambung.subscribers.importing.values import CellError
 
 MONTH_COUNT = 12
 MAX_DAY = 31
+DAY_BY_PHRASE = {"awal bulan": 1, "akhir bulan": MAX_DAY}
 # Stands in for a missing year, so that 29 February is valid.
 LEAP_YEAR = 2000
 EXCEL_EPOCH = date(1899, 12, 30)
@@ -23,7 +24,7 @@ MONTH_BY_PREFIX = {
 TIME = r"(?:[ t,]+[0-9]{1,2}[:.][0-9]{2}.*)?"
 DAY_PATTERN = re.compile(
     r"(?:(?:setiap|tiap|per) )?(?:tanggal|tgl)?[. ]*([0-9]{1,2})(?:[.,]0+|st|nd|rd|th)?"
-    r"(?: (?:setiap|tiap) bulan)?"
+    r"(?: ?(?:setiap|tiap|per|/) ?(?:bulan(?:nya)?|bln))?"
 )
 SERIAL_DATE_PATTERN = re.compile(r"([3-7][0-9]{4})(?:[.,][0-9]+)?")
 YEAR_FIRST_PATTERN = re.compile(rf"([0-9]{{4}})[-/.]([0-9]{{1,2}})[-/.]([0-9]{{1,2}}){TIME}")
@@ -78,8 +79,8 @@ def parse_date(text: str, *, day_first: bool) -> date:
 
 def parse_due_day(text: str, *, day_first: bool) -> int:
     text = text.casefold()
-    if text == "akhir bulan":
-        return MAX_DAY
+    if text in DAY_BY_PHRASE:
+        return DAY_BY_PHRASE[text]
     if (match := DAY_PATTERN.fullmatch(text)) and 1 <= int(match[1]) <= MAX_DAY:
         return int(match[1])
     try:

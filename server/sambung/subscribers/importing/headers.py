@@ -11,6 +11,8 @@ ROW_COUNTER_HEADERS = ("no", "nomor", "nomer", "number")
 # A consecutive column that starts this high is a number series, not a row count.
 MAX_ROW_COUNTER_START = 1000
 
+HEADER_NOISE_PATTERN = re.compile(r"\(.*?\)|[\W_](rp|idr)\W*$|(/|per)[ _]?(bulan|bln)|[\W_]")
+
 # Of two columns for one field, the one whose header is listed first is used.
 ALIASES_BY_FIELD = {
     ImportField.NUMBER: """subscriber number, nomor pelanggan, no pelanggan, id pelanggan,
@@ -34,9 +36,9 @@ ALIASES_BY_FIELD = {
     ImportField.ODP: "odp, odp port, kode odp, nama odp, no odp, port odp, fat",
     ImportField.PLAN: """paket, nama paket, paket internet, paket layanan, paket langganan,
         jenis paket, plan, plan name, package, package name, layanan, service, bandwidth,
-        kecepatan, speed""",
+        kecepatan, speed, profil, profile""",
     ImportField.PRICE: """harga, tarif, tarif bulanan, harga bulanan, harga paket, biaya bulanan,
-        iuran bulanan, tagihan bulanan, harga per bulan, harga bulan, tarif per bulan, tarif bulan,
+        iuran bulanan, tagihan bulanan, harga bulan, tarif bulan, biaya langganan,
         monthly price, monthly fee, price, fee, iuran, biaya, bulanan, tagihan, nominal""",
     ImportField.DUE_DAY: """jatuh tempo, tanggal jatuh tempo, tgl jatuh tempo, jth tempo, tempo,
         tgl tempo, jt, due day, due date, due, tanggal tagihan, tgl tagihan, billing day""",
@@ -47,14 +49,14 @@ ALIASES_BY_FIELD = {
     ImportField.ROUTER: "router, nama router, router name, mikrotik, router mikrotik, nas, server",
     ImportField.PPP_USERNAME: """username pppoe, user pppoe, pppoe username, pppoe user,
         ppp username, username ppp, user ppp, ppp user, akun pppoe, id pppoe, pppoe, ppp secret,
-        username, user""",
+        nama secret, secret, username, user""",
     ImportField.COLLECTOR: """kolektor, nama kolektor, collector, collector name, penagih,
         petugas tagih, petugas penagih""",
     ImportField.LAT: "latitude, lat, lintang, garis lintang",
     ImportField.LNG: "longitude, lng, lon, long, longtitude, bujur, garis bujur",
     ImportField.COORDINATES: """koordinat, titik koordinat, kordinat, tikor, coordinates,
         coordinate, lat long, lat lng, latitude longitude, gps, lokasi gps, titik lokasi,
-        google maps, maps""",
+        google maps, maps, link maps, sharelok, shareloc, share lokasi""",
     ImportField.STATUS: """status pelanggan, status langganan, status layanan, status,
         subscriber status, customer status""",
     ImportField.PAYMENT_STATUS: "status bayar, status pembayaran, status tagihan, payment status",
@@ -63,9 +65,9 @@ ALIASES_BY_FIELD = {
 
 
 def normalize_header(header: str) -> str:
-    """Keep only letters and digits, without a remark in parentheses or a trailing currency."""
+    """Keep only letters and digits, without a remark in parentheses, a currency or "per bulan"."""
     text = header[:MAX_QUOTED_LENGTH].casefold()
-    return re.sub(r"\(.*?\)|[\W_](rp|idr)\W*$|[\W_]", "", text)
+    return HEADER_NOISE_PATTERN.sub("", text)
 
 
 FIELD_BY_ALIAS = {
@@ -75,9 +77,13 @@ FIELD_BY_ALIAS = {
 }
 
 
+def get_header_field(header: str) -> ImportField | None:
+    return FIELD_BY_ALIAS.get(normalize_header(header))
+
+
 def score_header_row(cells: Iterable[str]) -> int:
     """Return how many fields `cells` name. One field alone counts only if it is the name."""
-    fields = {FIELD_BY_ALIAS.get(normalize_header(cell)) for cell in cells} - {None}
+    fields = set(map(get_header_field, cells)) - {None}
     return len(fields) if len(fields) > 1 or ImportField.NAME in fields else 0
 
 

@@ -31,6 +31,8 @@ MAX_LENGTH_BY_FIELD = {
     ImportField.COORDINATES: 500,
 }
 DEFAULT_MAX_LENGTH = 100
+# #N/A is not among them: a lookup without a result counts as an empty cell.
+FORMULA_ERRORS = {"#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#ERROR!"}
 
 
 class Issue(NamedTuple):
@@ -62,6 +64,8 @@ class ImportRow:
         try:
             if len(text) > MAX_LENGTH_BY_FIELD.get(cell_field, DEFAULT_MAX_LENGTH):
                 raise CellError(ImportErrorCode.TOO_LONG)
+            if text in FORMULA_ERRORS:
+                raise CellError(ImportErrorCode.FORMULA_ERROR)
             return parse(text if cell_field is ImportField.NOTES else collapse_whitespace(text))
         except CellError as error:
             self.issues.append(Issue(error.code, cell_field))

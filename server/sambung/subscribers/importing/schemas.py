@@ -46,6 +46,7 @@ class ImportErrorCode(StrEnum):
     MISSING_PLAN = "missing_plan"
     UNKNOWN_PLAN = "unknown_plan"
     TOO_LONG = "too_long"
+    FORMULA_ERROR = "formula_error"
     EXTRA_CELLS = "extra_cells"
     NUMBER_TRUNCATED = "number_truncated"
     INVALID_AMOUNT = "invalid_amount"

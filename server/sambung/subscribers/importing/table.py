@@ -5,7 +5,6 @@ from dataclasses import dataclass
 
 from sambung.errors import ValidationFailedError
 from sambung.subscribers.importing.cells import (
-    HEADER_SEARCH_ROW_COUNT,
     SourceRow,
     SourceSheet,
     check_row_count,
@@ -13,7 +12,8 @@ from sambung.subscribers.importing.cells import (
 )
 from sambung.subscribers.importing.csv_reader import read_csv
 from sambung.subscribers.importing.errors import ImportEmptyError
-from sambung.subscribers.importing.headers import detect_column_mapping, find_header_index
+from sambung.subscribers.importing.header_rows import is_column_numbering, split_header
+from sambung.subscribers.importing.headers import detect_column_mapping
 from sambung.subscribers.importing.schemas import (
     MAX_QUOTED_LENGTH,
     ColumnMapping,
@@ -24,11 +24,12 @@ from sambung.subscribers.importing.schemas import (
 from sambung.subscribers.importing.xlsx_reader import ZIP_SIGNATURE, read_xlsx
 
 SAMPLE_VALUE_COUNT = 3
-# Matches "Total", "Jumlah pelanggan: 812" and the like, but not a shop named "Total Motor".
+# Matches "Total", "Jumlah Dusun Cijeruk" and the like, but not a shop named "Total Motor".
 TOTAL_LABEL_PATTERN = re.compile(
-    r"(sub ?total|grand total|totals?|jumlah|jml)"
-    r"( (total|pelanggan|tagihan|tunggakan|pendapatan|keseluruhan|semua|subscribers|customers))*"
-    r"[ :=.]*([0-9][0-9., ]*[a-z]*)?",
+    r"(sub ?total|grand total|jumlah|jml)\b.*"
+    r"|total (pelanggan|tagihan|tunggakan|pendapatan|pemasukan|iuran|keseluruhan|semua"
+    r"|area|wilayah|desa|dusun|rt|rw|subscribers|customers)\b.*"
+    r"|(totals?|jumlah|jml)[ :=.]*([0-9][0-9., ]*[a-z]*)?",
     re.IGNORECASE,
 )
 NUMERIC_PATTERN = re.compile(r"(rp)?[-0-9., ]*", re.IGNORECASE)
@@ -102,9 +103,14 @@ def build_columns(
 def build_table(sheet: SourceSheet, mapping: ColumnMapping | None) -> Table:
     if not sheet.rows:
         raise ImportEmptyError("The file has no rows")
-    header_index = find_header_index([row.cells for row in sheet.rows[:HEADER_SEARCH_ROW_COUNT]])
-    header, *body = sheet.rows[header_index:]
-    data_rows = [row for row in body if row.cells != header.cells and not is_total_row(row)]
+    header, body = split_header(sheet.rows)
+    # The title and the header may be repeated on every printed page.
+    heading_rows = [row.cells for row in sheet.rows[: len(sheet.rows) - len(body)]]
+    data_rows = [
+        row
+        for row in body
+        if not (row.cells in heading_rows or is_total_row(row) or is_column_numbering(row))
+    ]
     check_row_count(len(data_rows))
     if not data_rows:
         raise ImportEmptyError(f"The file has no rows below the header in row {header.row_number}")

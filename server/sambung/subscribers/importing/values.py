@@ -9,7 +9,7 @@ from sambung.schemas import MAX_RUPIAH
 from sambung.subscribers.importing.schemas import ImportErrorCode, ImportWarningCode
 
 AMOUNT_PATTERN = re.compile(
-    r"(?:rp|idr)?\.? ?(?P<digits>[0-9](?:[0-9.,' ]*[0-9])?)(?:[.,]-+)? ?"
+    r"(?:rp|idr)?\.? ?(?P<digits>[0-9](?:[0-9.,' ]*[0-9])?)(?: ?[.,]-+)? ?"
     r"(?P<unit>rb|ribu|k|jt|juta)? ?(?:rp|idr|rupiah)? ?(?:(?:/|per) ?(?:bln|bulan|month))?"
 )
 GROUPED_NUMBER_PATTERN = re.compile(
@@ -27,10 +27,14 @@ MIN_UNAMBIGUOUS_AMOUNT = 1000
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
 # What scientific notation becomes when the file is opened and saved again.
 ROUNDED_PHONE_PATTERN = re.compile(r"62[0-9]{2,4}0{7,}")
-PHONE_SEPARATOR_PATTERN = re.compile(r"[/,;|&]| atau | or ")
+# Punctuation, a word such as "atau" or "(anak)", or a space between two complete numbers.
+PHONE_SEPARATOR_PATTERN = re.compile(
+    r"[/,;|&]|\(?\b[A-Za-z]{2,}\b[:)]?|(?<=[-0-9]{10}) (?=0|\+?62)"
+)
 
 STATUS_WORDS = {
-    SubscriberStatus.ACTIVE: "aktif, active, aktiv, on, online, enable, enabled, baru, new",
+    SubscriberStatus.ACTIVE: """aktif, active, aktiv, on, online, enable, enabled, baru, new,
+        gratis, free""",
     SubscriberStatus.ISOLATED: """isolir, terisolir, diisolir, di isolir, isolasi, isolated,
         suspend, suspended, blokir, diblokir, terblokir, blocked""",
     SubscriberStatus.TERMINATED: """berhenti, berhenti langganan, berhenti berlangganan, putus,

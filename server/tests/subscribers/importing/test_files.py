@@ -36,6 +36,12 @@ FILE_VARIANTS = {
     "unlabelled_total_row": CLEAN + ";;;375000\n",
     "total_label_after_a_count": CLEAN + "2;TOTAL;;Rp375.000\n",
     "repeated_header": HEADER + ROWS.replace("\n", "\n" + HEADER),
+    "subtotal_of_an_area": CLEAN + "Jumlah Dusun Cijeruk;;;375000\n",
+    "total_with_a_remark": CLEAN + "Total Pelanggan Aktif;;;375000\n",
+    "column_numbers": HEADER + "(1);(2);(3);(4)\n" + ROWS,
+    "two_row_header": "Nama;Alamat;Paket;\n;;Nama;Harga\n" + ROWS,
+    "two_row_header_with_more_fields_below": "Nama;Data;Paket;\n;Alamat;Nama;Harga\n" + ROWS,
+    "full_width_digits": CLEAN.replace("200000", "\uff12" + "\uff10" * 5),
     "padded_cells": CLEAN.replace(";", " ;\u00a0"),
     "xlsx": build_xlsx([line.split(";") for line in CLEAN.splitlines()]),
 }
@@ -150,3 +156,15 @@ def test_small_workbook_that_unpacks_past_a_limit_is_refused(post_import, unit, 
         archive.writestr("xl/worksheets/sheet1.xml", unit * count)
 
     assert get_error(post_import(buffer.getvalue())) == (413, "import_too_large")
+
+
+def test_broken_formula_is_not_imported_as_text(run_import):
+    result = run_import(HEADER + "#REF!;Gg. Mawar;Home 20;200000\n")
+
+    assert list_codes(result["errors"]) == [(2, "formula_error")]
+
+
+def test_row_without_a_name_is_not_part_of_the_header(run_import):
+    result = run_import(HEADER + ";Gg. Mawar;Home 20;200000\n")
+
+    assert list_codes(result["errors"]) == [(2, "missing_name")]

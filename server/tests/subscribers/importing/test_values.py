@@ -11,7 +11,7 @@ from sambung.subscribers.importing.values import CellError, parse_amount, parse_
     [
         *("150000", "150.000", "150,000", "150 000", "150000.0", "150.000,00", "150,000.00"),
         *("Rp150.000,-", "Rp. 150.000", "IDR 150,000", "150rb", "150 ribu", "150K", "0,15jt"),
-        "Rp 150.000/bln",
+        *("Rp 150.000/bln", "Rp 150.000 ,-"),
     ],
 )
 def test_price_spellings_are_one_amount(text):
@@ -40,6 +40,7 @@ def test_amount_below_a_thousand_is_not_guessed(text):
     [
         *("5", "05", "5.0", "tgl 5", "Setiap tanggal 5", "2027-01-05", "2027-01-05 00:00:00"),
         *("05/01/2027", "5-1-27", "5 Januari 2027", "05-Agu-27", "Jan 5, 2027", "46392"),
+        *("tgl 5/bln", "5 tiap bulannya"),
     ],
 )
 def test_due_date_is_a_day_or_a_full_date(text):
@@ -63,6 +64,8 @@ def test_period_spellings_are_one_period(text):
         *("-6.925, 107.75", "-6.925,107.75", "-6,925, 107,75", "-6,925,107,75", "-6,925 107,75"),
         *("(-6.925; 107.75)", "6°55'30\"S 107°45'00.0\"E", "6,925 LS 107,75 BT"),
         "https://maps.google.com/?q=-6.925,107.75",
+        "https://www.google.com/maps/@-6.925,107.75,17z",
+        "https://www.google.com/maps/place/Masjid/@-6.9,107.7,17z/data=!3d-6.925!4d107.75",
     ],
 )
 def test_coordinate_spellings_are_one_pin(text):
@@ -73,6 +76,31 @@ def test_coordinate_spellings_are_one_pin(text):
 def test_swapped_or_partial_coordinates_are_invalid(text):
     with pytest.raises(CellError, match="invalid_coordinates"):
         parse_pin_cell(text)
+
+
+def test_latitude_that_lost_its_minus_sign_is_invalid():
+    with pytest.raises(CellError, match="invalid_coordinates"):
+        parse_pin_cell("6.925, 107.75")
+
+
+def test_latitude_in_northern_indonesia_is_valid():
+    assert parse_pin_cell("5.89, 95.32") == (5.89, 95.32)
+
+
+@pytest.mark.parametrize(
+    "text", ["0857-2210-4431 (anak)", "WA: 085722104431", "085722104431 istri"]
+)
+def test_remark_beside_a_phone_is_ignored(text):
+    assert parse_phones(text) == ["+6285722104431"]
+
+
+def test_phones_separated_by_a_space_are_both_read():
+    assert parse_phones("085722104431 0813-2211-9087") == ["+6285722104431", "+6281322119087"]
+
+
+def test_letter_among_the_digits_makes_a_phone_invalid():
+    with pytest.raises(CellError, match="invalid_phone"):
+        parse_phones("0857 2210 443O")
 
 
 def test_zero_coordinates_mean_no_pin():
@@ -96,6 +124,8 @@ def test_phone_that_lost_its_digits_is_not_guessed(text):
         ("Telepon", "phone"),
         ("Tarif Bulanan (Rp)", "price"),
         ("harga_rp", "price"),
+        ("Biaya/Bulan", "price"),
+        ("Iuran per bln", "price"),
         ("Jatuh\nTempo", "dueDay"),
         ("Username PPPoE", "pppUsername"),
         ("Customer Name", "name"),

@@ -123,6 +123,7 @@ export const subscriberImport = {
     missing_plan: 'A new subscriber needs a plan. Fill it in, or choose a default plan.',
     unknown_plan: 'There is no such plan. Add it first, or give its price in the file.',
     too_long: 'This text is too long.',
+    formula_error: 'The formula in this cell is broken. Repair it, or type the value.',
     extra_cells: 'The row has more cells than the header. Look for a stray comma.',
     number_truncated:
       'The spreadsheet has shortened this number. Format the column as text and type it again.',
@@ -141,7 +142,8 @@ export const subscriberImport = {
     invalid_phone: 'This is not a phone number, so it is left out.',
     phone_truncated: 'The spreadsheet has shortened this phone number, so it is left out.',
     multiple_phones: 'Only the first phone number is kept.',
-    invalid_coordinates: 'These coordinates cannot be read, so the pin is left out.',
+    invalid_coordinates:
+      'The pin is left out. Write latitude with its minus sign, then longitude: -6.9312, 107.7178.',
     day_first_assumed: 'Dates in this column are read as day, then month.',
     unknown_router: 'There is no such router. Add it, then import again.',
     unknown_collector:

@@ -120,6 +120,7 @@ export const subscriberImport: Translation<typeof english> = {
     missing_plan: 'Pelanggan baru harus punya paket. Isi paketnya, atau pilih paket bawaan.',
     unknown_plan: 'Paket ini belum ada. Tambahkan dulu, atau tulis harganya di file.',
     too_long: 'Teks ini terlalu panjang.',
+    formula_error: 'Rumus di sel ini rusak. Perbaiki rumusnya, atau ketik nilainya.',
     extra_cells: 'Sel di baris ini lebih banyak dari judul kolom. Cari koma yang berlebih.',
     number_truncated: 'Excel memotong nomor ini. Ubah format kolom menjadi teks, lalu ketik ulang.',
     invalid_amount: 'Ini bukan nominal. Tulis seperti 150.000 atau 150rb.',
@@ -138,7 +139,8 @@ export const subscriberImport: Translation<typeof english> = {
     invalid_phone: 'Ini bukan nomor HP, jadi tidak disimpan.',
     phone_truncated: 'Excel memotong nomor HP ini, jadi tidak disimpan.',
     multiple_phones: 'Hanya nomor HP pertama yang disimpan.',
-    invalid_coordinates: 'Koordinat ini tidak terbaca, jadi titik lokasi tidak disimpan.',
+    invalid_coordinates:
+      'Titik lokasi tidak disimpan. Tulis lintang dengan tanda minusnya, lalu bujur: -6.9312, 107.7178.',
     day_first_assumed: 'Tanggal di kolom ini dibaca hari dulu, baru bulan.',
     unknown_router: 'Router ini belum ada. Tambahkan, lalu impor lagi.',
     unknown_collector:
