@@ -4,6 +4,7 @@ import type { ApiCall } from '../support/server';
 import { pickFile } from '../support/subscriberImport';
 
 const HOME_20 = { name: 'Home 20', speedMbps: 20, monthlyPrice: 200_000 };
+const LONG_PRESS_MS = 1000;
 const MAX_MOUNTED_ROW_COUNT = 40;
 
 async function createSubscribers(adminApi: ApiCall) {
@@ -80,6 +81,7 @@ test("an edit keeps another administrator's change", async ({ phone, adminApi })
 
   await phone.tap('Save');
 
+  await phone.choose('Activity');
   await phone.expectText('Address: Jl. Melati No. 12');
   const subscriber = await adminApi('GET', `/subscribers/${id}`);
   expect(subscriber).toMatchObject({ area: 'Babakan', lat: -6.9312, lng: 107.7178 });
@@ -102,6 +104,19 @@ test('the selected subscribers get one area', async ({ phone, adminApi }) => {
   await expect(phone.getButton(/Dian Permata.*Sukamaju/)).toBeVisible();
 });
 
+test('the area of a selected subscriber is removed', async ({ phone, adminApi }) => {
+  const { id } = await createSubscribers(adminApi);
+  await openSubscribers(phone);
+  await phone.getButton(/Siti Rahayu/).click({ delay: LONG_PRESS_MS });
+
+  await phone.tap('More actions');
+  await phone.tap('Remove area');
+  await phone.tap('Remove');
+
+  await phone.expectText('1 subscriber updated');
+  expect(await adminApi('GET', `/subscribers/${id}`)).toMatchObject({ area: '' });
+});
+
 test('a subscriber is terminated, reactivated and deleted', async ({ phone, adminApi }) => {
   await createSubscribers(adminApi);
   await openSubscribers(phone);
@@ -111,6 +126,7 @@ test('a subscriber is terminated, reactivated and deleted', async ({ phone, admi
   await phone.tap(/^Terminate/);
   await phone.fill('Reason', 'Moved house');
   await phone.tap('Terminate');
+  await phone.choose('Activity');
   await phone.expectText('“Moved house”');
   await phone.tap('More actions');
   await phone.tap(/^Reactivate/);

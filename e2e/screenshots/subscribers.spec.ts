@@ -43,6 +43,8 @@ test('subscribers on a new server', async ({ phone, adminApi }) => {
   await phone.launch();
   await phone.openTab('Subscribers');
   await phone.tap(/Yayasan/);
+  await phone.choose('Activity');
+  await capture(phone, 'subscribers-detail-activity');
   await phone.tap('See all');
   await capture(phone, 'subscribers-activity');
 });
@@ -82,6 +84,11 @@ test.describe('with demo data', () => {
       .first()
       .click();
     await capture(phone, 'subscribers-selection');
+    await phone.tap('More actions');
+    await capture(phone, 'subscribers-selection-menu');
+    await phone.tap('Remove collector');
+    await capture(phone, 'subscribers-selection-removal');
+    await phone.tap('Cancel');
     await phone.tap('Set area');
     await capture(phone, 'subscribers-selection-area');
     await phone.tap('Close');
@@ -103,6 +110,9 @@ test.describe('with demo data', () => {
     await phone.choose(/^Isolated/);
     await phone.tap(/Isolated.*owes/);
     await capture(phone, 'subscribers-detail');
+    await phone.choose('Tickets');
+    await capture(phone, 'subscribers-detail-tickets');
+    await phone.choose('Invoices');
     for (const pageNumber of [2, 3]) {
       await scrollDown(phone);
       await capture(phone, `subscribers-detail-${pageNumber}`);

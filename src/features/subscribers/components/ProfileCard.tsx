@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { SubscriberResponse } from '@/services/api';
 import { ContactActions } from '@/shared/contact/ContactActions';
@@ -25,14 +26,17 @@ export function ProfileCard({ subscriber, showsBilling }: ProfileCardProps) {
       <Row gap="md" align="flex-start">
         <Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />
         <Column grow>
-          <Text selectable role="heading" variant="subheading">
-            {name}
-          </Text>
+          {/* The badge moves below a long name, which then has the full width. */}
+          <Row wrap gap="xs" justify="space-between">
+            <Text selectable role="heading" variant="subheading" style={styles.name}>
+              {name}
+            </Text>
+            <SubscriberStatusBadge status={status} />
+          </Row>
           <Text selectable variant="caption">
             {joinDetails(subscriber.number, subscriber.planName)}
           </Text>
         </Column>
-        <SubscriberStatusBadge status={status} />
       </Row>
       {address !== '' && (
         <Text selectable color="secondaryText">
@@ -65,3 +69,7 @@ export function ProfileCard({ subscriber, showsBilling }: ProfileCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+});

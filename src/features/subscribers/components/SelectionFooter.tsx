@@ -6,6 +6,7 @@ import { fieldLimits } from '@/services/api';
 import { FormSheet } from '@/shared/form/FormSheet';
 import { type Selection, textRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
+import { ActionMenu } from '@/shared/overlay/ActionMenu';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { CollectorPicker } from '@/shared/pickers/StaffPicker';
 import { Button } from '@/shared/ui/Button';
@@ -17,6 +18,11 @@ import type { SubscriberSelection } from '../hooks/useSubscriberSelection';
 const areaSchema = z.object({
   area: textRule({ ...fieldLimits.SubscriberBulkUpdate.area, minLength: 1 }),
 });
+
+const REMOVALS = [
+  { field: 'area', icon: 'map-marker-off-outline', changes: { area: '' } },
+  { field: 'collector', icon: 'account-off-outline', changes: { collectorId: null } },
+] as const;
 
 interface SelectionFooterProps {
   selection: SubscriberSelection;
@@ -44,16 +50,15 @@ export function SelectionFooter({ selection }: SelectionFooterProps) {
     <Row>
       <Button
         {...buttonProps}
-        icon="map-marker-radius-outline"
         label={t('subscribers.selection.setArea')}
         onPress={() => setOpenSheet('area')}
       />
       <Button
         {...buttonProps}
-        icon="account-cash-outline"
         label={t('subscribers.selection.setCollector')}
         onPress={() => setOpenSheet('collector')}
       />
+      {count > 0 && <RemovalMenu selection={selection} />}
       {openSheet === 'area' && <AreaSheet selection={selection} onClose={closeSheet} />}
       {openSheet === 'collector' && (
         <CollectorPicker
@@ -63,6 +68,35 @@ export function SelectionFooter({ selection }: SelectionFooterProps) {
         />
       )}
     </Row>
+  );
+}
+
+function RemovalMenu({ selection }: SelectionFooterProps) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const count = selection.selectedCount;
+
+  function confirmRemoval({ field, icon, changes }: (typeof REMOVALS)[number]) {
+    confirm({
+      icon,
+      tone: 'warning',
+      title: t(`subscribers.removal.${field}.title`, { count }),
+      message: t(`subscribers.removal.${field}.message`),
+      confirmLabel: t('subscribers.removal.confirm'),
+      onConfirm: () => selection.updateSelected(changes),
+    });
+  }
+
+  return (
+    <ActionMenu
+      title={t('subscribers.selection.count', { count })}
+      actions={REMOVALS.map(removal => ({
+        icon: removal.icon,
+        tone: 'warning',
+        title: t(`subscribers.removal.${removal.field}.action`),
+        onPress: () => confirmRemoval(removal),
+      }))}
+    />
   );
 }
 

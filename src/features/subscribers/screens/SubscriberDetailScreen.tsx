@@ -2,18 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { SubscriberResponse } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
-import { SubscriberInvoices } from '@/shared/billing/SubscriberInvoices';
-import { IsolationPolicyCard } from '@/shared/billingAdmin/IsolationPolicyCard';
 import { ConnectionCard } from '@/shared/connection/ConnectionCard';
 import type { StackScreenProps } from '@/shared/navigation/types';
-import { SubscriberTickets } from '@/shared/tickets/SubscriberTickets';
 import { Button } from '@/shared/ui/Button';
 import { getQueryData, QueryContent } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
 
-import { ActivitySection } from '../components/ActivitySection';
 import { DetailActions } from '../components/DetailActions';
 import { DetailsSection } from '../components/DetailsSection';
+import { HistorySection } from '../components/HistorySection';
 import { LocationSection } from '../components/LocationSection';
 import { ProfileCard } from '../components/ProfileCard';
 import { useSubscriberDetail } from '../hooks/useSubscriberDetail';
@@ -52,20 +49,14 @@ export function SubscriberDetailScreen({
 
 function DetailContent({ subscriber }: { subscriber: SubscriberResponse }) {
   const { role } = useCurrentUser();
-  const isAdmin = role === 'admin';
   const showsBilling = role !== 'technician';
   return (
     <>
       <ProfileCard subscriber={subscriber} showsBilling={showsBilling} />
       <ConnectionCard subscriber={subscriber} />
-      {showsBilling && <SubscriberInvoices subscriberId={subscriber.id} />}
-      {isAdmin && subscriber.status !== 'terminated' && (
-        <IsolationPolicyCard subscriberId={subscriber.id} />
-      )}
-      <SubscriberTickets subscriberId={subscriber.id} />
-      <LocationSection subscriber={subscriber} canEdit={isAdmin} />
+      <HistorySection subscriber={subscriber} />
+      <LocationSection subscriber={subscriber} canEdit={role === 'admin'} />
       <DetailsSection subscriber={subscriber} showsBilling={showsBilling} />
-      {isAdmin && <ActivitySection subscriberId={subscriber.id} />}
     </>
   );
 }

@@ -74,6 +74,22 @@ export const subscribers = {
     updated: '{{count}} subscribers updated',
     updated_one: '{{count}} subscriber updated',
   },
+  removal: {
+    confirm: 'Remove',
+    area: {
+      action: 'Remove area',
+      title: 'Remove the area of {{count}} subscribers?',
+      title_one: 'Remove the area of {{count}} subscriber?',
+      message: 'Their addresses and pins stay as they are.',
+    },
+    collector: {
+      action: 'Remove collector',
+      title: 'Remove the collector of {{count}} subscribers?',
+      title_one: 'Remove the collector of {{count}} subscriber?',
+      message:
+        'Invoices created from now on have no collector. Existing invoices stay where they are.',
+    },
+  },
   form: {
     addTitle: 'New subscriber',
     editTitle: 'Edit subscriber',
@@ -100,6 +116,12 @@ export const subscribers = {
     customPriceValue: '{{price}} (plan: {{planPrice}})',
     added: 'Added',
     createTicket: 'Create ticket',
+  },
+  history: {
+    title: 'History',
+    invoices: 'Invoices',
+    tickets: 'Tickets',
+    activity: 'Activity',
   },
   terminate: {
     action: 'Terminate',

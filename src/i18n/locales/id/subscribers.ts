@@ -72,6 +72,20 @@ export const subscribers: Translation<typeof english> = {
     assign: 'Tugaskan',
     updated: '{{count}} pelanggan diperbarui',
   },
+  removal: {
+    confirm: 'Kosongkan',
+    area: {
+      action: 'Kosongkan area',
+      title: 'Kosongkan area {{count}} pelanggan?',
+      message: 'Alamat dan titik lokasinya tidak berubah.',
+    },
+    collector: {
+      action: 'Kosongkan kolektor',
+      title: 'Kosongkan kolektor {{count}} pelanggan?',
+      message:
+        'Tagihan yang dibuat mulai sekarang tidak punya kolektor. Tagihan yang sudah ada tidak berpindah.',
+    },
+  },
   form: {
     addTitle: 'Pelanggan baru',
     editTitle: 'Ubah pelanggan',
@@ -98,6 +112,12 @@ export const subscribers: Translation<typeof english> = {
     customPriceValue: '{{price}} (paket: {{planPrice}})',
     added: 'Ditambahkan',
     createTicket: 'Buat tiket',
+  },
+  history: {
+    title: 'Riwayat',
+    invoices: 'Tagihan',
+    tickets: 'Tiket',
+    activity: 'Aktivitas',
   },
   terminate: {
     action: 'Berhentikan',

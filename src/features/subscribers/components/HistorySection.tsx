@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Role, SubscriberResponse } from '@/services/api';
+import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { SubscriberInvoices } from '@/shared/billing/SubscriberInvoices';
+import { IsolationPolicyCard } from '@/shared/billingAdmin/IsolationPolicyCard';
+import { SubscriberTickets } from '@/shared/tickets/SubscriberTickets';
+import { SegmentedControl } from '@/shared/ui/SegmentedControl';
+
+import { ActivitySection } from './ActivitySection';
+
+type Segment = 'invoices' | 'tickets' | 'activity';
+
+const SEGMENTS_BY_ROLE: Record<Role, readonly [Segment, ...Segment[]]> = {
+  admin: ['invoices', 'tickets', 'activity'],
+  collector: ['invoices', 'tickets'],
+  technician: ['tickets'],
+};
+
+/** Only the selected segment is mounted, so the others make no request. */
+export function HistorySection({ subscriber }: { subscriber: SubscriberResponse }) {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const segments = SEGMENTS_BY_ROLE[role];
+  const [segment, setSegment] = useState(segments[0]);
+  const { id: subscriberId, status } = subscriber;
+
+  return (
+    <>
+      {segments.length > 1 && (
+        <SegmentedControl
+          accessibilityLabel={t('subscribers.history.title')}
+          options={segments.map(value => ({ value, label: t(`subscribers.history.${value}`) }))}
+          value={segment}
+          onChange={setSegment}
+        />
+      )}
+      {segment === 'invoices' && <SubscriberInvoices subscriberId={subscriberId} />}
+      {segment === 'invoices' && role === 'admin' && status !== 'terminated' && (
+        <IsolationPolicyCard subscriberId={subscriberId} />
+      )}
+      {segment === 'tickets' && <SubscriberTickets subscriberId={subscriberId} />}
+      {segment === 'activity' && <ActivitySection subscriberId={subscriberId} />}
+    </>
+  );
+}
