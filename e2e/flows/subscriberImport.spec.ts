@@ -67,3 +67,22 @@ test('a retry after a lost response reports the first import', async ({ phone })
 
   await phone.expectText('9 subscribers imported');
 });
+
+test('the list loads further pages only on scrolling after a large import', async ({ phone }) => {
+  const rows = Array.from({ length: 300 }, (_, index) => `Pelanggan ${index + 100},Home,150000`);
+  let nextPageCount = 0;
+  phone.page.on('request', request => {
+    if (request.url().includes('cursor=')) nextPageCount += 1;
+  });
+  await pickFile(phone, 'Choose file', buildCsvFile(['Nama,Paket,Harga', ...rows].join('\n')));
+  await phone.tap('Continue');
+  await phone.tap('Import 300 subscribers');
+  await phone.tap('See subscribers');
+
+  await phone.getButton(/Pelanggan 100/).hover();
+  expect(nextPageCount).toBeLessThanOrEqual(1);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 4000);
+    expect(nextPageCount).toBeGreaterThan(1);
+  }).toPass({ intervals: [50] });
+});

@@ -63,6 +63,19 @@ test.describe('as a collector', () => {
   });
 });
 
+test.describe('as a technician', () => {
+  test.use({ demo: true });
+
+  test('subscriber detail', async ({ phone }) => {
+    await phone.signIn(logins.technician);
+    await phone.openTab('Tasks');
+    await phone.tap(/Assigned/);
+    await phone.tap(/RT \d/);
+    await phone.expectText('Create ticket');
+    await capture(phone, 'subscribers-detail-technician');
+  });
+});
+
 test.describe('with demo data', () => {
   test.use({ demo: true });
   test.beforeEach(async ({ phone }) => {

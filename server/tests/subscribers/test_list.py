@@ -118,7 +118,7 @@ def test_areas_can_be_searched(admin, factory):
 
 
 @pytest.mark.parametrize(("name", "search"), [("Ma'ruf", "ma\u2019r"), ("Ma\u2019ruf", "ma'r")])
-def test_curly_and_straight_apostrophes_match(factory, list_names, name, search):
-    factory.create_subscriber(name=name)
+def test_curly_and_straight_apostrophes_match(admin, plan, list_names, name, search):
+    admin.post("/subscribers", json={"name": name, "planId": plan.id})
 
     assert list_names(search=search) == [name]
