@@ -1,5 +1,6 @@
 import {
   advanceClocks,
+  changeLocationAccess,
   checkIn,
   createTechnician,
   OFFICE_POSITION,
@@ -88,6 +89,32 @@ test('an offline check-in counts at its capture time, and the administrator sees
   await adminPhone.expectAccessible();
 });
 
+test('a check-out with location switched off counts, and is listed for review', async ({
+  adminApi,
+  server,
+  phone,
+  openPhone,
+}) => {
+  await createTechnician(adminApi);
+  await phone.signIn(logins.technician);
+  await checkIn(phone);
+  await changeLocationAccess(phone, { isServiceEnabled: false });
+  await advanceClocks(server, phone, 10 * 3600);
+  await phone.expectText(/your day closes by itself/);
+
+  await phone.tap('Check out');
+  await phone.expectText('Check out without a location?');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Check out' }).click();
+
+  await phone.expectText('Your working day is complete');
+  const adminPhone = await openPhone();
+  await adminPhone.signIn(logins.admin);
+  await adminPhone.openFromMore('Attendance');
+  await adminPhone.choose('Review 1');
+  await adminPhone.tap(/No check-out location/);
+  await adminPhone.expectText('Checked out without a location');
+});
+
 test('the administrator corrects a day with a reason, and exports the month', async ({
   adminApi,
   server,
@@ -145,4 +172,17 @@ test('the administrator sets a shift, a holiday and leave', async ({ adminApi, p
   const { days } = await adminApi('GET', `/attendance/month?month=2027-01&userId=${technician.id}`);
   const reasons = days.slice(11, 16).map((day: any) => day.dayOff?.reason);
   expect(reasons).toEqual(['leave', 'holiday', undefined, undefined, 'rest_day']);
+});
+
+test.describe('with demo data', () => {
+  test.use({ demo: true, startTime: '2027-01-12T09:41:00+07:00' });
+
+  test("the dashboard's count opens the people who checked in", async ({ adminApi, phone }) => {
+    const { staffCheckedInCount } = await adminApi('GET', '/dashboard');
+    await phone.signIn(logins.admin);
+
+    await phone.tap(/Staff checked in/);
+
+    await expect(phone.getButton(/(Collector|Technician) · /)).toHaveCount(staffCheckedInCount);
+  });
 });

@@ -83,3 +83,38 @@ test('a marker turns stale without a new response', async ({ adminApi, server, p
 
   await expect(phone.getButton('Agus Pratama: Stale')).toBeVisible();
 });
+
+test.describe('on a phone two hours ahead of the company', () => {
+  test.use({ timezoneId: 'Asia/Jayapura', startTime: '2027-01-31T22:30:00+07:00' });
+
+  test('a forgotten check-out ends the tracking after midnight', async ({
+    adminApi,
+    server,
+    phone,
+  }) => {
+    await createTechnician(adminApi);
+    await phone.signIn(logins.technician);
+    await checkIn(phone);
+    await phone.expectText('January 2027');
+    await advanceClocks(server, phone, 2 * 3600);
+    await phone.expectText('February 2027');
+    await phone.expectText('Sharing your location');
+
+    await phone.page.evaluate(() => window.fakeDevice.lifecycle.setForeground(false));
+    await advanceClocks(server, phone, 2 * 3600 + 60);
+
+    await expect
+      .poll(() => phone.page.evaluate(() => window.fakeDevice.location.getTrackingOptions()))
+      .toBeNull();
+  });
+});
+
+test('one tap on Today checks in and starts the tracking', async ({ adminApi, phone }) => {
+  await createTechnician(adminApi);
+  await phone.signIn(logins.technician);
+  await phone.openTab('Today');
+
+  await phone.tap('Check in');
+
+  await phone.expectText(/^Checked in 09:4\d · sharing location$/);
+});

@@ -43,8 +43,17 @@ test('an employee’s day', async ({ adminApi, server, phone }) => {
   await phone.openTab('Today');
   await capture(phone, 'attendance-today-shift-ended');
   await phone.openTab('Attendance');
+  await changeLocationAccess(phone, { isServiceEnabled: false });
+  await phone.tap('Check out');
+  await capture(phone, 'attendance-check-out-without-location');
+  await phone.tap('Cancel');
   await advanceClocks(server, phone, 4 * 3600);
   await capture(phone, 'attendance-closed-automatically');
+  await phone.setOffline(true);
+  await phone.launch();
+  await phone.openTab('Attendance');
+  await scrollDown(phone);
+  await capture(phone, 'attendance-offline-calendar');
 });
 
 test('attendance on a new server', async ({ phone }) => {
