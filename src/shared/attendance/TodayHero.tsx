@@ -1,13 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '@/services/device/DeviceContext';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
-import { CHECK_OUT_REMINDER_ID } from '@/services/tracking/checkOutReminder';
 import { formatTime } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
-import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { NotificationBell } from '@/shared/notifications/NotificationBell';
 import { Hero } from '@/shared/ui/Hero';
 
@@ -35,28 +31,9 @@ function useStatusLine(): string {
   );
 }
 
-/**
- * Returns to Today, which offers Check out after the shift. It must not subscribe while Today is
- * focused: the first subscriber consumes the press that launched the app, such as a ticket's.
- */
-function useReminderPresses(): void {
-  const { notifications } = useDevice();
-  const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
-  const screen = useCurrentUser().role === 'collector' ? 'CollectorToday' : 'TechnicianToday';
-  useEffect(() => {
-    if (isFocused) return;
-    return notifications.onPress(data => {
-      if (data.reminderId !== CHECK_OUT_REMINDER_ID) return;
-      navigation.navigate('Tabs', { screen }, { pop: true });
-    });
-  }, [isFocused, navigation, notifications, screen]);
-}
-
 /** The top of an employee's Today screen: who they are, and whether they are being tracked. */
 export function TodayHero({ children }: { children?: ReactNode }) {
   const { displayName } = useCurrentUser();
-  useReminderPresses();
   return (
     <Hero name={displayName} subtitle={useStatusLine()} action={<NotificationBell />}>
       {children}

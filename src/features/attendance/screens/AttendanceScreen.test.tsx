@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '@/services/device/location';
+import { CHECK_OUT_REMINDER_ID } from '@/services/tracking/checkOutReminder';
 
 import { createFakeDevice } from '../../../../dev/fakes/createFakeDevice';
 import { buildRecord, buildToday, toInstant } from '../../../../test/attendance/buildAttendance';
@@ -68,4 +69,13 @@ it("shows today's record when the calendar cannot load", async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByText('On time')).toBeOnTheScreen();
+});
+
+it('opens when the check-out reminder is pressed on another tab', async () => {
+  const { device } = await openAttendance({}, { isCheckedIn: true });
+  await press('More', 'tab');
+
+  await act(async () => device.notifications.press(CHECK_OUT_REMINDER_ID));
+
+  expect(await screen.findByRole('button', { name: 'Check out' })).toBeOnTheScreen();
 });
