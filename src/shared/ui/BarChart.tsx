@@ -37,7 +37,6 @@ export function BarChart({ series, groups, formatValue = String, ...props }: Bar
                 return <View key={label} style={[styles.bar, { height, backgroundColor }]} />;
               })}
               <View style={styles.axisLabel}>
-                {' '}
                 <Text
                   variant="small"
                   color="secondaryText"
