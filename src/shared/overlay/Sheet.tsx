@@ -65,7 +65,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   tall: { height: '88%' },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: {
     paddingHorizontal: spacing.lg,

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,7 @@ interface Toaster {
 const ToastContext = createContext<Toaster | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
   const [toast, setToast] = useState<ToastContent>();
   const toaster = useMemo<Toaster>(
     () => ({
@@ -51,18 +52,26 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={toaster}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      {/* It stays mounted, because it misses a keyboard that opened before its mount. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        {toast && <Toast key={toast.message} {...toast} />}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 function Toast({ message, isError }: ToastContent) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   return (
     <Animated.View
       role="status"
-      style={[styles.toast, isError && styles.error, { bottom }, useEntranceStyle(spacing.lg)]}
+      style={[
+        styles.toast,
+        isError && styles.error,
+        { marginBottom },
+        useEntranceStyle(spacing.lg),
+      ]}
     >
       <Icon name={isError ? 'alert-circle-outline' : 'check-circle-outline'} color="onPrimary" />
       <Text variant="label" color="onPrimary" style={styles.message}>
@@ -79,10 +88,9 @@ export function useToast(): Toaster {
 }
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
+  frame: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
