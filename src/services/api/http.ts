@@ -38,6 +38,8 @@ function buildRequestInit(request: ApiRequest, token: string | null): RequestIni
   const headers = Object.entries({
     ...request.headers,
     Authorization: token && `Bearer ${token}`,
+    // The phone's HTTP cache would keep responses on disk after a sign-out.
+    'Cache-Control': 'no-store',
     'Content-Type': isJson ? 'application/json' : null,
     'X-Device-Time': new Date().toISOString(),
   }).filter((header): header is [string, string] => Boolean(header[1]));
