@@ -23,4 +23,13 @@ test.describe('with demo data', () => {
 
     await expect(phone.getButton(/#\d+.*On the way/)).toHaveCount(ticketCounts.onTheWay);
   });
+
+  test('the count of offline routers opens only those', async ({ phone }) => {
+    await phone.signIn(logins.admin);
+
+    await phone.tap('1 Routers offline');
+
+    await phone.expectText('Cibiru tower');
+    await expect(phone.getText('Online')).toHaveCount(0);
+  });
 });

@@ -31,6 +31,7 @@ export function AlertList({ alerts, period }: { alerts: Alert[]; period: string 
       case 'router_offline':
         return routerId ? navigate('RouterDetail', { routerId }) : navigate('RouterList');
       case 'pending_restores':
+        return navigate('PendingRestores');
       case 'isolation_run_held':
         return navigate('AutomaticIsolation');
       case 'unassigned_tickets':

@@ -74,7 +74,7 @@ function StatusTiles({ dashboard }: { dashboard: Dashboard }) {
       items={[
         {
           label: t('dashboard.staffCheckedIn'),
-          value: `${dashboard.staffCheckedInCount} / ${dashboard.staffCount}`,
+          value: dashboard.staffCheckedInCount,
           onPress: () => navigation.navigate('AttendanceBoard', { filter: 'checked_in' }),
         },
         {
