@@ -58,7 +58,9 @@ export function useRouterForm(router?: RouterResponse): RouterFormState {
         const request = createRouter({ 'Idempotency-Key': idempotencyKey, routerCreate });
         void dispatch(pollNewRouter((await request.unwrap()).id));
       }
-      toast.showSuccess(t('routers.form.saved'));
+      // The previous failure stays on screen until the server's next poll.
+      const isOffline = router?.lastStatus === 'offline';
+      toast.showSuccess(t(isOffline ? 'routers.form.savedOffline' : 'routers.form.saved'));
       navigation.goBack();
     },
   });
