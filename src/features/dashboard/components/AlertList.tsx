@@ -47,7 +47,7 @@ export function AlertList({ alerts, period }: { alerts: Alert[]; period: string 
       case 'cash_to_remit':
         return navigate('CashBalances');
       case 'attendance_to_review':
-        return navigate('AttendanceBoard');
+        return navigate('AttendanceBoard', { segment: 'review' });
     }
   }
 
