@@ -1,14 +1,14 @@
-import { advanceClocks } from '../support/attendance';
+import { advanceClocks, pickDateOrTime } from '../support/attendance';
 import { createDebtor, createSubscribers, generateInvoices, openToday } from '../support/billing';
 import { expect, logins, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 
 const DAY_SEC = 24 * 60 * 60;
 
-async function collectCash(phone: Phone, name: RegExp, amount: string) {
+async function collectCash(phone: Phone, name: RegExp, partialAmount?: string) {
   await phone.tap(name);
   await phone.tap('Record payment');
-  await phone.fill('Amount', amount);
+  if (partialAmount) await phone.fill('Amount', partialAmount);
   await phone.tap('Record payment');
   await phone.getButton('Share receipt').waitFor();
   await phone.tap('Close');
@@ -32,10 +32,10 @@ test('every screen agrees after online, offline, refused and reversed payments',
   await administrator.signIn(logins.admin);
   await openToday(collector);
 
-  await collectCash(collector, /Siti Rahayu/, '200000');
+  await collectCash(collector, /Siti Rahayu/);
   const [mistakenPayment] = (await adminApi('GET', '/payments')).items;
   await collector.setOffline(true);
-  await collectCash(collector, /Bambang Wijaya/, '200000');
+  await collectCash(collector, /Bambang Wijaya/);
   await collectCash(collector, /Dian Permata/, '150000');
   await expectTotals(collector, { collected: 'Rp550.000', cash: 'Rp550.000' });
 
@@ -105,6 +105,49 @@ test('a refused office payment counts in the cash of the collector who received 
   await expect
     .poll(async () => (await adminApi('GET', `/cash-balances/${collector.id}`)).cashBalance)
     .toBe(200_000);
+});
+
+test('the receipt of Pay all names the invoice that was refused', async ({ phone, adminApi }) => {
+  const { invoices } = await createDebtor(adminApi, ['2026-12', '2027-01']);
+  const officePayment = { invoiceId: invoices[1].id, amount: 200_000, method: 'cash' };
+  await openToday(phone);
+  await phone.page.route(
+    '**/payments',
+    route => adminApi('POST', '/payments', officePayment).then(() => route.continue()),
+    { times: 1 },
+  );
+
+  await phone.tap(/Siti Rahayu/);
+  await phone.tap('Pay all · Rp400.000');
+  await phone.tap('Record payment');
+
+  await phone.expectText(/^Rp200\.000 could not go on its invoice \(December 2026\)/);
+  await phone.expectText('2027-01-00001');
+  await phone.tap('Close');
+  await expectTotals(phone, { collected: 'Rp400.000', cash: 'Rp400.000' });
+});
+
+test('an earlier transfer that is queued from the subscriber keeps its date', async ({
+  phone,
+  adminApi,
+}) => {
+  await createDebtor(adminApi);
+  await phone.signIn(logins.admin);
+  await phone.openTab('Subscribers');
+  await phone.tap(/Siti Rahayu/);
+  await phone.tap('Record payment');
+  await phone.choose('Transfer');
+  await pickDateOrTime(phone, 'Transfer date', '2027-01-08');
+  await phone.setOffline(true);
+
+  await phone.tap('Record payment');
+  await phone.expectText('8 Jan 2027, 12:00');
+  await phone.tap('Close');
+  await phone.expectText(/^Rp200\.000 is paid, and comes off/);
+  await phone.setOffline(false);
+
+  await phone.expectText('Rp200.000 · Paid 8 Jan');
+  await phone.expectText('Rp0');
 });
 
 test.describe('when it is tomorrow in the company’s time zone', () => {

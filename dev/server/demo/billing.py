@@ -27,6 +27,8 @@ CURRENT_PAID_FRACTION = 0.76
 CURRENT_PARTIAL_FRACTION = 0.03
 PREVIOUS_UNPAID_FRACTION = 0.015
 TODAY_PAYMENTS_PER_COLLECTOR = 6
+PRICE_INCREASE = 15_000
+PRICE_INCREASE_INTERVAL_MONTHS = 3
 
 
 def get_generation_time(period: str) -> datetime:
@@ -50,7 +52,8 @@ def choose_paid_total(dataset: Dataset, subscriber: Row, amount: int, month_age:
 
 
 def build_invoice_rows(dataset: Dataset, period: str, month_age: int) -> list[Row]:
-    price_by_plan_id = {plan.id: plan.monthly_price for plan in dataset.plans}
+    later_increases = PRICE_INCREASE * (month_age // PRICE_INCREASE_INTERVAL_MONTHS)
+    price_by_plan_id = {plan.id: plan.monthly_price - later_increases for plan in dataset.plans}
     created_at = get_generation_time(period)
     rows = []
     for subscriber in dataset.subscribers:

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useListInvoicesQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
-import { useActionsSince } from '@/services/sync';
+import { useActionsSince, usePendingActions } from '@/services/sync';
+import { formatRupiah } from '@/shared/format/money';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -25,6 +27,10 @@ export function SubscriberInvoices({ subscriberId }: { subscriberId: string }) {
   const query = useListInvoicesQuery({ subscriberId, limit: VISIBLE_INVOICE_COUNT });
   const actions = useActionsSince(query.fulfilledTimeStamp);
   const page = query.currentData;
+  const queuedAmount = usePendingActions()
+    .filter(action => action.kind === 'payment')
+    .filter(({ payload }) => payload.subscriberId === subscriberId)
+    .reduce((total, { payload }) => total + payload.amount, 0);
   const seeAll = {
     label: t('common.seeAll'),
     onPress: () =>
@@ -58,6 +64,13 @@ export function SubscriberInvoices({ subscriberId }: { subscriberId: string }) {
 
   return (
     <Section title={t('billing.title')} action={page?.nextCursor ? seeAll : undefined}>
+      {queuedAmount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={t('billing.payment.queued', { amount: formatRupiah(queuedAmount) })}
+        />
+      )}
       {renderContent()}
       <Row wrap>
         <Button

@@ -117,6 +117,7 @@ export const billing = {
     reversed: 'Reversed',
     unapplied: 'Unapplied',
     rejected: 'Not sent',
+    queued: '{{amount}} is paid, and comes off the total owed once this phone has sent it.',
     reverse: 'Reverse payment',
     reverseTitle: 'Reverse {{amount}}?',
     reverseMessage: '{{name}} will owe this amount again. The receipt stays, marked as reversed.',

@@ -115,6 +115,7 @@ export const billing: Translation<typeof english> = {
     reversed: 'Dibatalkan',
     unapplied: 'Titipan',
     rejected: 'Tidak terkirim',
+    queued: '{{amount}} sudah dibayar. Total tagihan berkurang setelah terkirim dari HP ini.',
     reverse: 'Batalkan pembayaran',
     reverseTitle: 'Batalkan pembayaran {{amount}}?',
     reverseMessage:
