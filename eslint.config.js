@@ -4,6 +4,10 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 
+const BARE_TEXT_SELECTOR =
+  "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > :matches(Literal, TemplateLiteral)";
+const METHODS_MISSING_IN_HERMES = ['toSorted', 'groupBy', 'union', 'intersection', 'difference'];
+
 const featureDirectories = readdirSync('src/features').map(name => `./src/features/${name}`);
 
 // Imports point one way: app → features → services, shared → theme, i18n, config.
@@ -65,6 +69,15 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The preview tolerates these, and a phone crashes on them.
+      'no-restricted-syntax': [
+        'error',
+        { selector: BARE_TEXT_SELECTOR, message: 'Wrap text in <Text>.' },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...METHODS_MISSING_IN_HERMES.map(property => ({ property })),
+      ],
       'import/no-restricted-paths': ['error', { zones: importZones }],
     },
   },

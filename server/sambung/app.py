@@ -9,6 +9,7 @@ from sambung.attendance import endpoints as attendance
 from sambung.auth import endpoints as auth
 from sambung.billing import endpoints as billing
 from sambung.body_limit import BodyLimitMiddleware
+from sambung.cache_control import NoStoreMiddleware
 from sambung.context import AppContext
 from sambung.dashboard import endpoints as dashboard
 from sambung.error_handlers import ErrorResponse, register_error_handlers
@@ -61,6 +62,7 @@ def create_app(context: AppContext, *, run_jobs: bool = True) -> FastAPI:
     app.state.context = context
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=2000, compresslevel=1)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     for router in API_ROUTERS:
         app.include_router(router)

@@ -35,6 +35,7 @@ def get_setup_progress(session: Session) -> SetupProgress:
 def get_dashboard(session: Session, *, actor: Actor, now: datetime) -> Dashboard:
     """Each figure comes from the query behind the list that it opens, so the two agree."""
     board = get_board(session, now=now)
+    checked_in_count = board.counts.on_time + board.counts.late
     period = format_period(board.date)
     unpaid = totals.get_outstanding_total(session)
     period_totals = totals.get_period_totals(session, period)
@@ -48,8 +49,8 @@ def get_dashboard(session: Session, *, actor: Actor, now: datetime) -> Dashboard
         current_period=period,
         period_billed_total=period_totals.billed_total,
         period_paid_total=period_totals.paid_total,
-        staff_checked_in_count=board.counts.on_time + board.counts.late,
-        staff_count=len(board.items),
+        staff_checked_in_count=checked_in_count,
+        staff_count=checked_in_count + board.counts.not_yet + board.counts.absent,
         routers_online_count=router_counts[RouterStatus.ONLINE],
         routers_offline_count=router_counts[RouterStatus.OFFLINE],
         router_count=router_counts.total(),

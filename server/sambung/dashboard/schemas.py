@@ -43,6 +43,7 @@ class Dashboard(ResponseModel):
     period_billed_total: int
     period_paid_total: int
     staff_checked_in_count: int
+    # Without those on leave or on a day off, as on the attendance board.
     staff_count: int
     routers_online_count: int
     routers_offline_count: int

@@ -16,17 +16,12 @@ MIN_INTERNATIONAL_DIGIT_COUNT = 5
 MAX_SEARCH_TEXT_SIZE = 1600
 
 
-def normalize_search_text(text: str) -> str:
-    """Unify apostrophes too, since a phone's keyboard types a curly one in a name like Ma'ruf."""
-    return re.sub("[\u2018\u2019`]", "'", normalize_name(text))
-
-
 def build_search_text(
     *, name: str, number: str, phone: str, address: str, ppp_username: str | None
 ) -> str:
     """Join the fields with newlines, which no normalized term has, so no match spans two."""
     fields = (name, number, format_local_phone(phone), ppp_username or "", address)
-    text = "\n".join(map(normalize_search_text, fields))
+    text = "\n".join(map(normalize_name, fields))
     return text.encode()[:MAX_SEARCH_TEXT_SIZE].decode(errors="ignore")
 
 
@@ -39,7 +34,7 @@ def convert_to_local_digits(fragment: str) -> str:
 
 
 def build_search_condition(search: str) -> ColumnElement[bool]:
-    term = normalize_search_text(search)
+    term = normalize_name(search)
     terms = {term}
     if PHONE_FRAGMENT_PATTERN.fullmatch(term):
         terms.add(convert_to_local_digits(term))

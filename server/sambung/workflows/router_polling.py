@@ -67,10 +67,10 @@ def poll_routers(context: AppContext) -> None:
 
 
 def read_router_status(context: AppContext, router_id: str) -> RouterReading:
-    """Ask the router now. For a router that was never polled, this counts as its first poll."""
+    """Ask the router now. Unless it is already known to be online, an answer counts as a poll."""
     router = load_router(context, router_id)
     with connect_router(context, router) as client:
         reading = client.read_status()
-    if router.last_status is RouterStatus.UNKNOWN:
+    if router.last_status is not RouterStatus.ONLINE:
         commit_poll_result(context, router, reading)
     return reading

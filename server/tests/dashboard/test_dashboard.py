@@ -62,6 +62,12 @@ def test_checked_in_staff_are_counted_against_all_field_staff(admin, technician,
     assert (dashboard["staffCheckedInCount"], dashboard["staffCount"]) == (1, 2)
 
 
+def test_staff_on_a_day_off_are_not_counted(admin, technician, clock):
+    clock.set_time("2027-01-17T09:00+07:00")
+
+    assert get_dashboard(admin)["staffCount"] == 0
+
+
 def test_deleted_router_is_not_counted(admin, factory, clock):
     factory.create_router(last_status="online")
     factory.create_router(last_status="offline", deleted_at=clock.now())

@@ -68,6 +68,15 @@ def test_first_status_request_counts_as_a_poll(admin, router):
     assert admin.get(f"/routers/{router.id}").json()["lastStatus"] == "online"
 
 
+def test_status_request_ends_an_outage(poll, admin, fake, router):
+    poll(Mode.DOWN, Mode.DOWN)
+    fake.set_mode(Mode.OK)
+
+    admin.get(f"/routers/{router.id}/status")
+
+    assert admin.get(f"/routers/{router.id}").json()["lastStatus"] == "online"
+
+
 def test_single_failures_notify_no_one(poll, context, admin):
     poll(Mode.DOWN, Mode.OK, Mode.DOWN, Mode.OK)
 

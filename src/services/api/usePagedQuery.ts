@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { api, type Page } from '.';
 
@@ -14,7 +14,7 @@ export type ListEndpointName = Exclude<
 >;
 
 export interface PagedQuery<Item, FirstPage = unknown> {
-  /** Undefined until a page has loaded. While new arguments load, the previous items remain. */
+  /** Undefined until a page has loaded. While only `search` changes, the previous items remain. */
   items: Item[] | undefined;
   /** For the totals that some endpoints return beside `items`. */
   firstPage?: FirstPage;
@@ -34,9 +34,13 @@ export function usePagedQuery<Name extends ListEndpointName>(
     { endpointName, args },
     { skipPollingIfUnfocused: true, ...options },
   );
-  // After a failure, the items of the previous arguments must not pass for the result.
-  const pages = (query.isError ? query.currentData : query.data)?.pages as
-    ResultOf<Name>[] | undefined;
+  // The items of another month or filter, or of a failed search, must not pass for the result.
+  const filterKey = JSON.stringify({ ...args, search: undefined });
+  const [loadedFilterKey, setLoadedFilterKey] = useState(filterKey);
+  if (query.currentData && loadedFilterKey !== filterKey) setLoadedFilterKey(filterKey);
+  const keepsPreviousItems = !query.isError && loadedFilterKey === filterKey;
+  const data = keepsPreviousItems ? query.data : query.currentData;
+  const pages = data?.pages as ResultOf<Name>[] | undefined;
   const items = useMemo(() => pages?.flatMap<unknown>(page => page.items), [pages]);
 
   return {

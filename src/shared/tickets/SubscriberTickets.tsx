@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useListTicketsQuery } from '@/services/api';
 import { formatRelativeTime } from '@/shared/format/dates';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListGroup, ListRow } from '@/shared/ui/ListRow';
 import { QueryFallback } from '@/shared/ui/QueryContent';
-import { Section } from '@/shared/ui/Section';
 
 import { describeTicket } from './describeTicket';
 import { TicketStatusBadge } from './TicketStatusBadge';
@@ -50,8 +50,9 @@ export function SubscriberTickets({ subscriberId }: { subscriberId: string }) {
   }
 
   return (
-    <Section title={title} action={page?.nextCursor ? seeAll : undefined}>
+    <>
       {renderContent()}
-    </Section>
+      {page?.nextCursor ? <Button variant="link" {...seeAll} /> : null}
+    </>
   );
 }

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PagedQuery } from '@/services/api/usePagedQuery';
@@ -31,10 +32,16 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { query, renderItem, hero, scrollResetKey } = props;
   const listRef = useRef<FlashListRef<Item>>(null);
+  const navigation = useContext(NavigationContext);
   const refreshControl = useRefreshControl(query.refetch);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  function handleEndReached() {
+    // A list that fills while its screen is covered may measure no height, and would load every page.
+    if (navigation?.isFocused() ?? true) query.fetchNextPage?.();
+  }
 
   const header = query.items && (
     <>
@@ -75,7 +82,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         </>
       }
       ListFooterComponent={<View style={styles.item}>{query.hasNextPage && nextPageStatus}</View>}
-      onEndReached={query.fetchNextPage}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1.5}
       // By default, FlashList would keep a new first row scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -21,10 +21,15 @@ import {
 
 export type RouterFormState = AppForm<RouterFormValues, RouterFormOutput>;
 
-/** The first status request counts as a poll, so a new router does not wait for the next one. */
-function pollNewRouter(routerId: string): AppThunk<Promise<void>> {
+/** A status request counts as a poll, so a new or corrected router does not wait for the next. */
+function pollRouter(routerId: string): AppThunk<Promise<void>> {
   return async dispatch => {
-    await dispatch(api.endpoints.getRouterStatus.initiate({ routerId }, { subscribe: false }));
+    await dispatch(
+      api.endpoints.getRouterStatus.initiate(
+        { routerId },
+        { subscribe: false, forceRefetch: true },
+      ),
+    );
     dispatch(api.util.invalidateTags(['routers']));
   };
 }
@@ -54,13 +59,12 @@ export function useRouterForm(router?: RouterResponse): RouterFormState {
     async onSubmit({ resetCertificate: _, ...routerCreate }, { idempotencyKey, changes }) {
       if (router) {
         await updateRouter({ routerId: router.id, routerUpdate: changes }).unwrap();
+        if (router.lastStatus !== 'online') void dispatch(pollRouter(router.id));
       } else {
         const request = createRouter({ 'Idempotency-Key': idempotencyKey, routerCreate });
-        void dispatch(pollNewRouter((await request.unwrap()).id));
+        void dispatch(pollRouter((await request.unwrap()).id));
       }
-      // The previous failure stays on screen until the server's next poll.
-      const isOffline = router?.lastStatus === 'offline';
-      toast.showSuccess(t(isOffline ? 'routers.form.savedOffline' : 'routers.form.saved'));
+      toast.showSuccess(t('routers.form.saved'));
       navigation.goBack();
     },
   });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { type ListSubscribersApiArg, useGetSubscriberCountsQuery } from '@/services/api';
@@ -26,7 +25,6 @@ function buildFilterArgs(filters: SubscriberFilters): ListSubscribersApiArg {
 export function useSubscriberList(routeFilters: ListSubscribersApiArg) {
   const { status: initialStatus = null, ...fixedFilters } = routeFilters;
   const { search, inputProps, clearSearch } = useSearch();
-  const isFocused = useIsFocused();
   const [status, setStatus] = useState(initialStatus);
   const [filters, setFilters] = useState<SubscriberFilters>({});
 
@@ -45,8 +43,6 @@ export function useSubscriberList(routeFilters: ListSubscribersApiArg) {
   return {
     subscribers: {
       ...subscribers,
-      // A list that fills while it is covered may measure no height, and would load every page.
-      fetchNextPage: isFocused ? subscribers.fetchNextPage : undefined,
       refetch: () => Promise.all([subscribers.refetch(), countQuery.refetch()]),
     },
     listArgs,

@@ -1,7 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { MAX_PAGE_SIZE } from '@/config';
 import {
@@ -14,6 +12,7 @@ import {
 } from '@/services/api';
 import { formatInteger } from '@/shared/format/money';
 import { useAction } from '@/shared/hooks/useAction';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
 const MAX_SELECTION_SIZE = fieldLimits.SubscriberBulkUpdate.subscriberIds.maxItems;
@@ -28,16 +27,7 @@ export function useSubscriberSelection(listArgs: ListSubscribersApiArg) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const isSelecting = selectedIds !== null;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  useAndroidBack(isSelecting, () => setSelectedIds(null));
 
   function showSizeError() {
     toast.showError(

@@ -68,7 +68,6 @@ export const routers = {
     chooseProfile: 'Choose {{label}}',
     profileUnknown: 'The router has no profile with this name. Check the spelling.',
     saved: 'Router saved',
-    savedOffline: 'Router saved. Its status updates within a minute.',
     delete: 'Delete router',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:

@@ -70,7 +70,6 @@ export const routers: Translation<typeof english> = {
     chooseProfile: 'Pilih {{label}}',
     profileUnknown: 'Profil ini tidak ada di router. Periksa ejaannya.',
     saved: 'Router disimpan',
-    savedOffline: 'Router disimpan. Statusnya diperbarui dalam satu menit.',
     delete: 'Hapus router',
     deleteTitle: 'Hapus {{name}}?',
     deleteMessage:
