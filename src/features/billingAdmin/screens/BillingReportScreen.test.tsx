@@ -6,12 +6,13 @@ import { press, renderApp } from '../../../../test/renderApp';
 
 const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const EXPORT_ROUTE = 'GET /reports/billing/export';
+const EMPTY_ZIP = 'PK\x05\x06'.padEnd(22, '\0');
 
 it('exports the month that is on screen', async () => {
   const headers = { 'Content-Type': XLSX_MEDIA_TYPE };
   const { fakeApi, device } = await renderApp({
     role: 'admin',
-    handlers: { [EXPORT_ROUTE]: () => new Response('PK', { headers }) },
+    handlers: { [EXPORT_ROUTE]: () => new Response(EMPTY_ZIP, { headers }) },
   });
   await press('More', 'tab');
   await press(/^Billing report/);
