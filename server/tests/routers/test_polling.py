@@ -70,7 +70,7 @@ def test_first_status_request_counts_as_a_poll(admin, router):
 
 def test_status_request_ends_an_outage(poll, admin, fake, router):
     poll(Mode.DOWN, Mode.DOWN)
-    fake.set_mode(Mode.OK)
+    fake.mode = Mode.OK
 
     admin.get(f"/routers/{router.id}/status")
 
