@@ -1,6 +1,6 @@
-import openApiDocument from '../../server/openapi.json';
 import { en } from './locales/en';
 import { id } from './locales/id';
+import openApiDocument from '../../server/openapi.json';
 
 function listTexts(node: object, prefix = ''): [string, string][] {
   return Object.entries(node).flatMap(([key, value]) =>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListInvoicesQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
-import { useActionsSince, usePendingActions } from '@/services/sync';
+import { useActionsSince } from '@/services/sync';
 import { formatRupiah } from '@/shared/format/money';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';
@@ -12,10 +12,10 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { Row } from '@/shared/ui/Layout';
 import { ListGroup } from '@/shared/ui/ListRow';
 import { QueryFallback } from '@/shared/ui/QueryContent';
-import { Section } from '@/shared/ui/Section';
 
 import { applyInvoiceActions } from './applyInvoiceActions';
 import { InvoiceRow } from './InvoiceRow';
+import { useQueuedAmounts } from './useQueuedAmounts';
 
 const VISIBLE_INVOICE_COUNT = 3;
 
@@ -27,10 +27,7 @@ export function SubscriberInvoices({ subscriberId }: { subscriberId: string }) {
   const query = useListInvoicesQuery({ subscriberId, limit: VISIBLE_INVOICE_COUNT });
   const actions = useActionsSince(query.fulfilledTimeStamp);
   const page = query.currentData;
-  const queuedAmount = usePendingActions()
-    .filter(action => action.kind === 'payment')
-    .filter(({ payload }) => payload.subscriberId === subscriberId)
-    .reduce((total, { payload }) => total + payload.amount, 0);
+  const { inDoubtAmount } = useQueuedAmounts(subscriberId);
   const seeAll = {
     label: t('common.seeAll'),
     onPress: () =>
@@ -63,15 +60,16 @@ export function SubscriberInvoices({ subscriberId }: { subscriberId: string }) {
   }
 
   return (
-    <Section title={t('billing.title')} action={page?.nextCursor ? seeAll : undefined}>
-      {queuedAmount > 0 && (
+    <>
+      {inDoubtAmount > 0 && (
         <Banner
           tone="warning"
           icon="cloud-upload-outline"
-          message={t('billing.payment.queued', { amount: formatRupiah(queuedAmount) })}
+          message={t('billing.payment.queued', { amount: formatRupiah(inDoubtAmount) })}
         />
       )}
       {renderContent()}
+      {page?.nextCursor ? <Button variant="link" {...seeAll} /> : null}
       <Row wrap>
         <Button
           grow
@@ -90,6 +88,6 @@ export function SubscriberInvoices({ subscriberId }: { subscriberId: string }) {
           />
         )}
       </Row>
-    </Section>
+    </>
   );
 }

@@ -46,7 +46,7 @@ export function MoneyField<Values extends FieldValues, Output>(
       prefix="Rp"
       inputMode="numeric"
       value={formatInteger(field.value)}
-      onChangeText={text => field.onChange(parseMoneyText(text, field.value))}
+      onChangeText={text => field.onChange(parseMoneyText(text))}
       {...props}
     />
   );

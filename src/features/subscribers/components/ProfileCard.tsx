@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { SubscriberResponse } from '@/services/api';
+import { useQueuedAmounts } from '@/shared/billing/useQueuedAmounts';
 import { ContactActions } from '@/shared/contact/ContactActions';
 import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
@@ -19,7 +20,9 @@ interface ProfileCardProps {
 
 export function ProfileCard({ subscriber, showsBilling }: ProfileCardProps) {
   const { t } = useTranslation();
-  const { name, address, status, outstandingBalance } = subscriber;
+  const { name, address, status } = subscriber;
+  const { unsentAmount } = useQueuedAmounts(subscriber.id);
+  const outstandingBalance = Math.max(subscriber.outstandingBalance - unsentAmount, 0);
   const debtTone = status === 'active' ? 'warning' : 'danger';
   return (
     <Card>
