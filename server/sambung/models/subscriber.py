@@ -53,6 +53,8 @@ class Subscriber(Entity):
         build_list_index("all"),
         build_list_index("incomplete", condition=f"{PRESENT_SQL} AND {INCOMPLETE_SQL}"),
         *(build_list_index(column, column) for column in FILTER_COLUMN_NAMES),
+        # Ticket and invoice searches scan it for subscriber IDs, without reading the table.
+        Index("ix_subscribers_search", "id", "deleted_at", "normalized_name", "search_text"),
     )
 
     number: Mapped[str] = mapped_column(unique=True)

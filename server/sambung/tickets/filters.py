@@ -25,7 +25,7 @@ from sambung.periods import get_day_bounds, get_local_date, get_period_bounds
 from sambung.settings.queries import get_time_zone
 from sambung.tickets.access import build_author_condition
 from sambung.tickets.query_schemas import TicketDateField, TicketFilter
-from sambung.tickets.search import Condition, count_rows, plan_search, select_ticket_ids
+from sambung.tickets.search import Condition, plan_search, select_ticket_ids
 
 # Half-open.
 Interval = tuple[datetime, datetime]
@@ -145,13 +145,13 @@ def is_frequent(session: Session, conditions: Conditions, condition: Condition) 
         .correlate(None)
     )
     sample = Conditions([Ticket.id.in_(sample_ids)], residual=[*conditions.residual, condition])
-    matches = select(Ticket.id).where(sample.combine())
-    return count_rows(session, matches, FREQUENT_MATCH_COUNT) == FREQUENT_MATCH_COUNT
+    matches = select(Ticket.id).where(sample.combine()).limit(FREQUENT_MATCH_COUNT)
+    return len(session.scalars(matches).all()) == FREQUENT_MATCH_COUNT
 
 
 def add_search_condition(session: Session, conditions: Conditions, search: str) -> None:
     """Call this last: the cheaper form of a search depends on the other conditions."""
-    plan = plan_search(session, search)
+    plan = plan_search(session, search, count_matches=not conditions.selective)
     scan_condition = plan.build_scan_condition()
     if conditions.selective or (
         not plan.is_rare and is_frequent(session, conditions, scan_condition)

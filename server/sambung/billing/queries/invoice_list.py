@@ -64,7 +64,8 @@ def select_matching_keys(
         conditions.append(build_age_condition(query.age, today))
     if query.reminded is not None:
         conditions.append(Invoice.reminded_at.is_not(None) == query.reminded)
-    if query.search:
+    # Subscribers that the search itself selected need no second check.
+    if query.search and (query.subscriber_id is not None or not is_by_subscriber):
         is_match = build_search_condition(query.search)
         conditions.append(exists().where(Subscriber.id == Invoice.subscriber_id, is_match))
     return select(*SORT_KEY).where(*conditions)

@@ -658,6 +658,11 @@ def upgrade() -> None:
             sqlite_where=sa.text("deleted_at IS NULL"),
             postgresql_where=sa.text("deleted_at IS NULL"),
         )
+        batch_op.create_index(
+            "ix_subscribers_search",
+            ["id", "deleted_at", "normalized_name", "search_text"],
+            unique=False,
+        )
 
     op.create_table(
         "uploads",
