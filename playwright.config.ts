@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -19,6 +20,8 @@ function findChromium(): string {
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A flow mostly waits for its server, so two cores can run two.
+  workers: Math.max(2, availableParallelism() - 1),
   reporter: 'list',
   expect: { timeout: 20_000 },
   use: {

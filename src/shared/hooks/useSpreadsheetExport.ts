@@ -9,7 +9,7 @@ import { useAction } from './useAction';
 
 const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-interface SpreadsheetExport {
+export interface SpreadsheetExport {
   url: string;
   params?: object;
   /** Without the extension. */

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { type BillingReport, useGetBillingReportQuery } from '@/services/api';
 import { toPeriod } from '@/shared/format/dates';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
-import { useSpreadsheetExport } from '@/shared/hooks/useSpreadsheetExport';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
+import { HeaderExportButton } from '@/shared/ui/HeaderExportButton';
 import { MonthPicker } from '@/shared/ui/MonthPicker';
 import { QueryContent } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
@@ -31,24 +31,15 @@ export function BillingReportScreen({ navigation }: StackScreenProps<'BillingRep
   const today = useCompanyDate();
   const [month, setMonth] = useState(() => toPeriod(today));
   const query = useGetBillingReportQuery({ month });
-  const spreadsheetExport = useSpreadsheetExport();
-
-  function exportReport() {
-    const fileName = t('billingAdmin.report.fileName', { month });
-    void spreadsheetExport.run({ url: '/reports/billing/export', params: { month }, fileName });
-  }
 
   return (
     <Screen
       title={t('billingAdmin.report.title')}
       actions={
-        <Button
-          variant="secondary"
-          icon="tray-arrow-down"
-          label={t('billingAdmin.report.export')}
-          accessibilityLabel={t('common.exportSpreadsheet')}
-          isLoading={spreadsheetExport.isRunning}
-          onPress={exportReport}
+        <HeaderExportButton
+          url="/reports/billing/export"
+          params={{ month }}
+          fileName={t('billingAdmin.report.fileName', { month })}
         />
       }
       toolbar={<MonthPicker value={month} maxPeriod={toPeriod(today)} onChange={setMonth} />}

@@ -17,6 +17,8 @@ import { Touchable } from '@/shared/ui/Touchable';
 const DATE_UPDATE_INTERVAL_MS = 60_000;
 
 export function DashboardHero({ dashboard }: { dashboard?: Dashboard }) {
+  // Renders the date again when the language changes.
+  useTranslation();
   const { displayName } = useCurrentUser();
   const now = useNow(DATE_UPDATE_INTERVAL_MS);
   return (

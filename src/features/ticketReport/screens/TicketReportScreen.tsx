@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { type TicketReport, useGetTicketReportQuery } from '@/services/api';
 import { toPeriod } from '@/shared/format/dates';
-import { useSpreadsheetExport } from '@/shared/hooks/useSpreadsheetExport';
-import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
+import { HeaderExportButton } from '@/shared/ui/HeaderExportButton';
 import { MonthPicker } from '@/shared/ui/MonthPicker';
 import { QueryContent } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
@@ -24,25 +23,16 @@ export function TicketReportScreen() {
   const { t } = useTranslation();
   const [month, setMonth] = useState(() => toPeriod());
   const query = useGetTicketReportQuery({ month });
-  const spreadsheetExport = useSpreadsheetExport();
-
-  function exportReport() {
-    const fileName = t('ticketReport.fileName', { month });
-    void spreadsheetExport.run({ url: '/reports/tickets/export', params: { month }, fileName });
-  }
 
   return (
     <Screen
       title={t('ticketReport.title')}
       toolbar={<MonthPicker value={month} onChange={setMonth} />}
       actions={
-        <Button
-          variant="secondary"
-          icon="tray-arrow-down"
-          label={t('ticketReport.export')}
-          accessibilityLabel={t('common.exportSpreadsheet')}
-          isLoading={spreadsheetExport.isRunning}
-          onPress={exportReport}
+        <HeaderExportButton
+          url="/reports/tickets/export"
+          params={{ month }}
+          fileName={t('ticketReport.fileName', { month })}
         />
       }
     >

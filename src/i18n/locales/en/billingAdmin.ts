@@ -194,7 +194,6 @@ export const billingAdmin = {
   },
   report: {
     title: 'Billing report',
-    export: 'Excel',
     fileName: 'billing-report-{{month}}',
     billed: 'Billed',
     collected: 'Collected',

@@ -14,6 +14,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  export: 'Export',
   exportSpreadsheet: 'Export to Excel',
   filters: 'Filters',
   hidePassword: 'Hide password',

@@ -1,6 +1,5 @@
 export const ticketReport = {
   title: 'Ticket report',
-  export: 'Export',
   fileName: 'ticket-report-{{month}}',
   emptyTitle: 'No tickets in this month',
   emptyMessage: 'Nothing was opened or resolved. Choose another month.',

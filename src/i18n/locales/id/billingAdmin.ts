@@ -190,7 +190,6 @@ export const billingAdmin: Translation<typeof english> = {
   },
   report: {
     title: 'Laporan tagihan',
-    export: 'Excel',
     fileName: 'laporan-tagihan-{{month}}',
     billed: 'Ditagih',
     collected: 'Terkumpul',

@@ -17,6 +17,7 @@ export const common: Translation<typeof english> = {
   delete: 'Hapus',
   done: 'Selesai',
   edit: 'Ubah',
+  export: 'Ekspor',
   exportSpreadsheet: 'Ekspor ke Excel',
   filters: 'Filter',
   hidePassword: 'Sembunyikan kata sandi',

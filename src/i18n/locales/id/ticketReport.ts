@@ -3,7 +3,6 @@ import type { Translation } from '../types';
 
 export const ticketReport: Translation<typeof english> = {
   title: 'Laporan tiket',
-  export: 'Ekspor',
   fileName: 'laporan-tiket-{{month}}',
   emptyTitle: 'Tidak ada tiket di bulan ini',
   emptyMessage: 'Tidak ada tiket yang masuk atau selesai. Pilih bulan lain.',
