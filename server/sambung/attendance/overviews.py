@@ -1,7 +1,7 @@
 """Reads that cover a month or all staff: the calendar, the month summary and the board."""
 
 from collections import Counter, defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Any
@@ -27,7 +27,7 @@ from sambung.attendance.work_calendar import FIELD_ROLES, WorkCalendar, load_wor
 from sambung.models.attendance import AttendanceRecord, AttendanceStatus
 from sambung.models.user import User
 from sambung.periods import get_local_date, get_period_end, get_period_start, list_dates
-from sambung.settings.queries import get_time_zone
+from sambung.settings.queries import get_company_date, get_time_zone
 
 # The columns of an `AttendanceRecord`. Rows load several times faster than entities.
 RecordRow = Row[*tuple[Any, ...]]
@@ -51,6 +51,16 @@ class AttendanceRange:
             return False
         day_off = self.calendar.get_work_day(user, day).day_off
         return day_off is not None and day_off.reason is DayOffReason.LEAVE
+
+    def get_board_state(self, user: User, work_day: WorkDay, now: datetime) -> AttendanceBoardState:
+        if row := self.records_by_user_id[user.id].get(work_day.date):
+            return AttendanceBoardState(row.status)
+        if work_day.day_off is not None:
+            is_leave = work_day.day_off.reason is DayOffReason.LEAVE
+            return AttendanceBoardState.ON_LEAVE if is_leave else AttendanceBoardState.DAY_OFF
+        if now >= work_day.shift_end_at and rules.is_check_in_required(user, work_day):
+            return AttendanceBoardState.ABSENT
+        return AttendanceBoardState.NOT_YET
 
     def count_attendance(self, user: User) -> AttendanceCounts:
         rows = self.records_by_user_id[user.id].values()
@@ -132,17 +142,18 @@ def get_summary(session: Session, *, month: str) -> AttendanceSummary:
     return AttendanceSummary(month=month, items=items)
 
 
-def get_board_state(
-    user: User, work_day: WorkDay, record: AttendanceRecordResponse | None, now: datetime
-) -> AttendanceBoardState:
-    if record is not None:
-        return AttendanceBoardState(record.status)
-    if work_day.day_off is not None:
-        is_leave = work_day.day_off.reason is DayOffReason.LEAVE
-        return AttendanceBoardState.ON_LEAVE if is_leave else AttendanceBoardState.DAY_OFF
-    if now >= work_day.shift_end_at and rules.is_check_in_required(user, work_day):
-        return AttendanceBoardState.ABSENT
-    return AttendanceBoardState.NOT_YET
+def count_states(states: Iterable[AttendanceBoardState]) -> AttendanceBoardCounts:
+    return AttendanceBoardCounts.model_validate(Counter(state.value for state in states))
+
+
+def count_board_states(session: Session, *, now: datetime) -> AttendanceBoardCounts:
+    """Return the `counts` of `get_board`, without building its items."""
+    today = get_company_date(session, now)
+    attendance = load_range(session, first_date=today, last_date=today)
+    return count_states(
+        attendance.get_board_state(user, attendance.calendar.get_work_day(user, today), now)
+        for user in attendance.users
+    )
 
 
 def get_board(session: Session, *, now: datetime) -> AttendanceBoard:
@@ -153,7 +164,7 @@ def get_board(session: Session, *, now: datetime) -> AttendanceBoard:
     for user in attendance.users:
         work_day = attendance.calendar.get_work_day(user, today)
         record = attendance.find_record(user, today)
-        state = get_board_state(user, work_day, record, now)
+        state = attendance.get_board_state(user, work_day, now)
         items.append(
             AttendanceBoardItem(user=user, state=state, day_off=work_day.day_off, record=record)
         )
@@ -161,7 +172,7 @@ def get_board(session: Session, *, now: datetime) -> AttendanceBoard:
     return AttendanceBoard(
         date=today,
         time_zone=time_zone.key,
-        counts=AttendanceBoardCounts.model_validate(Counter(item.state.value for item in items)),
+        counts=count_states(item.state for item in items),
         needs_review_count=needs_review_count,
         items=items,
     )
