@@ -173,6 +173,13 @@ def test_search_matches_the_subscriber_name(admin, factory, monkeypatch, max_id_
     assert list_values(admin, "/invoices", "subscriberName", search="SITI") == ["Siti Rahayu"]
 
 
+def test_search_also_applies_within_one_subscriber(admin, factory):
+    subscriber = factory.create_subscriber(name="Bambang Wijaya")
+    factory.create_invoice(subscriber_id=subscriber.id)
+
+    assert list_items(admin, "/invoices", subscriberId=subscriber.id, search="siti") == []
+
+
 def test_overdue_days_follow_the_company_time_zone(admin, invoice, clock):
     clock.set_time("2027-01-12T17:00:00Z")
 
