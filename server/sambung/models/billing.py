@@ -40,8 +40,11 @@ class Invoice(Entity):
         create_partial_index(
             "uq_invoices_imported", "subscriber_id", where="is_imported", unique=True
         ),
-        # The trailing columns let balances and totals be read from the index alone.
-        Index("ix_invoices_subscriber", "subscriber_id", "status", "amount", "paid_total"),
+        # The trailing columns let balances, totals and access checks read the index alone.
+        Index(
+            "ix_invoices_subscriber",
+            *("subscriber_id", "status", "amount", "paid_total", "collector_id"),
+        ),
         Index("ix_invoices_status", "status", "period", "id", "due_date", "amount", "paid_total"),
         Index("ix_invoices_collector", "collector_id", "status", "period", "id", "subscriber_id"),
     )

@@ -782,7 +782,7 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             "ix_invoices_subscriber",
-            ["subscriber_id", "status", "amount", "paid_total"],
+            ["subscriber_id", "status", "amount", "paid_total", "collector_id"],
             unique=False,
         )
         batch_op.create_index(
