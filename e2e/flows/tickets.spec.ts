@@ -107,6 +107,22 @@ test('acceptance check 4: resolving without a note is refused', async ({
   expect((await adminApi('GET', ticketPath)).status).toBe('in_progress');
 });
 
+test('a note being typed survives the cancellation of its ticket', async ({
+  phone,
+  createTicket,
+  adminApi,
+}) => {
+  const ticketPath = await createTicket('in_progress');
+  await openTask(phone);
+  await phone.tap('Add note');
+  await phone.fill('Note', 'Splitter is wet');
+
+  await adminApi('POST', `${ticketPath}/status`, { status: 'cancelled' });
+
+  await expect(phone.page.getByText('Cancelled', { exact: true }).first()).toBeAttached();
+  await expect(phone.getInput('Note')).toHaveValue('Splitter is wet');
+});
+
 test.describe('around the end of a month', () => {
   test.use({ startTime: '2027-01-30T09:00:00+07:00' });
 

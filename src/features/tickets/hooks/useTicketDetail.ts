@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type TicketDetail, useGetTicketQuery, useMarkTicketSeenMutation } from '@/services/api';
+import { hasErrorCode } from '@/services/api/errors';
 import { applyTicketAction } from '@/services/offline/sources/ticketSources';
 import { useOfflineData } from '@/services/offline/useOfflineData';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
@@ -19,9 +20,19 @@ function useTicketQuery(ticketId: string): DataQuery<TicketDetail> {
   const cachedTicket = cache.data?.items.find(ticket => ticket.id === ticketId);
   const query = useGetTicketQuery({ ticketId }, { skip: cachedTicket !== undefined });
   const actions = useActionsSince(query.fulfilledTimeStamp);
-  if (cachedTicket) return { ...cache, data: cachedTicket };
+  const [lastCachedTicket, setLastCachedTicket] = useState(cachedTicket);
+  if (cachedTicket) {
+    if (cachedTicket.updatedAt !== lastCachedTicket?.updatedAt) setLastCachedTicket(cachedTicket);
+    return { ...cache, data: cachedTicket };
+  }
 
+  // A cancelled ticket leaves the cache. It stays on screen until it is fetched, so that an open
+  // sheet keeps its typed text.
+  const isStillVisible =
+    lastCachedTicket?.id === ticketId && !hasErrorCode(query.error, 'not_found');
   const fetchedTicket = getQueryData(query);
+  if (!fetchedTicket && isStillVisible)
+    return { ...query, currentData: lastCachedTicket, data: lastCachedTicket };
   return {
     data: fetchedTicket && actions.reduce(applyTicketAction, fetchedTicket),
     error: query.error,
