@@ -17,7 +17,7 @@ SQLITE_PRAGMAS = (
     "synchronous = FULL",
     "foreign_keys = ON",
     # Memory-mapped pages are shared by all connections, whereas the page cache is per connection.
-    "mmap_size = 1073741824",
+    "mmap_size = 2147418112",
 )
 
 
