@@ -31,9 +31,9 @@ HOLIDAY_NAMES_BY_MONTH_AND_DAY = {
     (12, 25): "Hari Natal",
 }
 LEAVE_NOTES = [
-    (LeaveType.ANNUAL, "Family visit in Garut"),
-    (LeaveType.SICK, "Fever, with a doctor's note"),
-    (LeaveType.OTHER, "Sister's wedding"),
+    (LeaveType.ANNUAL, "Menjenguk keluarga di Garut"),
+    (LeaveType.SICK, "Demam, ada surat dokter"),
+    (LeaveType.OTHER, "Pernikahan adik"),
 ]
 
 
@@ -115,7 +115,7 @@ def seed_corrections(dataset: Dataset, records: list[AttendanceRecord]) -> None:
             previous_check_out_at=record.check_out_at,
             check_in_at=record.check_in_at,
             check_out_at=shift_end_at + timedelta(minutes=15),
-            reason="Phone battery was flat. Left the office at 17:15.",
+            reason="Baterai HP habis. Pulang dari kantor pukul 17:15.",
             created_by=dataset.list_active_users(Role.ADMIN)[0].id,
             created_at=shift_end_at + timedelta(hours=16),
         )

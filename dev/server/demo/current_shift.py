@@ -50,7 +50,7 @@ def seed_current_leave(dataset: Dataset, user: User, day: date) -> None:
             type=LeaveType.ANNUAL,
             start_date=day,
             end_date=day + timedelta(days=2),
-            note="Moving house",
+            note="Pindah rumah",
             created_by=dataset.list_active_users(Role.ADMIN)[0].id,
             created_at=dataset.now - timedelta(days=6),
         )

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { useListSubscriberEventsQuery } from '@/services/api';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListGroup } from '@/shared/ui/ListRow';
 import { QueryFallback } from '@/shared/ui/QueryContent';
-import { Section } from '@/shared/ui/Section';
 import { spacing } from '@/theme';
 
 import { EventSummary } from './EventSummary';
@@ -25,7 +25,7 @@ export function ActivitySection({ subscriberId }: { subscriberId: string }) {
   };
 
   return (
-    <Section title={t('subscribers.activity.title')} action={page?.nextCursor ? seeAll : undefined}>
+    <>
       {!page ? (
         <QueryFallback compact query={query} />
       ) : page.items.length === 0 ? (
@@ -41,6 +41,7 @@ export function ActivitySection({ subscriberId }: { subscriberId: string }) {
           ))}
         </ListGroup>
       )}
-    </Section>
+      {page?.nextCursor ? <Button variant="link" {...seeAll} /> : null}
+    </>
   );
 }
