@@ -7,6 +7,7 @@ import { App } from '@/app/App';
 import { type Runtime, startRuntime } from '@/app/runtime';
 
 import { type BrowserDevice, createBrowserDevice } from './fakes/browser/createBrowserDevice';
+import { recordStoredTexts } from './storedTexts';
 
 const MAX_PHONE_WIDTH = 600;
 
@@ -15,6 +16,7 @@ declare global {
   interface Window {
     fakeDevice: BrowserDevice;
     runtime: Promise<Runtime>;
+    storedTexts: ReturnType<typeof recordStoredTexts>;
   }
 }
 
@@ -29,6 +31,7 @@ function startApp(): void {
   const runtime = startRuntime(device);
   window.fakeDevice = device;
   window.runtime = runtime;
+  window.storedTexts = recordStoredTexts();
   void loadAsync({ MaterialDesignIcons: iconFont });
   registerRootComponent(() => <App device={device} runtime={runtime} />);
 }

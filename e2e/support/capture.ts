@@ -5,22 +5,22 @@ import type { Phone } from './phone';
 interface Variant {
   theme: 'light' | 'dark';
   language: 'en' | 'id';
-  width: 360 | 390;
+  width: 360 | 390 | 430;
   fontScale?: number;
 }
 
-const HEIGHT_BY_WIDTH = { 360: 640, 390: 844 };
+const HEIGHT_BY_WIDTH = { 360: 640, 390: 844, 430: 932 };
 const DEFAULT_VARIANT: Variant = { theme: 'light', language: 'en', width: 390 };
 const LARGE_FONT_VARIANT: Variant = { theme: 'dark', language: 'id', width: 360, fontScale: 1.3 };
+const LARGE_SCREEN_VARIANT: Variant = { theme: 'light', language: 'id', width: 430 };
 const STANDARD_VARIANTS = (['light', 'dark'] as const).flatMap(theme =>
   (['en', 'id'] as const).flatMap(language =>
     ([360, 390] as const).map((width): Variant => ({ theme, language, width })),
   ),
 );
-const VARIANTS = [
-  ...(process.env.QUICK_SCREENSHOTS ? [DEFAULT_VARIANT] : STANDARD_VARIANTS),
-  LARGE_FONT_VARIANT,
-];
+const VARIANTS = process.env.QUICK_SCREENSHOTS
+  ? [DEFAULT_VARIANT, LARGE_FONT_VARIANT]
+  : [...STANDARD_VARIANTS, LARGE_SCREEN_VARIANT, LARGE_FONT_VARIANT];
 const LAYOUT_SETTLE_MS = 200;
 
 /** Scales text like the phone's font setting. Icons, initials and tab labels do not scale. */
@@ -36,15 +36,18 @@ async function applyVariant(page: Page, { theme, language, width, fontScale = 1 
   await page.emulateMedia({ colorScheme: theme });
   await page.setViewportSize({ width, height: HEIGHT_BY_WIDTH[width] });
   await page.evaluate(async payload => {
+    window.storedTexts.restore();
     (await window.runtime).store.dispatch({ type: 'preferences/languageChanged', payload });
     await document.fonts.ready;
   }, language);
+  if (language !== 'en') await page.evaluate(() => window.storedTexts.translate());
   await page.evaluate(scaleFonts, fontScale);
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
 }
 
 /** Saves the current screen as `screenshots/<variant>/<name>.png` in every variant. */
 export async function capture(phone: Phone, name: string, { isLoading = false } = {}) {
+  await phone.page.evaluate(() => (window.isCapturing = true));
   if (!isLoading) await phone.waitUntilLoaded();
   for (const variant of VARIANTS) {
     await applyVariant(phone.page, variant);
@@ -52,6 +55,7 @@ export async function capture(phone: Phone, name: string, { isLoading = false } 
     await phone.page.screenshot({ path: `screenshots/${directory}/${name}.png` });
   }
   await applyVariant(phone.page, DEFAULT_VARIANT);
+  await phone.page.evaluate(() => (window.isCapturing = false));
 }
 
 /** Scrolls the current screen or sheet by most of its height. */

@@ -8,6 +8,7 @@ import sirv from 'sirv';
 
 import { Phone } from './phone';
 import { type ApiCall, type Server, type ServerOptions, startServer } from './server';
+import { postponeTimersWhileCapturing } from './timers';
 import { ROOT_DIRECTORY } from '../../scripts/serverEnvironment';
 
 export { default as logins } from '../../dev/logins.json';
@@ -50,13 +51,14 @@ export const test = base.extend<Fixtures, { previewUrl: string }>({
 
   adminApi: async ({ server }, provide) => provide(await server.signIn()),
 
-  openPhone: async ({ browser, server, previewUrl }, provide) => {
+  openPhone: async ({ browser, server, previewUrl }, provide, { project }) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       await context.clock.install({ time: server.getTime() });
+      if (project.name === 'screenshots') await context.addInitScript(postponeTimersWhileCapturing);
       const page = await context.newPage();
       page.on('pageerror', error => errors.push(String(error.stack)));
       page.on('console', message => {
