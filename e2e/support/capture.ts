@@ -54,8 +54,8 @@ export async function capture(phone: Phone, name: string, { isLoading = false } 
     const directory = Object.values(variant).join('-');
     await phone.page.screenshot({ path: `screenshots/${directory}/${name}.png` });
   }
-  await applyVariant(phone.page, DEFAULT_VARIANT);
   await phone.page.evaluate(() => (window.isCapturing = false));
+  await applyVariant(phone.page, DEFAULT_VARIANT);
 }
 
 /** Scrolls the current screen or sheet by most of its height. */
