@@ -34,13 +34,27 @@ def configure_sqlite_connection(connection: SqliteConnection, _record: object) -
         connection.execute(f"PRAGMA {pragma}")
 
 
-def begin_transaction(connection: Connection) -> None:
+def begin_transaction(connection: Connection, *, is_write: bool) -> None:
     """Take the database-wide write lock at the start of a write transaction."""
-    is_write = connection.get_execution_options().get("is_write", False)
     if connection.dialect.name == "sqlite":
         connection.exec_driver_sql("BEGIN IMMEDIATE" if is_write else "BEGIN")
     elif is_write:
         connection.exec_driver_sql("SELECT pg_advisory_xact_lock(1)")
+
+
+class ReadSession(Session):
+    pass
+
+
+class WriteSession(Session):
+    pass
+
+
+# Not the engine's `begin` event: any connection event makes every statement dispatch several more.
+@event.listens_for(ReadSession, "after_begin")
+@event.listens_for(WriteSession, "after_begin")
+def begin_session(session: Session, _transaction: object, connection: Connection) -> None:
+    begin_transaction(connection, is_write=isinstance(session, WriteSession))
 
 
 def create_database_engine(config: Config) -> Engine:
@@ -57,7 +71,6 @@ def create_database_engine(config: Config) -> Engine:
     )
     if engine.dialect.name == "sqlite":
         event.listen(engine, "connect", configure_sqlite_connection)
-    event.listen(engine, "begin", begin_transaction)
     return engine
 
 
@@ -70,7 +83,6 @@ class Database:
         if engine.dialect.name == "postgresql":
             # By default each statement would see another state. SQLite always reads a snapshot.
             self._read_engine = engine.execution_options(isolation_level="REPEATABLE READ")
-        self._write_engine = engine.execution_options(is_write=True)
         self._on_commit = on_commit
         # Queues this process's writers, which would otherwise poll SQLite's file lock.
         self._write_lock = threading.Lock()
@@ -78,7 +90,7 @@ class Database:
     @contextmanager
     def read(self) -> Iterator[Session]:
         """All queries of the block see one committed state."""
-        with Session(self._read_engine, autoflush=False) as session:
+        with ReadSession(self._read_engine, autoflush=False) as session:
             yield session
 
     @contextmanager
@@ -87,7 +99,7 @@ class Database:
         if not self._write_lock.acquire(timeout=lock_timeout_sec):
             raise ServerBusyError(f"The write lock was not free within {lock_timeout_sec} s")
         try:
-            with Session(self._write_engine, expire_on_commit=False) as session:
+            with WriteSession(self.engine, expire_on_commit=False) as session:
                 yield session
                 session.commit()
                 self._on_commit(session)

@@ -5,9 +5,10 @@ from sqlalchemy import select
 
 from sambung.context import Context
 from sambung.models.settings import CompanySettings
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import ResponseModel
 
-router = APIRouter(tags=["health"])
+router = APIRouter(tags=["health"], route_class=ThreadPoolRoute)
 
 
 class Health(ResponseModel):

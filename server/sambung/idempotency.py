@@ -42,7 +42,7 @@ class IdempotentWriter:
                     raise IdempotencyKeyReusedError(
                         f"Idempotency-Key {self.key} was already used for a different request"
                     )
-                return response_type.model_validate_json(record.response_json)
+                return response_type.model_validate_json(record.response_json, by_alias=True)
 
             response = operation(session)
             session.add(

@@ -36,6 +36,8 @@ class ResponseModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
+        # Otherwise each field of a row is first looked up by its alias, which raises and is slow.
+        validate_by_alias=False,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )

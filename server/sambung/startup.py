@@ -16,6 +16,8 @@ from sambung.request_log import RequestLogMiddleware
 KEEP_ALIVE_TIMEOUT_SEC = 130
 SHUTDOWN_TIMEOUT_SEC = 30
 MAX_WEBSOCKET_MESSAGE_SIZE = 64 * 1024
+# With the default of 700, a request's live objects are traversed several times before it ends.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 logger = logging.getLogger(__name__)
 
@@ -52,6 +54,7 @@ def run_server(context: AppContext, *, host: str, port: int) -> None:
         # Modules and schemas are permanent; each full collection would otherwise traverse them.
         gc.collect()
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         uvicorn.run(
             app,
             host=host,

@@ -27,10 +27,11 @@ from sambung.capture_time import Timing
 from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.models.user import User
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier, Period
 from sambung.spreadsheets import XlsxResponse, create_xlsx_response
 
-record_router = APIRouter(prefix="/attendance", tags=["attendance"])
+record_router = APIRouter(prefix="/attendance", tags=["attendance"], route_class=ThreadPoolRoute)
 
 
 @record_router.post("/check-in", status_code=201)

@@ -23,11 +23,12 @@ from sambung.auth.dependencies import Admin, AnyStaff
 from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.models.user import Role
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 
-schedule_router = APIRouter(prefix="/schedules", tags=["schedules"])
+schedule_router = APIRouter(prefix="/schedules", tags=["schedules"], route_class=ThreadPoolRoute)
 # Holidays and leave change attendance records, so they share that cache tag.
-day_off_router = APIRouter(tags=["attendance"])
+day_off_router = APIRouter(tags=["attendance"], route_class=ThreadPoolRoute)
 
 
 @schedule_router.get("")

@@ -2,17 +2,18 @@
 
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Annotated
 
-from fastapi import Depends, Security
+from fastapi import Depends, Request, Security
+from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.exc import OperationalError
 
 from sambung.auth import sessions
 from sambung.auth.actor import Actor
 from sambung.auth.errors import SessionExpiredError
-from sambung.context import AppContext, Context
+from sambung.context import AppContext, get_context
 from sambung.errors import ForbiddenError, ServerBusyError
 from sambung.models.user import Role
 
@@ -22,26 +23,37 @@ bearer_scheme = HTTPBearer(auto_error=False)
 
 
 def authenticate(context: AppContext, token: str) -> Actor:
-    now = context.clock.now()
-    with context.database.read() as session:
-        actor = sessions.authenticate_token(session, token=token, now=now)
-    if now - actor.session_last_used_at >= SESSION_USE_RESOLUTION:
-        # A read must not wait for another write or fail on a full disk; the next request retries.
-        with (
-            suppress(ServerBusyError, OperationalError),
-            context.database.write(lock_timeout_sec=0) as session,
-        ):
-            sessions.record_session_use(session, actor=actor, now=now)
-    return actor
+    # One statement needs neither a snapshot nor an ORM session.
+    with context.database.engine.connect() as connection:
+        return sessions.authenticate_token(connection, token=token, now=context.clock.now())
 
 
-def get_actor(
-    context: Context,
+def record_use_unless_busy(context: AppContext, actor: Actor, now: datetime) -> None:
+    """A read must not wait for another write or fail on a full disk; the next request retries."""
+    with (
+        suppress(ServerBusyError, OperationalError),
+        context.database.write(lock_timeout_sec=0) as session,
+    ):
+        sessions.record_session_use(session, actor=actor, now=now)
+
+
+async def get_actor(
+    request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Security(bearer_scheme)],
 ) -> Actor:
     if credentials is None:
         raise SessionExpiredError("The Authorization header has no bearer token")
-    return authenticate(context, credentials.credentials)
+    context = await get_context(request)
+    now = context.clock.now()
+    if context.config.uses_sqlite:
+        # A reader of the write-ahead log waits for no writer, and this lookup of one row takes
+        # less time than a switch to a thread.
+        actor = authenticate(context, credentials.credentials)
+    else:
+        actor = await run_in_threadpool(authenticate, context, credentials.credentials)
+    if now - actor.session_last_used_at >= SESSION_USE_RESOLUTION:
+        await run_in_threadpool(record_use_unless_busy, context, actor, now)
+    return actor
 
 
 AnyStaff = Annotated[Actor, Depends(get_actor)]

@@ -8,9 +8,10 @@ from sambung.auth.password_pool import run_in_password_pool
 from sambung.auth.schemas import LoginRequest, LoginResponse, PasswordChange, SessionResponse
 from sambung.context import Context
 from sambung.models.user import User
+from sambung.routing import ThreadPoolRoute
 from sambung.users.schemas import UserResponse
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+router = APIRouter(prefix="/auth", tags=["auth"], route_class=ThreadPoolRoute)
 
 
 async def get_client_address(request: Request) -> str:

@@ -2,7 +2,7 @@ import hashlib
 import secrets
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Connection, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
@@ -15,7 +15,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 # precede the replay of the phone's queue, so only the contact before the pause dates that queue.
 RECONNECTION_GAP = timedelta(minutes=3)
 
-# Built once, because every request runs it.
+# Built once, because most requests run them.
 SELECT_SESSION_BY_TOKEN_HASH = (
     select(
         AuthSession.id,
@@ -31,6 +31,8 @@ SELECT_SESSION_BY_TOKEN_HASH = (
     .join(User, User.id == AuthSession.user_id)
     .where(AuthSession.token_hash == bindparam("token_hash"))
 )
+UPDATE_SESSION = update(AuthSession).where(AuthSession.id == bindparam("session_id"))
+UPDATE_USER = update(User).where(User.id == bindparam("user_id"))
 
 
 def hash_token(token: str) -> str:
@@ -47,8 +49,9 @@ def create_session(session: Session, *, user: User, now: datetime) -> str:
     return token
 
 
-def authenticate_token(session: Session, *, token: str, now: datetime) -> Actor:
-    row = session.execute(SELECT_SESSION_BY_TOKEN_HASH, {"token_hash": hash_token(token)}).first()
+def authenticate_token(connection: Connection, *, token: str, now: datetime) -> Actor:
+    parameters = {"token_hash": hash_token(token)}
+    row = connection.execute(SELECT_SESSION_BY_TOKEN_HASH, parameters).first()
     if row is None:
         raise SessionExpiredError("The bearer token is unknown")
     if not row.active:
@@ -68,12 +71,10 @@ def authenticate_token(session: Session, *, token: str, now: datetime) -> Actor:
 
 
 def record_session_use(session: Session, *, actor: Actor, now: datetime) -> None:
-    session.execute(
-        update(AuthSession)
-        .where(AuthSession.id == actor.session_id)
-        .values(last_used_at=now, previous_contact_at=actor.previous_contact_at)
-    )
-    session.execute(update(User).where(User.id == actor.id).values(last_seen_at=now))
+    connection = session.connection()
+    values = {"last_used_at": now, "previous_contact_at": actor.previous_contact_at}
+    connection.execute(UPDATE_SESSION, {"session_id": actor.session_id, **values})
+    connection.execute(UPDATE_USER, {"user_id": actor.id, "last_seen_at": now})
 
 
 def revoke_session(session: Session, *, actor: Actor, now: datetime) -> None:

@@ -4,8 +4,9 @@ from sambung.auth.dependencies import Admin
 from sambung.context import Context
 from sambung.dashboard import queries
 from sambung.dashboard.schemas import Dashboard
+from sambung.routing import ThreadPoolRoute
 
-router = APIRouter(tags=["dashboard"])
+router = APIRouter(tags=["dashboard"], route_class=ThreadPoolRoute)
 
 
 @router.get("/dashboard")

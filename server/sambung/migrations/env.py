@@ -6,7 +6,7 @@ from alembic import context
 from sqlalchemy import Connection, Engine
 
 from sambung.config import Config
-from sambung.database import create_database_engine
+from sambung.database import begin_transaction, create_database_engine
 from sambung.models.base import Base, UtcDateTime
 
 
@@ -30,6 +30,7 @@ def run_migrations(engine: Engine) -> None:
             connection.detach()
             connection.connection.cursor().execute("PRAGMA foreign_keys = OFF")
         with connection.begin():
+            begin_transaction(connection, is_write=False)
             context.configure(
                 connection=connection,
                 target_metadata=Base.metadata,

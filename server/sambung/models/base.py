@@ -31,7 +31,8 @@ class UtcDateTime(TypeDecorator[datetime]):
         return value.astimezone(UTC).replace(tzinfo=None)
 
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
-        return None if value is None else value.replace(tzinfo=UTC)
+        # Several times faster than `value.replace(tzinfo=UTC)`.
+        return None if value is None else datetime.combine(value, value.time(), UTC)
 
 
 class Base(DeclarativeBase):

@@ -13,8 +13,9 @@ from sambung.notifications.schemas import (
     UnreadCountResponse,
 )
 from sambung.notifications.websocket import serve_connection
+from sambung.routing import ThreadPoolRoute
 
-router = APIRouter(tags=["notifications"])
+router = APIRouter(tags=["notifications"], route_class=ThreadPoolRoute)
 
 
 @router.get("/notifications")

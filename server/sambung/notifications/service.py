@@ -18,10 +18,12 @@ from sambung.notifications.schemas import (
 )
 
 INVALIDATIONS_KEY = "published_invalidations"
+# Built once, because most writes run it.
+SELECT_ADMINISTRATOR_IDS = select(User.id).where(User.role == Role.ADMIN, User.active)
 
 
 def list_administrator_ids(session: Session) -> list[str]:
-    return list(session.scalars(select(User.id).where(User.role == Role.ADMIN, User.active)))
+    return list(session.scalars(SELECT_ADMINISTRATOR_IDS))
 
 
 def notify_users(

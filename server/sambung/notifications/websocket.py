@@ -8,8 +8,8 @@ from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import BaseModel, ValidationError
 from starlette.concurrency import run_in_threadpool
 
+from sambung.auth.dependencies import authenticate
 from sambung.auth.errors import AccountDisabledError, SessionExpiredError
-from sambung.auth.sessions import authenticate_token
 from sambung.context import AppContext
 from sambung.live_updates import LiveMessage, SessionCheck
 from sambung.notifications.schemas import LiveUpdateCredentials, PingMessage, ReadyMessage
@@ -60,8 +60,7 @@ class MessageQueue:
 def authenticate_connection(context: AppContext, token: str) -> str:
     """Return the user's ID. An open connection does not count as use of the session."""
     try:
-        with context.database.read() as session:
-            return authenticate_token(session, token=token, now=context.clock.now()).id
+        return authenticate(context, token).id
     except SessionExpiredError:
         raise CloseConnectionError(CloseCode.SESSION_ENDED) from None
     except AccountDisabledError:

@@ -8,9 +8,10 @@ from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.plans import queries, service
 from sambung.plans.schemas import PlanCreate, PlanPage, PlanQuery, PlanResponse, PlanUpdate
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 
-router = APIRouter(prefix="/plans", tags=["plans"])
+router = APIRouter(prefix="/plans", tags=["plans"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

@@ -25,10 +25,11 @@ from sambung.routers.schemas import (
     RouterUpdate,
 )
 from sambung.routers.threads import run_outside_request_pool
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.workflows.router_polling import read_router_status
 
-router = APIRouter(prefix="/routers", tags=["routers"])
+router = APIRouter(prefix="/routers", tags=["routers"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

@@ -3,10 +3,11 @@ from fastapi import APIRouter
 from sambung.auth.dependencies import Admin, AnyStaff
 from sambung.context import Context
 from sambung.mail import alerts
+from sambung.routing import ThreadPoolRoute
 from sambung.settings import queries, service
 from sambung.settings.schemas import SettingsResponse, SettingsUpdate
 
-router = APIRouter(prefix="/settings", tags=["settings"])
+router = APIRouter(prefix="/settings", tags=["settings"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

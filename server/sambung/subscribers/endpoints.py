@@ -9,6 +9,7 @@ from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.pagination import PageQuery
 from sambung.routers.threads import run_outside_request_pool
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.spreadsheets import XlsxResponse, create_xlsx_response
 from sambung.subscribers import queries, service
@@ -33,7 +34,7 @@ from sambung.subscribers.schemas import (
 from sambung.workflows import subscriber_import
 from sambung.workflows.subscriber_update import edit_subscriber
 
-router = APIRouter(prefix="/subscribers", tags=["subscribers"])
+router = APIRouter(prefix="/subscribers", tags=["subscribers"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

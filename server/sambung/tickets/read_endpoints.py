@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from sambung.auth.dependencies import Admin, AdminOrTechnician, AnyStaff
 from sambung.context import Context
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.tickets import assignees, queries
 from sambung.tickets.detail import get_ticket_detail
@@ -24,7 +25,7 @@ from sambung.tickets.schemas import (
     TicketWarnings,
 )
 
-router = APIRouter(prefix="/tickets", tags=["tickets"])
+router = APIRouter(prefix="/tickets", tags=["tickets"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

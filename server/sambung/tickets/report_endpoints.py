@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from sambung.auth.dependencies import Admin
 from sambung.context import Context
+from sambung.routing import ThreadPoolRoute
 from sambung.spreadsheets import XlsxResponse, create_xlsx_response
 from sambung.tickets.report import build_report
 from sambung.tickets.report_export import build_sheets
@@ -12,7 +13,7 @@ from sambung.tickets.report_schemas import TicketReport, TicketReportExportQuery
 MAX_LISTED_SUBSCRIBER_COUNT = 50
 MAX_EXPORTED_SUBSCRIBER_COUNT = 20_000
 
-router = APIRouter(prefix="/reports/tickets", tags=["reports"])
+router = APIRouter(prefix="/reports/tickets", tags=["reports"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

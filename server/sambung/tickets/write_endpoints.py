@@ -11,6 +11,7 @@ from sambung.auth.actor import Actor
 from sambung.auth.dependencies import Admin, AdminOrTechnician, AnyStaff
 from sambung.capture_time import QueuedRequest, RequestTime, Timing
 from sambung.idempotency import Idempotent, IdempotentWriter
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.tickets import assignment, attachments, service, status_changes
 from sambung.tickets.access import get_ticket_for_write
@@ -28,7 +29,7 @@ from sambung.tickets.schemas import (
 )
 from sambung.tickets.timeline import Change
 
-router = APIRouter(prefix="/tickets", tags=["tickets"])
+router = APIRouter(prefix="/tickets", tags=["tickets"], route_class=ThreadPoolRoute)
 
 
 def build_change(actor: Actor, timing: RequestTime, body: BaseModel | bytes) -> Change:

@@ -6,6 +6,7 @@ from sambung.attendance.records import get_visible_user
 from sambung.auth.dependencies import Admin, AnyStaff, FieldStaff
 from sambung.capture_time import Timing
 from sambung.context import Context
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.settings.queries import get_company_date
 from sambung.tracking import queries
@@ -18,7 +19,7 @@ from sambung.tracking.schemas import (
 )
 from sambung.workflows.attendance_pings import receive_pings
 
-router = APIRouter(tags=["tracking"])
+router = APIRouter(tags=["tracking"], route_class=ThreadPoolRoute)
 
 
 @router.post("/location-pings")

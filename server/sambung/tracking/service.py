@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-from sqlalchemy import Row, bindparam, delete, insert, select
+from sqlalchemy import Row, bindparam, delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from sambung.attendance.records import DATE_SEARCH_MARGIN, WORK_END_AT
@@ -35,6 +35,9 @@ SELECT_ASSIGNED_TICKET_IDS = select(Ticket.id).where(
     Ticket.assignee_id == bindparam("user_id"),
 )
 INSERT_PING = insert(LocationPing)
+UPDATE_OLDER_POSITION = update(StaffPosition).where(
+    StaffPosition.user_id == bindparam("owner_id"), StaffPosition.at <= bindparam("ping_at")
+)
 
 WorkInterval = Row[*tuple[Any, ...]]
 
@@ -115,12 +118,11 @@ def get_position_columns(ping: AcceptedPing) -> dict[str, Any]:
 
 
 def update_position(session: Session, *, user_id: str, ping: AcceptedPing) -> None:
-    position = session.get(StaffPosition, user_id)
-    if position is None:
-        session.add(StaffPosition(user_id=user_id, **get_position_columns(ping)))
-    elif position.at <= ping.at:
-        for column_name, value in get_position_columns(ping).items():
-            setattr(position, column_name, value)
+    columns = get_position_columns(ping)
+    parameters = {"owner_id": user_id, "ping_at": ping.at, **columns}
+    is_updated = session.connection().execute(UPDATE_OLDER_POSITION, parameters).rowcount > 0
+    if not is_updated and session.get(StaffPosition, user_id) is None:
+        session.add(StaffPosition(user_id=user_id, **columns))
 
 
 def store_pings(

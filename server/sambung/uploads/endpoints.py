@@ -7,13 +7,14 @@ from sqlalchemy.orm import Session
 from sambung.auth.dependencies import AnyStaff
 from sambung.context import Context
 from sambung.idempotency import Idempotent
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.uploads import queries, service
 from sambung.uploads.images import MEDIA_TYPE_BY_EXTENSION, validate_image
 from sambung.uploads.schemas import UploadResponse
 from sambung.uploads.storage import URL_PREFIX, PrivateImageFiles, write_file
 
-router = APIRouter(prefix="/uploads", tags=["uploads"])
+router = APIRouter(prefix="/uploads", tags=["uploads"], route_class=ThreadPoolRoute)
 
 
 @router.post("", status_code=201)

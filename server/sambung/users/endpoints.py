@@ -9,6 +9,7 @@ from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.lookups import get_entity
 from sambung.models.user import User
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.users import queries
 from sambung.users.schemas import (
@@ -24,7 +25,7 @@ from sambung.users.schemas import (
 from sambung.workflows.staff_credentials import create_account, reset_password
 from sambung.workflows.staff_update import update_account
 
-router = APIRouter(prefix="/users", tags=["users"])
+router = APIRouter(prefix="/users", tags=["users"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

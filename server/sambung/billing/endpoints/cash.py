@@ -22,9 +22,10 @@ from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.lookups import get_entity
 from sambung.models.billing import CashRemittance
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 
-router = APIRouter(tags=["cash"])
+router = APIRouter(tags=["cash"], route_class=ThreadPoolRoute)
 
 
 def publish_remittance(session: Session, remittance: CashRemittance) -> CashRemittanceResponse:

@@ -21,11 +21,12 @@ from sambung.errors import NotFoundError
 from sambung.idempotency import Idempotent
 from sambung.models.user import Role
 from sambung.pagination import PageQuery
+from sambung.routing import ThreadPoolRoute
 from sambung.subscribers.access import get_visible_subscriber
 
 Collector = Annotated[Actor, Depends(require_roles(Role.COLLECTOR))]
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadPoolRoute)
 
 
 @router.get("/collection/accounts", tags=["invoices"])

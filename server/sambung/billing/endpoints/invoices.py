@@ -30,12 +30,13 @@ from sambung.lookups import get_entity
 from sambung.models.billing import Invoice
 from sambung.models.user import Role
 from sambung.periods import format_period
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier, Period
 from sambung.settings.queries import get_company_date
 from sambung.subscribers.access import get_visible_subscriber
 from sambung.workflows.payment_restores import restore_after_response
 
-router = APIRouter(prefix="/invoices", tags=["invoices"])
+router = APIRouter(prefix="/invoices", tags=["invoices"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

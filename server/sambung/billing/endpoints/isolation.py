@@ -20,11 +20,12 @@ from sambung.billing.schemas.isolation import (
 from sambung.context import Context
 from sambung.pagination import PageQuery
 from sambung.routers.threads import run_outside_request_pool
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.subscribers.access import get_visible_subscriber
 from sambung.workflows.automatic_isolation import run_automatic_isolation
 
-router = APIRouter(tags=["isolation"])
+router = APIRouter(tags=["isolation"], route_class=ThreadPoolRoute)
 
 
 @router.get("/isolation/summary")

@@ -23,10 +23,11 @@ from sambung.idempotency import Idempotent
 from sambung.lookups import get_entity
 from sambung.models.billing import Payment
 from sambung.models.isolation import RestoreStatus
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.workflows.payment_restores import restore_after_response
 
-router = APIRouter(prefix="/payments", tags=["payments"])
+router = APIRouter(prefix="/payments", tags=["payments"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

@@ -7,9 +7,10 @@ from sambung.billing.export import build_report_sheets
 from sambung.billing.queries import reports as queries
 from sambung.billing.schemas.reports import BillingExportQuery, BillingReport, BillingReportQuery
 from sambung.context import Context
+from sambung.routing import ThreadPoolRoute
 from sambung.spreadsheets import XlsxResponse, create_xlsx_response
 
-router = APIRouter(prefix="/reports/billing", tags=["reports"])
+router = APIRouter(prefix="/reports/billing", tags=["reports"], route_class=ThreadPoolRoute)
 
 
 @router.get("")

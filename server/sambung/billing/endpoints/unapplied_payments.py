@@ -25,10 +25,11 @@ from sambung.idempotency import Idempotent
 from sambung.lookups import get_entity
 from sambung.models.billing import CashAccount, Invoice, Payment, UnappliedPayment
 from sambung.models.user import Role
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.workflows.payment_restores import restore_after_response
 
-router = APIRouter(prefix="/unapplied-payments", tags=["payments"])
+router = APIRouter(prefix="/unapplied-payments", tags=["payments"], route_class=ThreadPoolRoute)
 
 
 def get_cash_handler(actor: AnyStaff, context: Context) -> Actor:
