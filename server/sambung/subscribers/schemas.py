@@ -135,16 +135,21 @@ class SubscriberExportQuery(SubscriberFilter):
     language: Literal["en", "id"] = "en"
 
 
-class SubscriberListItem(ResponseModel):
+class SubscriberContact(ResponseModel):
+    """The fields that every response which embeds a subscriber starts with."""
+
     id: str
     number: str
     name: str
     phone: str
     address: str
+    area: str
     lat: float | None
     lng: float | None
-    area: str
     status: SubscriberStatus
+
+
+class SubscriberListItem(SubscriberContact):
     plan_id: str
     plan_name: str
     router_id: str | None

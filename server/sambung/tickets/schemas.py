@@ -18,6 +18,7 @@ from sambung.schemas import (
     ResponseModel,
     constrain_text,
 )
+from sambung.subscribers.schemas import SubscriberContact
 from sambung.uploads.schemas import UploadUrl
 
 MAX_TEXT_LENGTH = 2000
@@ -107,16 +108,7 @@ class TicketResolution(ResponseModel):
     assignee_name: str | None
 
 
-class TicketSubscriber(ResponseModel):
-    id: str
-    number: str
-    name: str
-    phone: str
-    address: str
-    area: str
-    lat: float | None
-    lng: float | None
-    status: SubscriberStatus
+class TicketSubscriber(SubscriberContact):
     deleted: bool
     plan_name: str
     speed_mbps: int
