@@ -9,12 +9,13 @@ from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from sambung.errors import ValidationFailedError
 from sambung.schemas import TEXT_PATTERN, Instant, LocalDate, RequestModel, ResponseModel
 
 Item = TypeVar("Item")
-SortKey = Sequence[InstrumentedAttribute[Any]]
+SortKey = Sequence[InstrumentedAttribute[Any] | KeyedColumnElement[Any]]
 
 CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     str: TypeAdapter(Annotated[str, StringConstraints(pattern=TEXT_PATTERN)]),

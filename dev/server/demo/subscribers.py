@@ -1,6 +1,8 @@
 from datetime import timedelta
 from random import Random
 
+from sqlalchemy import true
+
 from dev.server.demo.areas import AREAS, Area
 from dev.server.demo.dataset import Dataset, Row
 from sambung.counters import allocate_numbers
@@ -13,6 +15,7 @@ from sambung.models.subscriber import (
     SubscriberEventKind,
     SubscriberStatus,
 )
+from sambung.models.subscriber_trigrams import index_subscribers
 from sambung.models.user import Role
 from sambung.subscribers.changes import build_derived_columns
 from sambung.subscribers.numbers import COUNTER_NAME, format_number
@@ -127,6 +130,7 @@ def seed_subscribers(dataset: Dataset) -> None:
     numbers = allocate_numbers(dataset.session, COUNTER_NAME, dataset.scale.subscriber_count)
     dataset.subscribers = [build_subscriber_row(dataset, number) for number in numbers]
     dataset.insert_rows(Subscriber, dataset.subscribers)
+    index_subscribers(dataset.session.connection(), true())
     admin_id = dataset.list_active_users(Role.ADMIN)[0].id
     events = [
         event for row in dataset.subscribers for event in build_event_rows(dataset, row, admin_id)

@@ -8,11 +8,17 @@ from sqlalchemy import Connection, Engine
 from sambung.config import Config
 from sambung.database import begin_transaction, create_database_engine
 from sambung.models.base import Base, UtcDateTime
+from sambung.models.subscriber_trigrams import SUBSCRIBER_TRIGRAMS
 
 
 def render_item(kind: str, item: object, _context: object) -> str | Literal[False]:
     """Render `UtcDateTime` as its storage type, so that no migration imports the models."""
     return "sa.DateTime()" if kind == "type" and isinstance(item, UtcDateTime) else False
+
+
+def is_described_by_models(name: str | None, kind: str, _parent_names: object) -> bool:
+    """Hide the FTS5 table and its shadow tables from autogenerate, which would drop them."""
+    return not (kind == "table" and name and name.startswith(SUBSCRIBER_TRIGRAMS.name))
 
 
 def check_foreign_keys(connection: Connection) -> None:
@@ -36,6 +42,7 @@ def run_migrations(engine: Engine) -> None:
                 target_metadata=Base.metadata,
                 render_as_batch=True,
                 render_item=render_item,
+                include_name=is_described_by_models,
             )
             previous_revision = context.get_context().get_current_revision()
             context.run_migrations()

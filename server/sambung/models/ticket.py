@@ -57,8 +57,12 @@ class Ticket(Entity):
         Index(None, "router_id", "created_at", "id"),
         Index(None, "created_by", "created_at", "id"),
         Index(None, "scheduled_at", "id"),
-        Index(None, "resolved_at", "created_at", "assignee_id"),
-        Index(None, "status", "updated_at", "created_at"),
+        # The trailing columns let the history's range and summary read the indexes alone.
+        Index(
+            "ix_tickets_resolution",
+            *("resolved_at", "created_at", "assignee_id", "status", "time_to_resolve_sec"),
+        ),
+        Index("ix_tickets_status_update", "status", "updated_at", "created_at", "assignee_id"),
     )
 
     number: Mapped[int] = mapped_column(unique=True)

@@ -55,7 +55,9 @@ def build_subscriber_sheet(
     session: Session, *, actor: Actor, query: SubscriberExportQuery
 ) -> Sheet:
     """Return a sheet whose rows are read from `session` as they are written."""
-    statement = apply_filter(EXPORT_STATEMENT, actor=actor, filters=query, status=query.status)
+    statement = apply_filter(
+        session, EXPORT_STATEMENT, actor=actor, filters=query, status=query.status
+    )
     rows = session.execute(statement.order_by(*SORT_KEY).execution_options(yield_per=1000))
     return Sheet(
         name=SHEET_NAMES[query.language],

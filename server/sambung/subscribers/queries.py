@@ -33,8 +33,10 @@ from sambung.subscribers.schemas import (
     SubscriberQuery,
     SubscriberResponse,
 )
-from sambung.subscribers.search import build_search_condition
+from sambung.subscribers.search import parse_search
 
+# A search with more matches finds a page sooner by reading subscribers in list order.
+MAX_SEARCH_ID_COUNT = 500
 SORT_KEY = (Subscriber.normalized_name, Subscriber.id)
 
 OUTSTANDING_BALANCE = (
@@ -69,7 +71,14 @@ DETAIL_STATEMENT = select(
 )
 
 
+def build_search_condition(session: Session, search_text: str) -> ColumnElement[bool]:
+    search = parse_search(search_text)
+    subscriber_ids = search.find_ids(session, max_count=MAX_SEARCH_ID_COUNT)
+    return search.build_condition() if subscriber_ids is None else Subscriber.id.in_(subscriber_ids)
+
+
 def apply_filter(
+    session: Session,
     statement: Select[*tuple[Any, ...]],
     *,
     actor: Actor,
@@ -87,14 +96,16 @@ def apply_filter(
         column == value for column, value in equalities if value is not None
     ]
     if filters.search:
-        conditions.append(build_search_condition(filters.search))
+        conditions.append(build_search_condition(session, filters.search))
     if filters.incomplete:
         statement = statement.where(text(INCOMPLETE_SQL))
     return statement.where(*conditions, build_visibility_condition(actor))
 
 
 def list_subscribers(session: Session, *, actor: Actor, query: SubscriberQuery) -> SubscriberPage:
-    statement = apply_filter(LIST_STATEMENT, actor=actor, filters=query, status=query.status)
+    statement = apply_filter(
+        session, LIST_STATEMENT, actor=actor, filters=query, status=query.status
+    )
     rows, next_cursor = fetch_page(session, statement, query, sort_key=SORT_KEY)
     return SubscriberPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
 
@@ -106,7 +117,7 @@ def count_subscribers(
     statement = select(
         *(func.count().filter(Subscriber.status == item).label(item) for item in SubscriberStatus)
     ).select_from(Subscriber)
-    counts = session.execute(apply_filter(statement, actor=actor, filters=filters)).one()
+    counts = session.execute(apply_filter(session, statement, actor=actor, filters=filters)).one()
     return SubscriberCounts(total=sum(counts), **counts._asdict())
 
 

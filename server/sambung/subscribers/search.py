@@ -1,12 +1,11 @@
-"""Substring search over `Subscriber.search_text`."""
+"""What `Subscriber.search_text` holds, and which substrings a typed search stands for."""
 
 import re
-
-from sqlalchemy import ColumnElement, or_
 
 from sambung.models.subscriber import Subscriber
 from sambung.names import normalize_name
 from sambung.phones import format_local_phone
+from sambung.subscribers.substring_search import SubstringSearch
 
 PHONE_FRAGMENT_PATTERN = re.compile(r"[+(]*[0-9][0-9 ().-]*")
 COUNTRY_PREFIX_PATTERN = re.compile(r"^620?(?=[1-9])")
@@ -33,9 +32,10 @@ def convert_to_local_digits(fragment: str) -> str:
     return digits
 
 
-def build_search_condition(search: str) -> ColumnElement[bool]:
+def parse_search(search: str) -> SubstringSearch:
+    """Return the search for `search` in every field of `build_search_text`."""
     term = normalize_name(search)
     terms = {term}
     if PHONE_FRAGMENT_PATTERN.fullmatch(term):
         terms.add(convert_to_local_digits(term))
-    return or_(*(Subscriber.search_text.contains(text, autoescape=True) for text in sorted(terms)))
+    return SubstringSearch(Subscriber.search_text, sorted(terms))

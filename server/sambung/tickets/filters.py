@@ -7,7 +7,7 @@ selectivity. So the most selective filter is chosen here, and the others only ch
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 
-from sqlalchemy import ColumnElement, and_, false, func, select, true, union_all
+from sqlalchemy import ColumnElement, and_, func, literal_column, or_, select, true, union_all
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from sambung.auth.actor import Actor
@@ -25,7 +25,13 @@ from sambung.periods import get_day_bounds, get_local_date, get_period_bounds
 from sambung.settings.queries import get_time_zone
 from sambung.tickets.access import build_author_condition
 from sambung.tickets.query_schemas import TicketDateField, TicketFilter
-from sambung.tickets.search import Condition, plan_search, select_ticket_ids
+from sambung.tickets.search import (
+    Condition,
+    build_lookup_condition,
+    build_scan_condition,
+    plan_search,
+    select_ticket_ids,
+)
 
 # Half-open.
 Interval = tuple[datetime, datetime]
@@ -44,15 +50,20 @@ class Conditions:
     ordered: list[Condition] = field(default_factory=list)
     # Checked row by row.
     residual: list[Condition] = field(default_factory=list)
+    # Every index of `ordered` continues with `created_at`, so it serves this range too.
+    creation_range: Condition = field(default_factory=true)
 
     def combine(self) -> Condition:
+        indexed, unindexed = [*self.ordered, self.creation_range], self.residual
         if self.selective:
-            indexed = self.selective[:1]
-            unindexed = [*self.selective[1:], *self.ordered, *self.residual]
-        else:
-            indexed, unindexed = self.ordered, self.residual
-        # A planner uses no index for the operand of IS TRUE.
-        return and_(true(), *indexed, *(condition.is_(true()) for condition in unindexed))
+            indexed, unindexed = self.selective[:1], [*self.selective[1:], *indexed, *unindexed]
+        return and_(*indexed, *map(exclude_from_index, unindexed))
+
+
+def exclude_from_index(condition: Condition) -> Condition:
+    """A planner uses no index for the operand of IS TRUE."""
+    # SQLAlchemy renders `true()` as 1, after which SQLite does not short-circuit AND and OR.
+    return condition.is_(literal_column("TRUE"))
 
 
 def match_interval(
@@ -72,13 +83,29 @@ def match_reopening(interval: Interval) -> Condition:
     )
 
 
-def find_creation_range(session: Session, conditions: list[Condition]) -> Condition:
-    """Return the range of `created_at` that contains every ticket matching any of `conditions`."""
-    times = union_all(*(select(Ticket.created_at).where(item) for item in conditions)).subquery()
-    first_time, last_time = session.execute(
+def match_cancellation(interval: Interval) -> Condition:
+    return and_(
+        Ticket.status == TicketStatus.CANCELLED, match_interval(Ticket.updated_at, interval)
+    )
+
+
+def find_creation_range(
+    session: Session, interval: Interval, conditions: list[Condition]
+) -> Condition:
+    """Widen `interval` to the `created_at` of every ticket that matches any of `conditions`.
+
+    Most tickets end in the interval in which they were created, so few rows reach the aggregates.
+    """
+    start_at, end_at = interval
+    is_outside = exclude_from_index(or_(Ticket.created_at < start_at, Ticket.created_at >= end_at))
+    times = union_all(
+        *(select(Ticket.created_at).where(item, is_outside) for item in conditions)
+    ).subquery()
+    outer_times = session.execute(
         select(func.min(times.c.created_at), func.max(times.c.created_at))
     ).one()
-    return false() if first_time is None else Ticket.created_at.between(first_time, last_time)
+    bounds = [*interval, *filter(None, outer_times)]
+    return Ticket.created_at.between(min(bounds), max(bounds))
 
 
 def get_interval(session: Session, filters: TicketFilter) -> Interval | None:
@@ -95,24 +122,21 @@ def get_interval(session: Session, filters: TicketFilter) -> Interval | None:
 def add_interval_conditions(
     session: Session, conditions: Conditions, filters: TicketFilter, interval: Interval
 ) -> None:
-    is_resolved = match_interval(Ticket.resolved_at, interval)
     match filters.date_field:
         case TicketDateField.CREATED:
-            conditions.ordered.append(match_interval(Ticket.created_at, interval))
+            conditions.creation_range = match_interval(Ticket.created_at, interval)
         case TicketDateField.REOPENED:
             reopened_ids = select(TicketEvent.ticket_id).where(match_reopening(interval))
             conditions.selective.append(Ticket.id.in_(reopened_ids))
-        case TicketDateField.RESOLVED:
-            conditions.ordered.append(find_creation_range(session, [is_resolved]))
-            conditions.residual.append(is_resolved)
-        case TicketDateField.FINISHED:
-            is_cancelled = and_(
-                Ticket.status == TicketStatus.CANCELLED, match_interval(Ticket.updated_at, interval)
-            )
-            conditions.ordered.append(find_creation_range(session, [is_resolved, is_cancelled]))
-            conditions.residual.append(is_resolved | is_cancelled)
-            if not filters.status:
-                conditions.residual.append(Ticket.status.in_(FINAL_STATUSES))
+        case TicketDateField.RESOLVED | TicketDateField.FINISHED:
+            endings = [match_interval(Ticket.resolved_at, interval)]
+            if filters.date_field is TicketDateField.FINISHED:
+                endings.append(match_cancellation(interval))
+                if not filters.status:
+                    conditions.residual.append(Ticket.status.in_(FINAL_STATUSES))
+            conditions.residual.append(or_(*endings))
+            if not conditions.selective:
+                conditions.creation_range = find_creation_range(session, interval, endings)
 
 
 def add_status_condition(conditions: Conditions, statuses: list[TicketStatus]) -> None:
@@ -137,28 +161,34 @@ def add_actor_condition(conditions: Conditions, actor: Actor, filters: TicketFil
 
 def is_frequent(session: Session, conditions: Conditions, condition: Condition) -> bool:
     """Estimate from the newest tickets whether a scan for `condition` fills a page soon."""
-    sample_ids = (
-        select(Ticket.id)
-        .where(*conditions.ordered)
+    sample_start = (
+        select(Ticket.created_at)
+        .where(*conditions.ordered, conditions.creation_range)
         .order_by(Ticket.created_at.desc())
-        .limit(SAMPLE_SIZE)
-        .correlate(None)
+        .offset(SAMPLE_SIZE)
+        .limit(1)
     )
-    sample = Conditions([Ticket.id.in_(sample_ids)], residual=[*conditions.residual, condition])
-    matches = select(Ticket.id).where(sample.combine()).limit(FREQUENT_MATCH_COUNT)
+    is_sampled = Ticket.created_at >= (session.scalar(sample_start) or EARLIEST_TIME)
+    matches = (
+        select(Ticket.id)
+        .where(is_sampled, conditions.combine(), exclude_from_index(condition))
+        .order_by(Ticket.created_at.desc())
+        .limit(FREQUENT_MATCH_COUNT)
+    )
     return len(session.scalars(matches).all()) == FREQUENT_MATCH_COUNT
 
 
 def add_search_condition(session: Session, conditions: Conditions, search: str) -> None:
     """Call this last: the cheaper form of a search depends on the other conditions."""
-    plan = plan_search(session, search, count_matches=not conditions.selective)
-    scan_condition = plan.build_scan_condition()
-    if conditions.selective or (
-        not plan.is_rare and is_frequent(session, conditions, scan_condition)
-    ):
+    alternatives = plan_search(session, search)
+    if all(item.is_rare for item in alternatives):
+        conditions.selective.append(build_lookup_condition(alternatives))
+        return
+    scan_condition = build_scan_condition(alternatives)
+    if conditions.selective or is_frequent(session, conditions, scan_condition):
         conditions.residual.append(scan_condition)
     else:
-        conditions.selective.append(plan.build_lookup_condition())
+        conditions.selective.append(build_lookup_condition(alternatives))
 
 
 def build_filter_condition(
@@ -177,7 +207,8 @@ def build_filter_condition(
     if interval := get_interval(session, filters):
         add_interval_conditions(session, conditions, filters, interval)
     if filters.router_id:
-        conditions.selective.append(Ticket.router_id == filters.router_id)
+        has_router = Ticket.router_id == filters.router_id
+        conditions.selective.append(and_(has_router, conditions.creation_range))
     if filters.assignee_id:
         conditions.ordered.append(Ticket.assignee_id == filters.assignee_id)
     if filters.type:

@@ -9,12 +9,19 @@ from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
 from sambung.models.ticket import ACTIVE_STATUSES, UNFINISHED_STATUSES, Ticket, TicketStatus
+from sambung.models.user import Role
 from sambung.pagination import fetch_page
 from sambung.periods import format_period, get_day_bounds, get_local_date, get_period_bounds
 from sambung.settings.queries import get_time_zone
 from sambung.subscribers.access import get_visible_subscriber
 from sambung.tickets.detail import list_ticket_details, list_ticket_fields
-from sambung.tickets.filters import Conditions, Interval, build_filter_condition, match_interval
+from sambung.tickets.filters import (
+    Conditions,
+    Interval,
+    build_filter_condition,
+    match_cancellation,
+    match_interval,
+)
 from sambung.tickets.query_schemas import TicketFilter, TicketHistoryQuery, TicketQuery
 from sambung.tickets.schemas import (
     ActiveTicketsResponse,
@@ -55,12 +62,16 @@ def count_tickets_by_status(
     return TicketStatusCounts.model_validate({status.value: count for status, count in rows})
 
 
+def count_tickets(session: Session, conditions: Conditions) -> int:
+    return session.execute(select(func.count()).where(conditions.combine())).scalar_one()
+
+
 def count_resolved_tickets(session: Session, assignee_id: str, interval: Interval) -> int:
     conditions = Conditions(
         selective=[match_interval(Ticket.resolved_at, interval)],
         residual=[Ticket.assignee_id == assignee_id],
     )
-    return session.execute(select(func.count()).where(conditions.combine())).scalar_one()
+    return count_tickets(session, conditions)
 
 
 def list_active_tickets(session: Session, *, actor: Actor, now: datetime) -> ActiveTicketsResponse:
@@ -81,21 +92,22 @@ def list_active_tickets(session: Session, *, actor: Actor, now: datetime) -> Act
 
 
 def summarize_history(
-    session: Session, *, actor: Actor, query: TicketHistoryQuery, now: datetime
+    session: Session, *, actor: Actor, query: TicketHistoryQuery
 ) -> TicketHistorySummary:
-    filters = TicketFilter(**query.model_dump())
-    condition = build_filter_condition(session, actor=actor, filters=filters, now=now)
-    rows = session.execute(select(Ticket.status, Ticket.time_to_resolve_sec).where(condition))
-    closed_durations_sec = []
-    cancelled_count = 0
-    for status, duration_sec in rows.all():
-        if status is TicketStatus.CLOSED:
-            closed_durations_sec.append(duration_sec)
-        else:
-            cancelled_count += 1
+    interval = (query.start_at, query.end_at)
+    assignee_ids = [query.assignee_id, None if actor.role is Role.ADMIN else actor.id]
+    is_assigned = [Ticket.assignee_id == user_id for user_id in assignee_ids if user_id]
+    closed = Conditions(
+        selective=[match_interval(Ticket.resolved_at, interval)],
+        residual=[*is_assigned, Ticket.status == TicketStatus.CLOSED],
+    )
+    cancelled = Conditions(selective=[match_cancellation(interval)], residual=is_assigned)
+    closed_durations_sec = session.scalars(
+        select(Ticket.time_to_resolve_sec).where(closed.combine())
+    ).all()
     return TicketHistorySummary(
         closed_count=len(closed_durations_sec),
-        cancelled_count=cancelled_count,
+        cancelled_count=count_tickets(session, cancelled),
         median_time_to_resolve_sec=compute_median(closed_durations_sec),
     )
 

@@ -57,7 +57,7 @@ def get_ticket_history_summary(
     query: Annotated[TicketHistoryQuery, Query()], actor: AdminOrTechnician, context: Context
 ) -> TicketHistorySummary:
     with context.database.read() as session:
-        return queries.summarize_history(session, actor=actor, query=query, now=context.clock.now())
+        return queries.summarize_history(session, actor=actor, query=query)
 
 
 @router.get("/assignees")

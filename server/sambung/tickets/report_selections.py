@@ -1,7 +1,7 @@
 """The sets of tickets that the report counts."""
 
 from bisect import bisect_left
-from collections import defaultdict
+from collections import defaultdict, namedtuple
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -11,7 +11,6 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sambung.models.ticket import UNFINISHED_STATUSES, Ticket, TicketEvent
-from sambung.tickets.detail import AnyRow
 from sambung.tickets.filters import Interval, match_by_id, match_interval, match_reopening
 from sambung.tickets.queries import compute_median
 from sambung.tickets.query_schemas import TicketDateField
@@ -25,7 +24,7 @@ class Selection:
     Each row has `id` and `time`, the value of the filter's `date_field`, and rows are in its order.
     """
 
-    rows: Sequence[AnyRow]
+    rows: Sequence[Any]
     filter_values: dict[str, Any]
 
     def narrow_time(self, start_at: datetime | None, end_at: datetime | None) -> "Selection":
@@ -62,7 +61,10 @@ class Selection:
 def fetch_selection(
     session: Session, statement: Any, date_field: TicketDateField, **filter_values: Any
 ) -> Selection:
-    rows = session.execute(statement.order_by("time")).all()
+    result = session.connection().execute(statement.order_by("time"))
+    # The report reads each row many times, and an attribute of `Row` costs ten times as much.
+    row_type = namedtuple("SelectionRow", result.keys())  # type: ignore[misc]
+    rows = [row_type._make(row) for row in result.all()]
     return Selection(rows, {"date_field": date_field, **filter_values})
 
 

@@ -3,52 +3,74 @@
 import re
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, func, or_, select, union_all
-from sqlalchemy.orm import QueryableAttribute, Session, aliased
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    exists,
+    false,
+    func,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.orm import Session
 
 from sambung.models.router import Router
 from sambung.models.subscriber import Subscriber
 from sambung.models.ticket import Ticket, TicketTerm
 from sambung.names import normalize_name
 from sambung.routers.queries import IS_ROUTER_PRESENT
+from sambung.subscribers.substring_search import SubstringSearch
 
 MAX_TERM_LENGTH = 30
 MAX_SEARCH_TERM_COUNT = 5
 NUMBER_PATTERN = "[0-9]{1,15}"
 # Below these counts, looking up every match is faster than scanning from the newest ticket.
-COMMON_NAME_SUBSCRIBER_COUNT = 300
+COMMON_NAME_SUBSCRIBER_COUNT = 1000
 COMMON_TERM_TICKET_COUNT = 1000
 
 Condition = ColumnElement[bool]
-OtherTerm = aliased(TicketTerm)
-# Built once, because a search runs it for each of its terms.
+OTHER_TERMS = TicketTerm.__table__.alias()
+# These are built once, because every search runs them.
 COUNT_TERM_ENTRIES = select(func.count()).select_from(
     select(TicketTerm.ticket_id)
     .where(TicketTerm.term.between(bindparam("first_term"), bindparam("last_term")))
     .limit(bindparam("max_count"))
     .subquery()
 )
+SELECT_NUMBERED_SUBSCRIBER_IDS = select(Subscriber.id).where(
+    Subscriber.number.in_([bindparam("number"), bindparam("upper_case_number")])
+)
 
 
 @dataclass(frozen=True)
-class SearchPlan:
-    """One set of tickets, in two forms with different costs."""
+class Alternative:
+    """One way in which a ticket can match a search, in two forms with different costs."""
 
-    # A matching ticket satisfies any of these. Cheap when many tickets match.
-    conditions: list[Condition]
-    # Together these select the IDs of all matching tickets. Cheap when few tickets match.
-    lookups: list[Select[str]]
+    # Checks one ticket at a time. Cheap when many tickets match.
+    scan_condition: Condition
+    # Finds every match in an index. Cheap when few tickets match.
+    lookup_condition: Condition
     is_rare: bool
-
-    def build_scan_condition(self) -> Condition:
-        return or_(*self.conditions)
-
-    def build_lookup_condition(self) -> Condition:
-        return Ticket.id.in_(union_all(*self.lookups))
 
 
 def select_ticket_ids(condition: Condition) -> Select[str]:
     return select(Ticket.id).where(condition).correlate(None)
+
+
+def build_scan_condition(alternatives: list[Alternative]) -> Condition:
+    return or_(false(), *(item.scan_condition for item in alternatives))
+
+
+def build_lookup_condition(alternatives: list[Alternative]) -> Condition:
+    conditions = [item.lookup_condition for item in alternatives]
+    if len(conditions) <= 1:
+        return or_(false(), *conditions)
+    # The planner would answer OR with a scan in list order.
+    return Ticket.id.in_(union_all(*map(select_ticket_ids, conditions)))
 
 
 def extract_terms(text: str) -> list[str]:
@@ -62,87 +84,98 @@ def get_last_term(prefix: str) -> str:
     return prefix.ljust(MAX_TERM_LENGTH, "z")
 
 
-def match_prefix(entry: type[TicketTerm], prefix: str) -> Condition:
+def match_prefix(term: SQLColumnExpression[str], prefix: str) -> Condition:
     # Unlike LIKE, a range uses the index on both databases.
-    return entry.term.between(prefix, get_last_term(prefix))
+    return term.between(prefix, get_last_term(prefix))
 
 
-def match_terms(ticket_id: QueryableAttribute[str], terms: list[str]) -> list[Condition]:
+def match_terms(ticket_id: SQLColumnExpression[str], terms: list[str]) -> list[Condition]:
     return [
-        exists().where(OtherTerm.ticket_id == ticket_id, match_prefix(OtherTerm, term))
+        exists().where(OTHER_TERMS.c.ticket_id == ticket_id, match_prefix(OTHER_TERMS.c.term, term))
         for term in terms
     ]
 
 
-def find_rare_term(session: Session, terms: list[str]) -> str | None:
-    for term in terms:
-        parameters = {
-            "first_term": term,
-            "last_term": get_last_term(term),
-            "max_count": COMMON_TERM_TICKET_COUNT,
-        }
-        entry_count = session.connection().execute(COUNT_TERM_ENTRIES, parameters).scalar_one()
-        if entry_count < COMMON_TERM_TICKET_COUNT:
-            return term
-    return None
+def count_term_entries(session: Session, term: str) -> int:
+    """Stop counting at `COMMON_TERM_TICKET_COUNT`."""
+    parameters = {
+        "first_term": term,
+        "last_term": get_last_term(term),
+        "max_count": COMMON_TERM_TICKET_COUNT,
+    }
+    return session.connection().execute(COUNT_TERM_ENTRIES, parameters).scalar_one()
 
 
-def plan_description_search(
-    session: Session, terms: list[str], *, count_matches: bool
-) -> SearchPlan:
-    """Match the descriptions that have a word starting with each of `terms`."""
-    terms = sorted(terms, key=len, reverse=True)
-    rare_term = find_rare_term(session, terms) if count_matches else None
-    leading_term = rare_term or terms[0]
-    other_terms = [term for term in terms if term != leading_term]
-    lookup = select(TicketTerm.ticket_id).where(
-        match_prefix(TicketTerm, leading_term), *match_terms(TicketTerm.ticket_id, other_terms)
+def plan_description_search(session: Session, search: str) -> Alternative | None:
+    """Match the descriptions that have a word starting with each term of `search`."""
+    entry_counts = {}
+    for term in extract_terms(search)[:MAX_SEARCH_TERM_COUNT]:
+        entry_counts[term] = count_term_entries(session, term)
+        if entry_counts[term] == 0:
+            return None
+    if not entry_counts:
+        return None
+    # Rarest first. Among common terms, the longer one is likely the rarer.
+    terms = sorted(entry_counts, key=lambda term: (entry_counts[term], -len(term)))
+    ticket_ids = select(TicketTerm.ticket_id).where(
+        match_prefix(TicketTerm.term, terms[0]), *match_terms(TicketTerm.ticket_id, terms[1:])
     )
-    return SearchPlan([and_(*match_terms(Ticket.id, terms))], [lookup], is_rare=bool(rare_term))
-
-
-def plan_lookup(condition: Condition) -> SearchPlan:
-    return SearchPlan([condition], [select_ticket_ids(condition)], is_rare=True)
-
-
-def plan_name_search(session: Session, name: str, *, count_matches: bool) -> SearchPlan:
-    has_name = and_(
-        Subscriber.deleted_at.is_(None), Subscriber.normalized_name.contains(name, autoescape=True)
-    )
-    statement = select(Subscriber.id).where(has_name)
-    if count_matches:
-        subscriber_ids = session.scalars(statement.limit(COMMON_NAME_SUBSCRIBER_COUNT)).all()
-        if len(subscriber_ids) < COMMON_NAME_SUBSCRIBER_COUNT:
-            return plan_lookup(Ticket.subscriber_id.in_(subscriber_ids))
-    return SearchPlan(
-        [exists().where(Subscriber.id == Ticket.subscriber_id, has_name)],
-        [select_ticket_ids(Ticket.subscriber_id.in_(statement))],
-        is_rare=False,
+    return Alternative(
+        scan_condition=and_(*match_terms(Ticket.id, terms)),
+        lookup_condition=Ticket.id.in_(ticket_ids),
+        is_rare=entry_counts[terms[0]] < COMMON_TERM_TICKET_COUNT,
     )
 
 
-def plan_search(session: Session, search: str, *, count_matches: bool) -> SearchPlan:
-    """Without `count_matches`, no query runs, and names and words are assumed to be common."""
+def plan_name_search(session: Session, search: str) -> Alternative | None:
+    names = SubstringSearch(Subscriber.normalized_name, [normalize_name(search)])
+    match_count = names.count_matches(session, max_count=COMMON_NAME_SUBSCRIBER_COUNT)
+    if match_count == 0:
+        return None
+    is_present = Subscriber.deleted_at.is_(None)
+    return Alternative(
+        scan_condition=exists().where(
+            Subscriber.id == Ticket.subscriber_id, is_present, names.build_condition()
+        ),
+        lookup_condition=Ticket.subscriber_id.in_(names.select_ids(session).where(is_present)),
+        is_rare=match_count < COMMON_NAME_SUBSCRIBER_COUNT,
+    )
+
+
+def plan_router_search(session: Session, search: str) -> Alternative | None:
+    has_name = Router.normalized_name.contains(normalize_name(search), autoescape=True)
+    router_ids = session.scalars(select(Router.id).where(IS_ROUTER_PRESENT, has_name)).all()
+    if not router_ids:
+        return None
+    condition = Ticket.router_id.in_(router_ids)
+    return Alternative(condition, condition, is_rare=False)
+
+
+def plan_subscriber_number_search(session: Session, search: str) -> Alternative | None:
+    parameters = {"number": search, "upper_case_number": search.upper()}
+    subscriber_ids = session.scalars(SELECT_NUMBERED_SUBSCRIBER_IDS, parameters).all()
+    if not subscriber_ids:
+        return None
+    condition = Ticket.subscriber_id.in_(subscriber_ids)
+    return Alternative(condition, condition, is_rare=True)
+
+
+def plan_ticket_number_search(number: int) -> Alternative:
+    condition = Ticket.number == number
+    return Alternative(condition, condition, is_rare=True)
+
+
+def plan_search(session: Session, search: str) -> list[Alternative]:
+    """Return the ways in which a ticket can match `search`, without those that no ticket does."""
     if re.fullmatch(f"#{NUMBER_PATTERN}", search):
-        return plan_lookup(Ticket.number == int(search[1:]))
-
-    subscriber_ids = select(Subscriber.id).where(Subscriber.number.in_([search, search.upper()]))
-    plans = [plan_lookup(Ticket.subscriber_id.in_(subscriber_ids))]
+        return [plan_ticket_number_search(int(search[1:]))]
+    alternatives = [plan_subscriber_number_search(session, search)]
     if re.fullmatch(NUMBER_PATTERN, search):
-        plans.append(plan_lookup(Ticket.number == int(search)))
+        alternatives.append(plan_ticket_number_search(int(search)))
     else:
-        name = normalize_name(search)
-        router_ids = select(Router.id).where(
-            IS_ROUTER_PRESENT, Router.normalized_name.contains(name, autoescape=True)
-        )
-        plans.append(plan_lookup(Ticket.router_id.in_(router_ids)))
-        if terms := extract_terms(search)[:MAX_SEARCH_TERM_COUNT]:
-            plans.append(plan_description_search(session, terms, count_matches=count_matches))
-        # Counting names reads every subscriber, which pays only if the search can still be rare.
-        count_names = count_matches and all(plan.is_rare for plan in plans)
-        plans.append(plan_name_search(session, name, count_matches=count_names))
-    return SearchPlan(
-        [condition for plan in plans for condition in plan.conditions],
-        [lookup for plan in plans for lookup in plan.lookups],
-        is_rare=all(plan.is_rare for plan in plans),
-    )
+        alternatives += [
+            plan_router_search(session, search),
+            plan_description_search(session, search),
+            plan_name_search(session, search),
+        ]
+    return [item for item in alternatives if item]

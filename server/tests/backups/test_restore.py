@@ -8,6 +8,7 @@ from sambung.models.base import Base
 from sambung.models.counter import Counter
 from sambung.models.plan import Plan
 from sambung.process_lock import lock_data_directory
+from sambung.subscribers.search import parse_search
 from tests.api_client import get_error
 
 
@@ -138,6 +139,14 @@ class TestSqlite:
         restore(new_server, take_backup(), overwrite=False)
 
         assert read_tables(new_server) == expected_tables
+
+    def test_search_index_is_restored(self, factory, take_backup, new_server):
+        subscriber = factory.create_subscriber(name="Siti Rahayu")
+
+        restore(new_server, take_backup(), overwrite=False)
+
+        with new_server.database.read() as session:
+            assert parse_search("rahayu").find_ids(session, max_count=1) == [subscriber.id]
 
     def test_overwrite_moves_the_newer_rows_aside(self, context, factory, take_backup):
         backup_path = take_backup()

@@ -173,6 +173,12 @@ def test_search_matches_the_subscriber_name(admin, factory, monkeypatch, max_id_
     assert list_values(admin, "/invoices", "subscriberName", search="SITI") == ["Siti Rahayu"]
 
 
+def test_overdue_filter_with_a_settled_status_lists_nothing(admin, factory):
+    post_payment(admin, factory.create_invoice(amount=10), 10)
+
+    assert list_items(admin, "/invoices", status="paid", overdue=True) == []
+
+
 def test_search_also_applies_within_one_subscriber(admin, factory):
     subscriber = factory.create_subscriber(name="Bambang Wijaya")
     factory.create_invoice(subscriber_id=subscriber.id)

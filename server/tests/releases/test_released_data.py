@@ -114,6 +114,16 @@ def test_list_returns_the_released_values(admin, released_rows, path):
     assert values == {row["id"]: row[column_name] for row in released_rows[table_name]}
 
 
+def test_search_finds_every_released_subscriber(admin, released_rows):
+    def search_ids(text):
+        items = admin.get("/subscribers", params={"search": text}).json()["items"]
+        return [item["id"] for item in items]
+
+    rows = released_rows["subscribers"]
+
+    assert [row["number"] for row in rows if row["id"] not in search_ids(row["number"])] == []
+
+
 def test_every_record_and_summary_can_be_read(admin, released_rows):
     detail_paths = [
         path.format(row["id"])

@@ -2,6 +2,7 @@ import pytest
 
 from sambung.models.billing import InvoiceStatus
 from sambung.models.subscriber import SubscriberStatus
+from sambung.subscribers import queries
 
 COMPLETE = {"phone": "+6281234567890", "address": "Jl. Melati", "lat": -6.9, "lng": 107.7}
 
@@ -37,6 +38,14 @@ def test_balance_sums_what_remains_on_unpaid_and_partial_invoices(admin, factory
     assert admin.get("/subscribers").json()["items"][0]["outstandingBalance"] == 250_000
 
 
+@pytest.fixture(params=["lookup", "scan"])
+def search_strategy(request, monkeypatch):
+    """Make a few subscribers take each query form that a large database would."""
+    if request.param == "scan":
+        monkeypatch.setattr(queries, "MAX_SEARCH_ID_COUNT", 0)
+
+
+@pytest.mark.usefixtures("search_strategy")
 @pytest.mark.parametrize(
     "search",
     ["RAHA", " siti   rah", "00412", "melati no", "PPP-7", "0812-3456", "812 3456", "+62 812-34"],
@@ -50,7 +59,28 @@ def test_search_finds_name_number_address_username_and_phone(add_subscriber, lis
     assert list_names(search=search) == ["Siti Rahayu"]
 
 
-@pytest.mark.parametrize("character", ["%", "_", "'", "\\", "/"])
+@pytest.mark.parametrize("search", ["y", "yu", "ayu"])
+def test_search_has_no_minimum_length(add_subscriber, list_names, search):
+    add_subscriber()
+    add_subscriber(name="Budi")
+
+    assert list_names(search=search) == ["Siti Rahayu"]
+
+
+def test_search_needs_adjacent_characters(add_subscriber, list_names):
+    add_subscriber(name="Rahman Cahaya")
+
+    assert list_names(search="raha") == []
+
+
+def test_search_omits_a_deleted_subscriber(admin, add_subscriber, list_names):
+    admin.delete(f"/subscribers/{add_subscriber()['id']}").raise_for_status()
+
+    assert list_names(search="siti") == []
+
+
+@pytest.mark.usefixtures("search_strategy")
+@pytest.mark.parametrize("character", ["%", "_", "'", "\\", "/", '"', "*", "^", ":", "("])
 def test_search_treats_sql_characters_as_text(add_subscriber, list_names, character):
     add_subscriber(name=f"Toko {character} Jaya")
     add_subscriber(name="Toko A Jaya")

@@ -151,12 +151,48 @@ def test_history_summary_counts_own_tickets_and_takes_the_median(
     }
 
 
+def test_administrator_summarizes_the_history_of_one_assignee(
+    admin, technician, factory, create_closed_ticket, clock
+):
+    create_closed_ticket("2027-01-05T10:00", time_to_resolve_sec=600)
+    factory.create_ticket(status="resolved", resolved_at=clock.now(), assignee_id=technician.id)
+    factory.create_ticket(status="cancelled", assignee_id=factory.create_user().id)
+
+    response = admin.get(
+        "/tickets/history-summary", params={**JANUARY, "assigneeId": technician.id}
+    )
+
+    assert response.json() == {"closedCount": 1, "cancelledCount": 0, "medianTimeToResolveSec": 600}
+
+
+def test_technician_cannot_summarize_the_history_of_another(
+    other_technician, technician, create_closed_ticket
+):
+    create_closed_ticket("2027-01-05T10:00")
+
+    params = {**JANUARY, "assigneeId": technician.id}
+    summary = other_technician.get("/tickets/history-summary", params=params).json()
+
+    assert summary["closedCount"] == 0
+
+
+def test_router_history_includes_a_ticket_from_an_earlier_month(
+    admin, factory, create_closed_ticket
+):
+    columns = {"router_id": factory.create_router().id, "subscriber_id": None}
+    created_at = parse_jakarta_time("2026-11-20T09:00")
+    ticket = create_closed_ticket("2027-01-09T10:00", created_at=created_at, **columns)
+    create_closed_ticket("2026-12-09T10:00", **columns)
+
+    assert list_ticket_ids(admin, routerId=columns["router_id"], **JANUARY) == [ticket.id]
+
+
 @pytest.fixture(params=["rare", "common_lookup", "common_scan"])
 def search_strategy(request, monkeypatch):
     """Make a few tickets take each query form that a large database would."""
     if request.param != "rare":
-        monkeypatch.setattr(search, "COMMON_NAME_SUBSCRIBER_COUNT", 0)
-        monkeypatch.setattr(search, "COMMON_TERM_TICKET_COUNT", 0)
+        monkeypatch.setattr(search, "COMMON_NAME_SUBSCRIBER_COUNT", 1)
+        monkeypatch.setattr(search, "COMMON_TERM_TICKET_COUNT", 1)
     if request.param == "common_scan":
         monkeypatch.setattr(filters, "FREQUENT_MATCH_COUNT", 1)
 
@@ -170,6 +206,7 @@ def search_strategy(request, monkeypatch):
         ("RAHAY", [1]),
         ("000412", [1]),
         ("cibiru", [3]),
+        ("u", [3, 2, 1]),
         ("mati", [2, 1]),
         ("mer int", [1]),
         ("modem merah", []),
@@ -189,6 +226,24 @@ def test_search_matches_numbers_names_and_description_words(admin, factory, text
     items = admin.get("/tickets", params={"search": text}).json()["items"]
 
     assert [item["number"] for item in items] == expected_numbers
+
+
+@pytest.mark.usefixtures("search_strategy")
+def test_search_omits_the_name_of_a_deleted_subscriber(admin, factory, clock):
+    subscriber = factory.create_subscriber(name="Siti Rahayu", deleted_at=clock.now())
+    factory.create_ticket(subscriber_id=subscriber.id)
+
+    assert list_ticket_ids(admin, search="rahayu") == []
+
+
+@pytest.mark.usefixtures("search_strategy")
+def test_search_matches_the_name_of_a_subscriber_but_not_the_address(admin, factory):
+    subscriber = factory.create_subscriber(name="Budi")
+    admin.patch(f"/subscribers/{subscriber.id}", {"name": "Ani", "address": "Jl. Kartini"})
+    ticket = factory.create_ticket(subscriber_id=subscriber.id)
+
+    assert list_ticket_ids(admin, search="ani") == [ticket.id]
+    assert list_ticket_ids(admin, search="kartini") == []
 
 
 def test_search_follows_an_edited_title(admin, ticket_id):

@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, exists, select, union_all
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
@@ -14,9 +14,9 @@ from sambung.billing.queries.invoices import INVOICE_ROWS, get_invoice_fields
 from sambung.billing.schemas.invoices import InvoicePage, InvoiceQuery
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, InvoiceStatus
 from sambung.models.subscriber import Subscriber
-from sambung.pagination import encode_cursor, fetch_page
+from sambung.pagination import fetch_page
 from sambung.settings.queries import get_company_date
-from sambung.subscribers.search import build_search_condition
+from sambung.subscribers.search import parse_search
 
 # A search that matches more subscribers finds a page sooner by reading invoices in list order.
 MAX_SEARCH_ID_COUNT = 300
@@ -39,9 +39,7 @@ def find_subscriber_ids(session: Session, query: InvoiceQuery) -> list[str] | No
         return [query.subscriber_id]
     if not query.search:
         return None
-    matches = select(Subscriber.id).where(build_search_condition(query.search))
-    subscriber_ids = list(session.scalars(matches.limit(MAX_SEARCH_ID_COUNT + 1)))
-    return subscriber_ids if len(subscriber_ids) <= MAX_SEARCH_ID_COUNT else None
+    return parse_search(query.search).find_ids(session, max_count=MAX_SEARCH_ID_COUNT)
 
 
 def select_matching_keys(
@@ -66,7 +64,7 @@ def select_matching_keys(
         conditions.append(Invoice.reminded_at.is_not(None) == query.reminded)
     # Subscribers that the search itself selected need no second check.
     if query.search and (query.subscriber_id is not None or not is_by_subscriber):
-        is_match = build_search_condition(query.search)
+        is_match = parse_search(query.search).build_condition()
         conditions.append(exists().where(Subscriber.id == Invoice.subscriber_id, is_match))
     return select(*SORT_KEY).where(*conditions)
 
@@ -74,14 +72,12 @@ def select_matching_keys(
 def fetch_merged_page(
     session: Session, statements: list[Statement], query: InvoiceQuery
 ) -> tuple[list[Any], str | None]:
-    pages = [
-        fetch_page(session, statement, query, sort_key=SORT_KEY, descending=True)
-        for statement in statements
-    ]
-    keys = sorted((key for page_keys, _ in pages for key in page_keys), reverse=True)
-    has_more = len(keys) > query.limit or any(cursor for _, cursor in pages)
-    keys = keys[: query.limit]
-    return keys, encode_cursor(keys[-1], SORT_KEY) if has_more else None
+    """The database merges `statements` as it reads them, and stops when the page is full."""
+    if not statements:
+        return [], None
+    keys = union_all(*statements).subquery()
+    sort_key = [keys.c[column.key] for column in SORT_KEY]
+    return fetch_page(session, select(keys), query, sort_key=sort_key, descending=True)
 
 
 def list_invoices(

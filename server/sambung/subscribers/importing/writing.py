@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, insert, update
 from sqlalchemy.orm import Session
 
 from sambung.models.subscriber import Subscriber, SubscriberEvent, SubscriberEventKind
+from sambung.models.subscriber_trigrams import index_subscribers
 from sambung.subscribers.changes import SEARCHED_COLUMNS, build_derived_columns
 from sambung.subscribers.importing.planning import ImportOutcome, RowOutcome
 from sambung.subscribers.importing.schemas import ImportAction
@@ -62,6 +63,8 @@ def write_subscribers(
         # Rejected rows reserve their numbers too, so that they can be corrected and imported.
         reserved_numbers = {item.row.values.get("number", "") for item in outcome.rows}
         insert_subscribers(session, created, reserved_numbers=reserved_numbers, now=now)
+    written_ids = [item.subscriber_id for item in (*updated, *created)]
+    index_subscribers(session.connection(), Subscriber.id.in_(written_ids))
     events = [
         {
             "subscriber_id": item.subscriber_id,

@@ -167,6 +167,12 @@ def test_status_word_never_changes_a_stored_subscriber(add_subscriber, run_impor
     assert get_counts(run_import(f"ID;Status\nA1;{text}")) == (0, 0, 1)
 
 
+def test_created_subscriber_is_searchable(plan, run_import, list_names):
+    run_import(f"Nama;Paket\nSiti Rahayu;{plan.name}\nBudi;{plan.name}")
+
+    assert list_names(search="rahayu") == ["Siti Rahayu"]
+
+
 def test_update_is_logged_and_searchable(admin, add_subscriber, run_import, list_names):
     subscriber_id = add_subscriber(number="A1")["id"]
 
