@@ -2,10 +2,10 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import Case, ColumnElement, and_, case, exists, or_, select
+from sqlalchemy import BindParameter, Case, ColumnElement, and_, bindparam, case, exists, or_, select
 from sqlalchemy.orm import Session
 
-from sambung.billing.grace_period import build_past_grace_condition, has_invoice_past_grace
+from sambung.billing.grace_period import HAS_INVOICE_PAST_GRACE, build_past_grace_condition, get_grace_cutoff
 from sambung.billing.monthly_invoices import IS_ACTIVE
 from sambung.billing.queries.columns import exclude_from_index
 from sambung.billing.schemas.isolation import IsolationSkipReason
@@ -25,7 +25,7 @@ HAS_UNAPPLIED_PAYMENT = exists().where(
 IS_NOT_LINKED = or_(Subscriber.router_id.is_(None), Subscriber.ppp_username.is_(None))
 
 
-def build_skip_reason(today: date) -> Case[str | None]:
+def build_skip_reason(today: date | BindParameter[date]) -> Case[str | None]:
     """Return an expression for a subscriber's `IsolationSkipReason`, or NULL."""
     is_deferred = HAS_POLICY.where(IsolationPolicy.deferred_until >= today)
     return case(
@@ -50,17 +50,24 @@ def build_candidate_condition(
     )
 
 
+ISOLATION_DUE_STATEMENT = select(Subscriber.id).where(
+    Subscriber.id == bindparam("subscriber_id"),
+    IS_ACTIVE,
+    build_skip_reason(bindparam("today")).is_(None),
+    HAS_INVOICE_PAST_GRACE,
+)
+
+
 def is_isolation_due(session: Session, *, subscriber_id: str, now: datetime) -> bool:
     settings = get_company_settings(session)
-    is_eligible = select(Subscriber.id).where(
-        Subscriber.id == subscriber_id,
-        IS_ACTIVE,
-        build_skip_reason(get_company_date(session, now)).is_(None),
-    )
+    parameters = {
+        "subscriber_id": subscriber_id,
+        "today": get_company_date(session, now),
+        **get_grace_cutoff(session, now),
+    }
     return (
         settings.automatic_isolation_enabled
-        and session.scalar(is_eligible) is not None
-        and has_invoice_past_grace(session, subscriber_id=subscriber_id, now=now)
+        and session.scalar(ISOLATION_DUE_STATEMENT, parameters) is not None
     )
 
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, and_, exists, func, insert, or_, select
+from sqlalchemy import BindParameter, ColumnElement, Row, Select, and_, bindparam, exists, func, insert, or_, select
 from sqlalchemy.orm import Session
 
 from sambung.billing.errors import (
@@ -36,7 +36,7 @@ def check_period_limit(period: str, *, current_period: str) -> None:
         raise PeriodOutOfRangeError(f"period {period} is over {MAX_MONTHS_AHEAD} months ahead")
 
 
-def build_invoiced_condition(period: str) -> ColumnElement[bool]:
+def build_invoiced_condition(period: str | BindParameter[str]) -> ColumnElement[bool]:
     return exists().where(
         Invoice.kind == InvoiceKind.MONTHLY,
         Invoice.period == period,
@@ -44,7 +44,7 @@ def build_invoiced_condition(period: str) -> ColumnElement[bool]:
     )
 
 
-def select_uninvoiced_subscribers(period: str) -> Select[*tuple[Any, ...]]:
+def select_uninvoiced_subscribers(period: str | BindParameter[str]) -> Select[*tuple[Any, ...]]:
     """Select the subscribers, of any status, who are billable in `period` and have no invoice."""
     return (
         select(Subscriber.id, MONTHLY_PRICE, Subscriber.due_day, Subscriber.collector_id)
@@ -60,11 +60,17 @@ def select_uninvoiced_subscribers(period: str) -> Select[*tuple[Any, ...]]:
     )
 
 
+UNINVOICED_SUBSCRIBER_STATEMENT = select_uninvoiced_subscribers(bindparam("period")).where(
+    Subscriber.id == bindparam("subscriber_id")
+)
+
+
 def insert_monthly_invoices(
     session: Session, subscribers: Sequence[Row[*tuple[Any, ...]]], *, period: str, now: datetime
 ) -> list[str]:
     """Insert an invoice for each row of `select_uninvoiced_subscribers`, and return their ids."""
-    due_date_by_day = {day: get_due_date(period, day) for day in range(1, 32)}
+    due_days = {subscriber.due_day for subscriber in subscribers}
+    due_date_by_day = {day: get_due_date(period, day) for day in due_days}
     rows = [
         {
             "id": generate_id(),
@@ -122,9 +128,8 @@ def create_monthly_invoice(
     session: Session, *, subscriber_id: str, period: str, now: datetime
 ) -> str | None:
     """Return the new invoice's id, or None if the subscriber is invoiced or not billable."""
-    subscribers = session.execute(
-        select_uninvoiced_subscribers(period).where(Subscriber.id == subscriber_id)
-    ).all()
+    parameters = {"period": period, "subscriber_id": subscriber_id}
+    subscribers = session.execute(UNINVOICED_SUBSCRIBER_STATEMENT, parameters).all()
     return next(iter(insert_monthly_invoices(session, subscribers, period=period, now=now)), None)
 
 

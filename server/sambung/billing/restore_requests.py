@@ -2,10 +2,10 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, exists, select, update
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, exists, select, update
 from sqlalchemy.orm import Session
 
-from sambung.billing.grace_period import has_invoice_past_grace
+from sambung.billing.grace_period import HAS_INVOICE_PAST_GRACE, get_grace_cutoff
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice
 from sambung.models.isolation import RestoreRequest, RestoreStatus
 from sambung.models.subscriber import IsolationReason, Subscriber, SubscriberStatus
@@ -13,30 +13,33 @@ from sambung.models.subscriber import IsolationReason, Subscriber, SubscriberSta
 IS_PENDING = RestoreRequest.status == RestoreStatus.PENDING
 
 
-def build_pending_condition(subscriber_id: str) -> ColumnElement[bool]:
+def build_pending_condition(subscriber_id: str | BindParameter[str]) -> ColumnElement[bool]:
     return and_(IS_PENDING, RestoreRequest.subscriber_id == subscriber_id)
 
 
+HAS_PENDING_RESTORE = exists().where(build_pending_condition(bindparam("subscriber_id")))
+RESTORABLE_STATEMENT = select(Subscriber.id).where(
+    Subscriber.id == bindparam("subscriber_id"),
+    Subscriber.status == SubscriberStatus.ISOLATED,
+    Subscriber.isolation_reason == IsolationReason.UNPAID,
+    Subscriber.deleted_at.is_(None),
+    ~HAS_INVOICE_PAST_GRACE,
+)
+RESTORE_DUE_STATEMENT = RESTORABLE_STATEMENT.where(HAS_PENDING_RESTORE)
+
+
 def is_restorable(session: Session, *, subscriber_id: str, now: datetime) -> bool:
-    is_isolated_as_unpaid = exists().where(
-        Subscriber.id == subscriber_id,
-        Subscriber.status == SubscriberStatus.ISOLATED,
-        Subscriber.isolation_reason == IsolationReason.UNPAID,
-        Subscriber.deleted_at.is_(None),
-    )
-    if not session.scalar(select(is_isolated_as_unpaid)):
-        return False
-    return not has_invoice_past_grace(session, subscriber_id=subscriber_id, now=now)
+    parameters = {"subscriber_id": subscriber_id, **get_grace_cutoff(session, now)}
+    return session.scalar(RESTORABLE_STATEMENT, parameters) is not None
 
 
 def has_pending_restore(session: Session, subscriber_id: str) -> bool:
-    return bool(session.scalar(select(exists().where(build_pending_condition(subscriber_id)))))
+    return bool(session.scalar(select(HAS_PENDING_RESTORE), {"subscriber_id": subscriber_id}))
 
 
 def is_restore_due(session: Session, *, subscriber_id: str, now: datetime) -> bool:
-    return has_pending_restore(session, subscriber_id) and is_restorable(
-        session, subscriber_id=subscriber_id, now=now
-    )
+    parameters = {"subscriber_id": subscriber_id, **get_grace_cutoff(session, now)}
+    return session.scalar(RESTORE_DUE_STATEMENT, parameters) is not None
 
 
 def request_restore_if_due(

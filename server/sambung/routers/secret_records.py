@@ -2,12 +2,21 @@
 
 from datetime import datetime
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
 from sqlalchemy.orm import Session
 
 from sambung.models.router import ProfileSwitch, SecretWriteIntent
 from sambung.models.subscriber import Subscriber
 from sambung.routers.client import PppSecret
+
+DELETE_STATEMENT_BY_MODEL = {
+    model: delete(model)
+    .where(
+        model.router_id == bindparam("router_id"), model.ppp_username == bindparam("ppp_username")
+    )
+    .execution_options(synchronize_session=False)
+    for model in (ProfileSwitch, SecretWriteIntent)
+}
 
 
 def record_intent(
@@ -56,8 +65,5 @@ def delete_record(
     router_id: str,
     ppp_username: str,
 ) -> None:
-    session.execute(
-        delete(model)
-        .where(model.router_id == router_id, model.ppp_username == ppp_username)
-        .execution_options(synchronize_session=False)
-    )
+    parameters = {"router_id": router_id, "ppp_username": ppp_username}
+    session.execute(DELETE_STATEMENT_BY_MODEL[model], parameters)
