@@ -6,7 +6,7 @@ from typing import TypedDict
 from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, exists, select
 from sqlalchemy.orm import Session
 
-from sambung.models.billing import OUTSTANDING_STATUSES, Invoice
+from sambung.models.billing import IS_IN_OUTSTANDING_INDEXES, Invoice
 from sambung.periods import get_day_bounds, get_local_date
 from sambung.settings.queries import get_time_zone
 
@@ -31,7 +31,7 @@ def build_cutoff_condition(
     cutoff_date: date | BindParameter[date], cutoff_time: datetime | BindParameter[datetime]
 ) -> ColumnElement[bool]:
     return and_(
-        Invoice.status.in_(OUTSTANDING_STATUSES),
+        IS_IN_OUTSTANDING_INDEXES,
         Invoice.due_date <= cutoff_date,
         Invoice.created_at < cutoff_time,
     )

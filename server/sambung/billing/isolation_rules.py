@@ -2,16 +2,29 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import BindParameter, Case, ColumnElement, and_, bindparam, case, exists, or_, select
+from sqlalchemy import (
+    BindParameter,
+    Case,
+    ColumnElement,
+    and_,
+    bindparam,
+    case,
+    exists,
+    or_,
+    select,
+)
 from sqlalchemy.orm import Session
 
-from sambung.billing.grace_period import HAS_INVOICE_PAST_GRACE, build_past_grace_condition, get_grace_cutoff
-from sambung.billing.monthly_invoices import IS_ACTIVE
-from sambung.billing.queries.columns import exclude_from_index
+from sambung.billing.grace_period import (
+    HAS_INVOICE_PAST_GRACE,
+    build_past_grace_condition,
+    get_grace_cutoff,
+)
+from sambung.billing.monthly_invoices import IS_ACTIVE, IS_ACTIVE_UNINDEXED
 from sambung.billing.schemas.isolation import IsolationSkipReason
 from sambung.models.billing import Invoice, UnappliedPayment
 from sambung.models.isolation import IsolationPolicy
-from sambung.models.subscriber import Subscriber, SubscriberStatus
+from sambung.models.subscriber import Subscriber
 from sambung.settings.queries import get_company_date, get_company_settings
 
 MAX_UNCONFIRMED_COUNT = 20
@@ -44,8 +57,7 @@ def build_candidate_condition(
     skip_reason = build_skip_reason(get_company_date(session, now))
     return and_(
         Subscriber.id.in_(debtor_ids),
-        exclude_from_index(Subscriber.status) == SubscriberStatus.ACTIVE,
-        exclude_from_index(Subscriber.deleted_at).is_(None),
+        IS_ACTIVE_UNINDEXED,
         skip_reason.is_not(None) if is_skipped else skip_reason.is_(None),
     )
 

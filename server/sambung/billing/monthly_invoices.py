@@ -5,7 +5,19 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import BindParameter, ColumnElement, Row, Select, and_, bindparam, exists, func, insert, or_, select
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Row,
+    Select,
+    and_,
+    bindparam,
+    exists,
+    func,
+    insert,
+    or_,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from sambung.billing.errors import (
@@ -13,6 +25,7 @@ from sambung.billing.errors import (
     PeriodOutOfRangeError,
     SubscriberNotBillableError,
 )
+from sambung.billing.queries.columns import exclude_from_index
 from sambung.billing.schemas.invoices import InvoiceGenerationPreview, InvoiceGenerationResult
 from sambung.models.base import generate_id
 from sambung.models.billing import BilledPeriod, Invoice, InvoiceKind
@@ -24,6 +37,11 @@ from sambung.settings.queries import get_company_date
 MAX_MONTHS_AHEAD = 12
 MONTHLY_PRICE = func.coalesce(Subscriber.custom_price, Plan.monthly_price)
 IS_ACTIVE = and_(Subscriber.status == SubscriberStatus.ACTIVE, Subscriber.deleted_at.is_(None))
+# For a query that looks up each subscriber by id: the status index would return them in name order.
+IS_ACTIVE_UNINDEXED = and_(
+    exclude_from_index(Subscriber.status) == SubscriberStatus.ACTIVE,
+    exclude_from_index(Subscriber.deleted_at).is_(None),
+)
 
 
 def get_due_date(period: str, due_day: int) -> date:
@@ -96,10 +114,12 @@ def preview_generation(session: Session, *, period: str, now: datetime) -> Invoi
     check_period_limit(period, current_period=format_period(get_company_date(session, now)))
     invoice_count, total_amount = session.execute(
         select_uninvoiced_subscribers(period)
-        .where(IS_ACTIVE)
+        .where(IS_ACTIVE_UNINDEXED)
         .with_only_columns(func.count(Subscriber.id), func.coalesce(func.sum(MONTHLY_PRICE), 0))
     ).one()
-    skipped_count = count_subscribers(session, IS_ACTIVE, build_invoiced_condition(period))
+    skipped_count = count_subscribers(
+        session, IS_ACTIVE_UNINDEXED, build_invoiced_condition(period)
+    )
     return InvoiceGenerationPreview(
         period=period,
         invoice_count=invoice_count,
@@ -113,10 +133,12 @@ def generate_invoices(
     session: Session, *, period: str, actor_id: str, now: datetime
 ) -> InvoiceGenerationResult:
     check_period_limit(period, current_period=format_period(get_company_date(session, now)))
-    skipped_count = count_subscribers(session, IS_ACTIVE, build_invoiced_condition(period))
+    skipped_count = count_subscribers(
+        session, IS_ACTIVE_UNINDEXED, build_invoiced_condition(period)
+    )
     # Ascending subscriber ids make the inserts into the subscriber indexes sequential.
     subscribers = session.execute(
-        select_uninvoiced_subscribers(period).where(IS_ACTIVE).order_by(Subscriber.id)
+        select_uninvoiced_subscribers(period).where(IS_ACTIVE_UNINDEXED).order_by(Subscriber.id)
     ).all()
     insert_monthly_invoices(session, subscribers, period=period, now=now)
     if session.get(BilledPeriod, period) is None:

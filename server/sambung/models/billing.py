@@ -28,6 +28,10 @@ class InvoiceStatus(StrEnum):
 
 
 OUTSTANDING_STATUSES = (InvoiceStatus.UNPAID, InvoiceStatus.PARTIAL)
+# Literal SQL, because a partial index serves only a query that repeats its condition. It is
+# negated so that SQLite cannot search `ix_invoices_status` by it instead.
+OUTSTANDING_SQL = "status NOT IN ('paid', 'void')"
+IS_IN_OUTSTANDING_INDEXES = text(f"invoices.{OUTSTANDING_SQL}")
 
 
 class Invoice(Entity):
@@ -47,6 +51,16 @@ class Invoice(Entity):
         ),
         Index("ix_invoices_status", "status", "period", "id", "due_date", "amount", "paid_total"),
         Index("ix_invoices_collector", "collector_id", "status", "period", "id", "subscriber_id"),
+        create_partial_index(
+            "ix_invoices_outstanding_due_date",
+            *("due_date", "created_at", "subscriber_id", "status"),
+            where=OUTSTANDING_SQL,
+        ),
+        create_partial_index(
+            "ix_invoices_outstanding_collector",
+            *("collector_id", "subscriber_id", "status"),
+            where=OUTSTANDING_SQL,
+        ),
     )
 
     subscriber_id: Mapped[str] = mapped_column(ForeignKey("subscribers.id"))

@@ -7,7 +7,14 @@ from sambung.auth.dependencies import Admin
 from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.plans import queries, service
-from sambung.plans.schemas import PlanCreate, PlanPage, PlanQuery, PlanResponse, PlanUpdate
+from sambung.plans.schemas import (
+    PlanCreate,
+    PlanPage,
+    PlanQuery,
+    PlanResponse,
+    PlanSubscriberCounts,
+    PlanUpdate,
+)
 from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 
@@ -18,6 +25,12 @@ router = APIRouter(prefix="/plans", tags=["plans"], route_class=ThreadPoolRoute)
 def list_plans(query: Annotated[PlanQuery, Query()], _actor: Admin, context: Context) -> PlanPage:
     with context.database.read() as session:
         return queries.list_plans(session, query)
+
+
+@router.get("/subscriber-counts")
+def get_plan_subscriber_counts(_actor: Admin, context: Context) -> PlanSubscriberCounts:
+    with context.database.read() as session:
+        return queries.count_plan_subscribers(session)
 
 
 @router.post("", status_code=201)

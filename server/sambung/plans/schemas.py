@@ -27,14 +27,21 @@ class PlanQuery(PageQuery):
     active: bool | None = None
 
 
-class PlanResponse(ResponseModel):
+class PlanListItem(ResponseModel):
     id: str
     name: str
     speed_mbps: int
     monthly_price: int
     active: bool
+
+
+class PlanPage(Page[PlanListItem]):
+    pass
+
+
+class PlanResponse(PlanListItem):
     subscriber_count: int
 
 
-class PlanPage(Page[PlanResponse]):
-    pass
+class PlanSubscriberCounts(ResponseModel):
+    count_by_plan_id: dict[str, int] = Field(description="Has an entry for every plan")

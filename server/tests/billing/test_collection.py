@@ -47,6 +47,13 @@ def test_pages_cover_every_account_once(factory, collector):
     assert [item["id"] for item in accounts] == [item.subscriber_id for item in invoices]
 
 
+def test_account_with_two_invoices_counts_once_towards_the_limit(factory, collector, invoice):
+    columns = {"subscriber_id": invoice.subscriber_id, "collector_id": collector.id}
+    factory.create_invoice(period="2026-12", **columns)
+
+    assert collector.get(ACCOUNTS_PATH, params={"limit": 1}).json()["nextCursor"] is None
+
+
 def test_account_has_the_last_visit(collector, invoice, clock):
     post_visit(collector, invoice)
     clock.advance(hours=1)

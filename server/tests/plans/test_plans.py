@@ -41,6 +41,16 @@ def test_cursor_continues_after_the_previous_page(admin, factory):
     assert list_plan_names(admin.get("/plans", params={"cursor": cursor})) == ["C"]
 
 
+def test_subscriber_counts_omit_deleted_subscribers(admin, factory, clock):
+    used_plan, unused_plan = factory.create_plan(), factory.create_plan()
+    factory.create_subscriber(plan_id=used_plan.id)
+    factory.create_subscriber(plan_id=unused_plan.id, deleted_at=clock.now())
+
+    counts = admin.get("/plans/subscriber-counts").json()["countByPlanId"]
+
+    assert counts == {used_plan.id: 1, unused_plan.id: 0}
+
+
 def test_update_changes_only_the_submitted_fields(admin, factory):
     plan = factory.create_plan(name="Home 20", monthly_price=200_000)
 

@@ -21,6 +21,7 @@ from sambung.billing.schemas.collection import CollectionAccountPage, Collection
 from sambung.billing.schemas.common import BilledSubscriber
 from sambung.billing.schemas.invoices import CompactInvoice
 from sambung.models.billing import (
+    IS_IN_OUTSTANDING_INDEXES,
     OUTSTANDING_STATUSES,
     CollectionVisit,
     Invoice,
@@ -54,22 +55,19 @@ def list_collection_accounts(
     session: Session, *, collector_id: str, query: PageQuery
 ) -> CollectionAccountPage:
     """Page by subscriber id, which no edit changes, so that a download skips no subscriber."""
-    is_outstanding = Invoice.status.in_(OUTSTANDING_STATUSES)
-    debtor_ids = select(Invoice.subscriber_id).where(
-        Invoice.collector_id == collector_id, is_outstanding
+    debtors = (
+        select(*SUBSCRIBER_COLUMNS, Invoice.subscriber_id)
+        .join_from(Invoice, Subscriber)
+        .where(Invoice.collector_id == collector_id, IS_IN_OUTSTANDING_INDEXES)
+        .distinct()
     )
-    subscribers, next_cursor = fetch_page(
-        session,
-        select(*SUBSCRIBER_COLUMNS).where(Subscriber.id.in_(debtor_ids)),
-        query,
-        sort_key=[Subscriber.id],
-    )
+    subscribers, next_cursor = fetch_page(session, debtors, query, sort_key=[Invoice.subscriber_id])
     subscriber_ids = [subscriber.id for subscriber in subscribers]
 
     invoices_by_subscriber_id = defaultdict(list)
     for invoice in session.execute(
         select(*INVOICE_COLUMNS, Invoice.subscriber_id, Invoice.created_at)
-        .where(Invoice.subscriber_id.in_(subscriber_ids), is_outstanding)
+        .where(Invoice.subscriber_id.in_(subscriber_ids), Invoice.status.in_(OUTSTANDING_STATUSES))
         .where(exclude_from_index(Invoice.collector_id) == collector_id)
         .order_by(*OLDEST_INVOICE_FIRST)
     ):

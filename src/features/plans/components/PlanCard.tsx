@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PlanResponse } from '@/services/api';
+import type { PlanListItem } from '@/services/api';
 import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
 import { Badge } from '@/shared/ui/Badge';
@@ -10,11 +10,13 @@ import { Summary } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 
 interface PlanCardProps {
-  plan: PlanResponse;
+  plan: PlanListItem;
+  /** Undefined until the counts have loaded. */
+  subscriberCount: number | undefined;
   onPress: () => void;
 }
 
-export function PlanCard({ plan, onPress }: PlanCardProps) {
+export function PlanCard({ plan, subscriberCount, onPress }: PlanCardProps) {
   const { t } = useTranslation();
   return (
     <Card onPress={onPress}>
@@ -24,7 +26,7 @@ export function PlanCard({ plan, onPress }: PlanCardProps) {
         title={plan.name}
         subtitle={joinDetails(
           plan.speedMbps > 0 && t('plans.speedValue', { speed: plan.speedMbps }),
-          t('plans.subscriberCount', { count: plan.subscriberCount }),
+          subscriberCount !== undefined && t('plans.subscriberCount', { count: subscriberCount }),
         )}
         trailing={
           <Column align="flex-end" gap="xs">

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '@/services/api/usePagedQuery';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -8,10 +7,11 @@ import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
 
 import { PlanCard } from '../components/PlanCard';
+import { usePlanList } from '../hooks/usePlanList';
 
 export function PlanListScreen({ navigation }: StackScreenProps<'PlanList'>) {
   const { t } = useTranslation();
-  const plans = usePagedQuery('listPlans', {});
+  const { plans, countByPlanId } = usePlanList();
   const addButton = {
     icon: 'plus',
     label: t('common.add'),
@@ -28,6 +28,7 @@ export function PlanListScreen({ navigation }: StackScreenProps<'PlanList'>) {
         renderItem={plan => (
           <PlanCard
             plan={plan}
+            subscriberCount={countByPlanId?.[plan.id]}
             onPress={() => navigation.navigate('PlanForm', { planId: plan.id })}
           />
         )}
