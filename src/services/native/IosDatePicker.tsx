@@ -6,12 +6,18 @@ import { Button, Modal, View } from 'react-native';
 import type { DatePickerProps } from '@/services/device/types';
 import { createStyleHook, radius, spacing, useTheme } from '@/theme';
 
+function clampDate(date: Date, { minimumDate, maximumDate }: Partial<DatePickerProps>): Date {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 /** The iOS picker is an inline view, so this supplies its dialog and buttons. */
 export function IosDatePicker({ value, onSelect, onCancel, ...options }: DatePickerProps) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const [selection, setSelection] = useState(value);
+  // For a `value` out of range, the picker shows the nearest limit without calling `onValueChange`.
+  const [selection, setSelection] = useState(() => clampDate(value, options));
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
