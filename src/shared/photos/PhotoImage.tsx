@@ -24,6 +24,8 @@ export function PhotoImage({ uri, label, contentFit, fallback }: PhotoImageProps
   return (
     <Image
       source={source}
+      // A recycled list row would otherwise show its previous photo until this one has loaded.
+      recyclingKey={uri}
       accessibilityLabel={label}
       contentFit={contentFit}
       onError={() => setFailedAttemptKey(attemptKey)}
