@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { CrashReporter } from '@/services/device/types';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { useTheme } from '@/theme';
 
 interface ErrorBoundaryProps {
@@ -33,14 +34,16 @@ function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
   return (
     <View style={{ flex: 1, backgroundColor: useTheme().colors.page }}>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('common.states.crashTitle')}
-        message={t('common.states.crashMessage')}
-      >
-        <Button label={t('common.states.crashAction')} onPress={onRestart} />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('common.states.crashTitle')}
+          message={t('common.states.crashMessage')}
+        >
+          <Button label={t('common.states.crashAction')} onPress={onRestart} />
+        </EmptyState>
+      </ScrollContent>
     </View>
   );
 }

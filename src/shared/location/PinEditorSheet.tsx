@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useDevice } from '@/services/device/DeviceContext';
 import type { Coordinates } from '@/services/device/location';
@@ -10,6 +10,7 @@ import { Sheet } from '@/shared/overlay/Sheet';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { IconButton } from '@/shared/ui/IconButton';
+import { InputScrollView } from '@/shared/ui/InputScrollView';
 import { spacing } from '@/theme';
 
 import { MapPin } from './MapPin';
@@ -97,13 +98,9 @@ export function PinEditorSheet({ value, onSave, onClose }: PinEditorSheetProps) 
             <MapView {...editor.mapProps} style={StyleSheet.absoluteFill} />
             <MapPin />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.controls}
-          >
+          <InputScrollView style={styles.scrollView} contentContainerStyle={styles.controls}>
             {controls}
-          </ScrollView>
+          </InputScrollView>
         </>
       ) : (
         <>

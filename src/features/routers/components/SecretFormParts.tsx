@@ -18,6 +18,7 @@ import { Avatar } from '@/shared/ui/IconSquare';
 import { Summary } from '@/shared/ui/ListRow';
 import { QueryGate } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Stats } from '@/shared/ui/Stats';
 
 import { ProfileList } from './ProfileList';
@@ -51,11 +52,13 @@ export function SecretFormGate({ title, subscriberId, children }: SecretFormGate
           </QueryGate>
         ) : (
           <Screen title={title}>
-            <EmptyState
-              icon="link-variant-off"
-              title={t('routers.connection.states.unlinked')}
-              message={t('errors.router_not_assigned')}
-            />
+            <ScrollContent>
+              <EmptyState
+                icon="link-variant-off"
+                title={t('routers.connection.states.unlinked')}
+                message={t('errors.router_not_assigned')}
+              />
+            </ScrollContent>
           </Screen>
         )
       }

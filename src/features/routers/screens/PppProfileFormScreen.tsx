@@ -15,6 +15,7 @@ import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { QueryGate } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
 
 import {
   ProfileField,
@@ -34,17 +35,19 @@ export function PppProfileFormScreen({ navigation, route }: StackScreenProps<'Pp
 
   const missingSecretScreen = (
     <Screen title={title}>
-      <EmptyState
-        icon="key-outline"
-        title={t('routers.secret.missingTitle')}
-        message={t('routers.connection.noSecret')}
-      >
-        <Button
-          icon="plus"
-          label={t('routers.secret.create')}
-          onPress={() => navigation.replace('PppSecretForm', { subscriberId })}
-        />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          icon="key-outline"
+          title={t('routers.secret.missingTitle')}
+          message={t('routers.connection.noSecret')}
+        >
+          <Button
+            icon="plus"
+            label={t('routers.secret.create')}
+            onPress={() => navigation.replace('PppSecretForm', { subscriberId })}
+          />
+        </EmptyState>
+      </ScrollContent>
     </Screen>
   );
 
