@@ -9,6 +9,9 @@ export const radius = {
 } as const;
 
 export const TOUCH_TARGET_SIZE = 48;
+/** The limit on the system's text size, which iOS can raise to more than 3. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const MOTION_DURATION_MS = 180;
 
 export const typography = {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { Icon } from '@/shared/ui/Icon';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
@@ -20,12 +21,14 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { label, hint, error } = props;
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <Column style={styles.frame}>
       <Text variant="label">{props.isOptional ? t('common.optional', { label }) : label}</Text>
       {props.children}
       {error ? (
-        <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
+        <Row role="alert" gap="xs" align="flex-start">
           <Icon name="alert-circle-outline" size={17} color="error" />
           <Text variant="caption" color="error" style={styles.message}>
             {error}

@@ -28,6 +28,7 @@ export function SelectInput({ valueText, icon = 'chevron-down', ...props }: Sele
       <InputBox hasError={Boolean(props.error)}>
         <Touchable
           aria-label={`${props.label}: ${text}`}
+          accessibilityHint={props.error ?? props.hint}
           onPress={() => props.onPress()}
           style={styles.target}
         >

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 
@@ -14,6 +15,8 @@ export interface SubmitButtonProps {
 /** The form's button, below the reason for its last failure. */
 export function SubmitButton({ form, submitLabel }: SubmitButtonProps) {
   const { t } = useTranslation();
+  useAnnouncement(form.errorMessage);
+
   return (
     <>
       {form.errorMessage ? <Banner tone="danger" message={form.errorMessage} /> : null}

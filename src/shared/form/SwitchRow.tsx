@@ -19,7 +19,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
       subtitle={hint}
       trailing={
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -8,10 +8,20 @@ import {
 import { useControlledText } from '@/shared/hooks/useControlledText';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
-import { createStyleHook, spacing, TOUCH_TARGET_SIZE, typography, useTheme } from '@/theme';
+import {
+  createStyleHook,
+  MAX_FONT_SCALE,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  typography,
+  useTheme,
+} from '@/theme';
 
 import { FieldFrame, type FieldFrameProps, InputBox } from './FieldFrame';
 import { useFocusNext } from './FocusOrder';
+
+/** Leaves room for an amount of millions beside the input's prefix and button. */
+const MAX_LARGE_FONT_SCALE = 1.2;
 
 export interface TextInputProps extends FieldFrameProps, NativeTextInputProps {
   ref?: Ref<{ focus: () => void }>;
@@ -48,6 +58,8 @@ export function TextInput(props: TextInputProps) {
         <NativeTextInput
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
           placeholderTextColor={colors.placeholder}
           {...(!input.multiline && {
             enterKeyHint: 'next',

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createErrorResponse } from '../../../../test/fakeApi';
 import { buildUser, fill, press, renderApp } from '../../../../test/renderApp';
@@ -24,6 +25,15 @@ describe('signing in', () => {
     await submitSignIn(() => createErrorResponse(401, 'invalid_credentials'));
 
     expect(await screen.findByText('Invalid credentials')).toBeOnTheScreen();
+  });
+
+  it('announces a refusal to a screen reader', async () => {
+    await submitSignIn(() => createErrorResponse(401, 'invalid_credentials'));
+
+    await screen.findByText('Invalid credentials');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Invalid credentials',
+    );
   });
 
   it('says how long to wait after too many attempts', async () => {

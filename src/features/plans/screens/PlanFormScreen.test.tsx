@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createErrorResponse, createPage } from '../../../../test/fakeApi';
 import { fill, press, renderApp } from '../../../../test/renderApp';
@@ -34,6 +35,15 @@ it('shows a refusal beside its field', async () => {
   await press('Save');
 
   expect(await screen.findByText('Another plan already has this name')).toBeOnTheScreen();
+});
+
+it('announces an invalid field to a screen reader, with its label', async () => {
+  await fillNewPlanForm(() => ({}));
+  await fill('Name', '');
+
+  await press('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Name: Fill this in');
 });
 
 it('retries with the same idempotency key after a lost connection', async () => {
