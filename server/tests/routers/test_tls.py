@@ -1,35 +1,15 @@
-import ssl
-from datetime import UTC, datetime
-
 import pytest
-from cryptography import x509
-from cryptography.hazmat.primitives import hashes, serialization
-from cryptography.hazmat.primitives.asymmetric import ec
 
+from tests.certificates import create_server_tls_context, write_certificate
 from tests.fake_router import API_PASSWORD, FakeRouter
 
 
 def install_certificate(fake, path):
     """Give `fake` a new self-signed certificate, and return its fingerprint."""
-    key = ec.generate_private_key(ec.SECP256R1())
-    name = x509.Name.from_rfc4514_string("CN=MikroTik")
-    certificate = x509.CertificateBuilder(
-        issuer_name=name,
-        subject_name=name,
-        public_key=key.public_key(),
-        serial_number=1,
-        not_valid_before=datetime(2020, 1, 1, tzinfo=UTC),
-        not_valid_after=datetime(2040, 1, 1, tzinfo=UTC),
-    ).sign(key, hashes.SHA256())
-    pem = serialization.Encoding.PEM
-    key_bytes = key.private_bytes(
-        pem, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    path.write_bytes(key_bytes + certificate.public_bytes(pem))
-    fake.tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-    fake.tls_context.load_cert_chain(path)
+    fingerprint = write_certificate(path, "MikroTik")
+    fake.tls_context = create_server_tls_context(path)
     fake.close_connections()
-    return certificate.fingerprint(hashes.SHA256()).hex()
+    return fingerprint
 
 
 @pytest.fixture
