@@ -29,6 +29,7 @@ from tests.api_client import get_error
 from tests.databases import create_database, create_template_database
 from tests.fake_clock import FakeClock
 from tests.fake_router import FakeRouter
+from tests.faults.accepted_requests import BUILDERS_BY_OPERATION_LABEL, AcceptedRequestBuilder
 from tests.faults.generated_requests import (
     load_real_values,
     redirect_to_fake_router,
@@ -114,9 +115,30 @@ def prepare_request(case):
         return None
 
 
-@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-def test_no_request_causes_a_server_error(operation, client, context, fake, monkeypatch):
+@pytest.fixture
+def send_request(client, fake, monkeypatch):
+    """Return a function that sends a prepared request, and fails the test on a fault."""
     guard = NetworkGuard(monkeypatch, [fake.port])
+
+    def send_checked_request(request, token, headers=None):
+        headers = {**request.headers, "Authorization": f"Bearer {token}", **(headers or {})}
+        response = client.request(
+            request.method, request.url, content=request.body, headers=headers
+        )
+        assert guard.refused_targets == []
+        assert response.is_success or get_error(response) not in FAULT_ERRORS, request.body
+        return response
+
+    return send_checked_request
+
+
+@pytest.fixture
+def builder(factory, sign_in, fake):
+    return AcceptedRequestBuilder(factory, sign_in, fake)
+
+
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+def test_no_request_causes_a_server_error(operation, context, fake, send_request):
     real_values = load_real_values(context)
     random = Random(f"{SEED} {operation.label}")
     cases = generate_cases(operation, GenerationMode.POSITIVE, EXAMPLE_COUNT)
@@ -135,17 +157,39 @@ def test_no_request_causes_a_server_error(operation, client, context, fake, monk
             context.clock.now().isoformat(), real_values, random, "deviceTime"
         )
         for token in open_sessions(context):
-            headers = {
-                **request.headers,
-                "Authorization": f"Bearer {token}",
-                "X-Device-Time": device_time,
-            }
-            response = client.request(
-                request.method, request.url, content=request.body, headers=headers
-            )
+            send_request(request, token, {"X-Device-Time": device_time})
 
-            assert guard.refused_targets == []
-            assert response.is_success or get_error(response) not in FAULT_ERRORS, request.body
+
+@pytest.mark.parametrize("label", BUILDERS_BY_OPERATION_LABEL)
+def test_no_change_to_an_accepted_request_causes_a_server_error(
+    label, context, fake, builder, send_request
+):
+    operation = SCHEMA.find_operation_by_label(label)
+    real_values = load_real_values(context)
+    random = Random(f"{SEED} {label}")
+    generated_fields = [
+        field
+        for case in generate_cases(operation, GenerationMode.POSITIVE, EXAMPLE_COUNT)
+        if isinstance(case.body, dict)
+        for field in replace_values(case.body, real_values, random).items()
+    ]
+
+    def create_case(accepted, changed_fields):
+        case = operation.Case(path_parameters=accepted.path_parameters)
+        if accepted.body is not None:
+            case.body = accepted.body | changed_fields
+            (case.media_type,) = operation.get_request_payload_content_types()
+        redirect_to_fake_router(case, fake.port)
+        return case
+
+    accepted = builder.build_request(label)
+    response = send_request(prepare_request(create_case(accepted, {})), accepted.sender.token)
+    assert response.is_success, response.text
+
+    for name, value in random.sample(generated_fields, min(len(generated_fields), EXAMPLE_COUNT)):
+        accepted = builder.build_request(label)
+        if (request := prepare_request(create_case(accepted, {name: value}))) is not None:
+            send_request(request, accepted.sender.token)
 
 
 def test_guard_refuses_a_port_that_is_not_allowed(monkeypatch):
