@@ -30,6 +30,8 @@ def list_empty_tables(context):
 def main():
     version = tomllib.loads(PYPROJECT_PATH.read_text())["project"]["version"]
     output_path = FIXTURE_DIRECTORY / f"{version}.zip"
+    if output_path.exists():
+        raise SystemExit(f"{output_path} already exists; set the new version in pyproject.toml")
     with TemporaryDirectory() as directory:
         config = Config(data_directory=Path(directory), database_url=None)
         context = create_context(config, FakeClock())
@@ -37,7 +39,6 @@ def main():
         seed_sample_data(context)
         if empty_tables := list_empty_tables(context):
             raise SystemExit(f"seed_sample_data leaves these tables empty: {empty_tables}")
-        output_path.unlink(missing_ok=True)
         create_backup(config, output_path=output_path, now=context.clock.now())
     print(f"Wrote {output_path} ({output_path.stat().st_size:,} bytes)")
 
