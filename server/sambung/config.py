@@ -11,6 +11,7 @@ from sqlalchemy.exc import ArgumentError
 SQLITE_FILE_NAME = "sambung.sqlite3"
 UPLOADS_DIRECTORY_NAME = "uploads"
 ENCRYPTION_KEY_FILE_NAME = "encryption.key"
+RECEIPT_RANGE_FILE_NAME = "receipt-range-start"
 DATABASE_DRIVER_NAMES = ("postgresql", "postgresql+psycopg", "sqlite")
 
 
@@ -86,3 +87,8 @@ class Config(BaseSettings):
     @property
     def encryption_key_path(self) -> Path:
         return self.data_directory / ENCRYPTION_KEY_FILE_NAME
+
+    @property
+    def receipt_range_path(self) -> Path:
+        """Outside the database, so that it outlives a database that is lost or replaced."""
+        return self.data_directory / RECEIPT_RANGE_FILE_NAME

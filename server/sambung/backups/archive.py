@@ -10,7 +10,7 @@ from tempfile import TemporaryDirectory
 from typing import Literal
 from zipfile import ZIP_DEFLATED, BadZipFile, ZipFile
 
-from pydantic import AwareDatetime, BaseModel, ValidationError
+from pydantic import AwareDatetime, BaseModel, NonNegativeInt, ValidationError
 
 from sambung.config import (
     ENCRYPTION_KEY_FILE_NAME,
@@ -31,6 +31,14 @@ RESERVED_DISK_SIZE = 100 * 1024 * 1024
 class Manifest(BaseModel):
     format_version: Literal[1]
     created_at: AwareDatetime
+    # A PostgreSQL dump that is restored with this backup may be older than the last restore.
+    receipt_range_start: NonNegativeInt = 0
+
+
+def read_receipt_range_start(config: Config) -> int:
+    """Return the floor of receipt numbers that the last restore in the data directory set."""
+    path = config.receipt_range_path
+    return int(path.read_text()) if path.exists() else 0
 
 
 def require_free_space(directory: Path, size: int) -> None:
@@ -94,13 +102,18 @@ def create_backup(config: Config, *, output_path: Path, now: datetime) -> None:
     source_path = config.sqlite_path if config.uses_sqlite else config.data_directory
     if not source_path.exists():
         raise OperatorError(f"{source_path} does not exist; check SAMBUNG_DATA_DIRECTORY")
+    output_path.parent.mkdir(mode=0o700, exist_ok=True)
     require_free_space(output_path.parent, estimate_required_size(config))
 
     with TemporaryDirectory(prefix=f".{output_path.name}.", dir=output_path.parent) as directory:
         partial_path = Path(directory) / "partial.zip"
         partial_path.touch(mode=0o600)
         with ZipFile(partial_path, "w", strict_timestamps=False) as archive:
-            manifest = Manifest(format_version=1, created_at=now)
+            manifest = Manifest(
+                format_version=1,
+                created_at=now,
+                receipt_range_start=read_receipt_range_start(config),
+            )
             archive.writestr(MANIFEST_FILE_NAME, manifest.model_dump_json())
             write_members(archive, config, temporary_directory=Path(directory))
         sync_to_disk(partial_path)

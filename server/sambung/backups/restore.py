@@ -7,7 +7,11 @@ from pathlib import Path
 from tempfile import TemporaryDirectory, mkdtemp
 
 from sambung.backups import safeguards
-from sambung.backups.archive import check_database_integrity, extract_backup
+from sambung.backups.archive import (
+    check_database_integrity,
+    extract_backup,
+    read_receipt_range_start,
+)
 from sambung.backups.automatic import TIMESTAMP_FORMAT
 from sambung.clock import Clock
 from sambung.config import SQLITE_FILE_NAME, Config
@@ -16,9 +20,6 @@ from sambung.errors import OperatorError
 from sambung.files import sync_to_disk
 from sambung.migrations.runner import get_current_revision, is_migration_pending, migrate_database
 from sambung.process_lock import lock_data_directory
-
-# Outside the database, so that it outlives a database that is lost or replaced.
-RECEIPT_RANGE_FILE_NAME = "receipt-range-start"
 
 
 @dataclass(frozen=True)
@@ -48,11 +49,10 @@ def check_extracted_database(staging_config: Config) -> None:
 
 
 def prepare_restored_database(
-    config: Config, clock: Clock, *, backup_created_at: datetime, range_path: Path
+    config: Config, clock: Clock, *, backup_created_at: datetime, previous_range_start: int
 ) -> int:
     """Migrate the database and apply the safeguards. Return the new floor of receipt numbers."""
     database = create_context(config, clock).database
-    previous_range_start = int(range_path.read_text()) if range_path.exists() else 0
     try:
         if get_current_revision(database.engine) is None:
             raise OperatorError("The database is empty; on PostgreSQL, run pg_restore first")
@@ -99,14 +99,18 @@ def restore_backup(
         )
         manifest = extract_backup(backup_path, output_directory=staging_config.data_directory)
         check_extracted_database(staging_config)
-        range_path = config.data_directory / RECEIPT_RANGE_FILE_NAME
         range_start = prepare_restored_database(
-            staging_config, clock, backup_created_at=manifest.created_at, range_path=range_path
+            staging_config,
+            clock,
+            backup_created_at=manifest.created_at,
+            previous_range_start=max(
+                read_receipt_range_start(config), manifest.receipt_range_start
+            ),
         )
-        staged_range_path = staging_config.data_directory / RECEIPT_RANGE_FILE_NAME
+        staged_range_path = staging_config.receipt_range_path
         staged_range_path.write_text(str(range_start))
         sync_to_disk(staged_range_path)
-        staged_range_path.replace(range_path)
+        staged_range_path.replace(config.receipt_range_path)
 
         replaced_directory = move_replaced_data(
             existing_paths, data_directory=config.data_directory, now=clock.now()

@@ -20,8 +20,8 @@ def start_receipt_range(
 ) -> int:
     """Move receipt numbers past any that the lost data used, and return the new floor.
 
-    `previous_range_start` is the floor that the last restore on this machine set. A restore on
-    another machine is unknown here, so each day of `backup_age` skips one more range.
+    `previous_range_start` is the floor that the last known restore set. A restore on another
+    machine after the backup is unknown here, so each day of `backup_age` skips one more range.
     """
     highest_stored_number = session.scalar(
         select(func.max(Counter.last_value)).where(

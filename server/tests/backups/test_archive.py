@@ -55,6 +55,14 @@ def test_existing_file_is_not_overwritten(take_backup):
         take_backup()
 
 
+def test_missing_output_directory_is_created(config, clock):
+    output_path = config.automatic_backup_directory / "manual.zip"
+
+    create_backup(config, output_path=output_path, now=clock.now())
+
+    assert output_path.is_file()
+
+
 def test_missing_database_is_refused(tmp_path, clock):
     config = Config(data_directory=tmp_path / "missing", database_url=None)
 

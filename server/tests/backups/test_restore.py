@@ -4,6 +4,7 @@ from sqlalchemy import select, text
 from sambung.backups.restore import restore_backup
 from sambung.config import Config
 from sambung.errors import OperatorError
+from sambung.migrations.runner import migrate_database
 from sambung.models.base import Base
 from sambung.models.counter import Counter
 from sambung.models.plan import Plan
@@ -184,6 +185,19 @@ class TestPostgresql:
     def test_restore_before_pg_restore_is_refused(self, take_backup, new_server):
         with pytest.raises(OperatorError, match="pg_restore"):
             restore(new_server, take_backup())
+
+    def test_dump_older_than_the_last_restore_starts_another_range(
+        self, context, take_backup, new_server
+    ):
+        first_backup_path = take_backup()
+        restore(context, first_backup_path)
+        first_backup_path.unlink()
+        # Stands for a dump from before that restore, loaded on another machine.
+        migrate_database(new_server.database.engine)
+
+        restore(new_server, take_backup())
+
+        assert get_receipt_range_start(new_server) == 400_000
 
     def test_restore_to_sqlite_is_refused(self, take_backup, tmp_path, clock):
         config = Config(data_directory=tmp_path / "sqlite-data", database_url=None)
