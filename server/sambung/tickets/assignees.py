@@ -14,7 +14,7 @@ from sambung.models.subscriber import Subscriber
 from sambung.models.ticket import UNFINISHED_STATUSES, Ticket
 from sambung.models.tracking import StaffPosition
 from sambung.models.user import Role, User
-from sambung.tickets.filters import match_by_id
+from sambung.tickets.conditions import match_by_id
 from sambung.tickets.schemas import TicketAssignee, TicketAssigneeList
 
 EARTH_RADIUS_M = 6_371_000

@@ -1,6 +1,7 @@
 """Ticket responses. Each function runs a fixed number of queries, whatever the ticket count."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import ColumnElement, Row, bindparam, func, select
@@ -44,6 +45,7 @@ SELECT_TICKETS = (
     .outerjoin(Author, Author.id == Ticket.created_by)
     .order_by(Ticket.created_at.desc(), Ticket.id.desc())
 )
+SELECT_TICKETS_BY_ID = SELECT_TICKETS.where(Ticket.id.in_(IDS))
 SELECT_SUBSCRIBERS = (
     select(
         *Subscriber.__table__.columns,
@@ -107,11 +109,20 @@ def list_ticket_fields(session: Session, condition: ColumnElement[bool]) -> list
     return [add_title(row) for row in session.execute(SELECT_TICKETS.where(condition))]
 
 
+def list_ticket_fields_by_id(session: Session, ticket_ids: list[str]) -> list[dict[str, Any]]:
+    """Like `list_ticket_fields`, but without the cost of building a statement."""
+    return [add_title(row) for row in fetch_rows(session, SELECT_TICKETS_BY_ID, ticket_ids)]
+
+
+def fetch_rows(session: Session, statement: Any, ids: list[str]) -> Sequence[AnyRow]:
+    return session.connection().execute(statement, {"ids": ids}).all()
+
+
 def group_rows(
     session: Session, statement: Any, ids: list[str], key_name: str
 ) -> defaultdict[str, list[AnyRow]]:
     rows_by_key = defaultdict(list)
-    for row in session.execute(statement, {"ids": ids}):
+    for row in fetch_rows(session, statement, ids):
         rows_by_key[getattr(row, key_name)].append(row)
     return rows_by_key
 

@@ -7,8 +7,8 @@ selectivity. So the most selective filter is chosen here, and the others only ch
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 
-from sqlalchemy import ColumnElement, and_, func, literal_column, or_, select, true, union_all
-from sqlalchemy.orm import QueryableAttribute, Session
+from sqlalchemy import and_, or_, select, true
+from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
 from sambung.errors import ValidationFailedError
@@ -17,24 +17,24 @@ from sambung.models.ticket import (
     FINAL_STATUSES,
     Ticket,
     TicketEvent,
-    TicketEventKind,
     TicketStatus,
 )
 from sambung.models.user import Role
 from sambung.periods import get_day_bounds, get_local_date, get_period_bounds
 from sambung.settings.queries import get_time_zone
 from sambung.tickets.access import build_author_condition
-from sambung.tickets.query_schemas import TicketDateField, TicketFilter
-from sambung.tickets.search import (
+from sambung.tickets.conditions import (
     Condition,
-    build_lookup_condition,
-    build_scan_condition,
-    plan_search,
-    select_ticket_ids,
+    Interval,
+    exclude_from_index,
+    match_by_id,
+    match_cancellation,
+    match_interval,
+    match_reopening,
 )
-
-# Half-open.
-Interval = tuple[datetime, datetime]
+from sambung.tickets.creation_range import find_creation_range
+from sambung.tickets.query_schemas import TicketDateField, TicketFilter
+from sambung.tickets.search import build_lookup_condition, build_scan_condition, plan_search
 
 EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 LATEST_TIME = datetime(2200, 1, 1, tzinfo=UTC)
@@ -58,54 +58,6 @@ class Conditions:
         if self.selective:
             indexed, unindexed = self.selective[:1], [*self.selective[1:], *indexed, *unindexed]
         return and_(*indexed, *map(exclude_from_index, unindexed))
-
-
-def exclude_from_index(condition: Condition) -> Condition:
-    """A planner uses no index for the operand of IS TRUE."""
-    # SQLAlchemy renders `true()` as 1, after which SQLite does not short-circuit AND and OR.
-    return condition.is_(literal_column("TRUE"))
-
-
-def match_interval(
-    time: QueryableAttribute[datetime | None] | ColumnElement[datetime | None], interval: Interval
-) -> Condition:
-    return and_(time >= interval[0], time < interval[1])
-
-
-def match_by_id(condition: Condition) -> Condition:
-    return Ticket.id.in_(select_ticket_ids(condition))
-
-
-def match_reopening(interval: Interval) -> Condition:
-    return and_(
-        TicketEvent.kind == TicketEventKind.REOPENED,
-        match_interval(TicketEvent.created_at, interval),
-    )
-
-
-def match_cancellation(interval: Interval) -> Condition:
-    return and_(
-        Ticket.status == TicketStatus.CANCELLED, match_interval(Ticket.updated_at, interval)
-    )
-
-
-def find_creation_range(
-    session: Session, interval: Interval, conditions: list[Condition]
-) -> Condition:
-    """Widen `interval` to the `created_at` of every ticket that matches any of `conditions`.
-
-    Most tickets end in the interval in which they were created, so few rows reach the aggregates.
-    """
-    start_at, end_at = interval
-    is_outside = exclude_from_index(or_(Ticket.created_at < start_at, Ticket.created_at >= end_at))
-    times = union_all(
-        *(select(Ticket.created_at).where(item, is_outside) for item in conditions)
-    ).subquery()
-    outer_times = session.execute(
-        select(func.min(times.c.created_at), func.max(times.c.created_at))
-    ).one()
-    bounds = [*interval, *filter(None, outer_times)]
-    return Ticket.created_at.between(min(bounds), max(bounds))
 
 
 def get_interval(session: Session, filters: TicketFilter) -> Interval | None:
@@ -136,7 +88,7 @@ def add_interval_conditions(
                     conditions.residual.append(Ticket.status.in_(FINAL_STATUSES))
             conditions.residual.append(or_(*endings))
             if not conditions.selective:
-                conditions.creation_range = find_creation_range(session, interval, endings)
+                conditions.creation_range = find_creation_range(session, interval)
 
 
 def add_status_condition(conditions: Conditions, statuses: list[TicketStatus]) -> None:
@@ -159,16 +111,19 @@ def add_actor_condition(conditions: Conditions, actor: Actor, filters: TicketFil
         conditions.ordered.append(build_author_condition(actor))
 
 
-def is_frequent(session: Session, conditions: Conditions, condition: Condition) -> bool:
-    """Estimate from the newest tickets whether a scan for `condition` fills a page soon."""
-    sample_start = (
+def is_scan_short(session: Session, conditions: Conditions, condition: Condition) -> bool:
+    """Estimate from the newest tickets whether a scan for `condition` ends or fills a page soon."""
+    sample_start_at = session.scalar(
         select(Ticket.created_at)
         .where(*conditions.ordered, conditions.creation_range)
         .order_by(Ticket.created_at.desc())
         .offset(SAMPLE_SIZE)
         .limit(1)
     )
-    is_sampled = Ticket.created_at >= (session.scalar(sample_start) or EARLIEST_TIME)
+    if sample_start_at is None:
+        return True
+    # Comes first, because SQLite bounds an index range with the first condition that can.
+    is_sampled = Ticket.created_at >= sample_start_at
     matches = (
         select(Ticket.id)
         .where(is_sampled, conditions.combine(), exclude_from_index(condition))
@@ -185,7 +140,7 @@ def add_search_condition(session: Session, conditions: Conditions, search: str) 
         conditions.selective.append(build_lookup_condition(alternatives))
         return
     scan_condition = build_scan_condition(alternatives)
-    if conditions.selective or is_frequent(session, conditions, scan_condition):
+    if conditions.selective or is_scan_short(session, conditions, scan_condition):
         conditions.residual.append(scan_condition)
     else:
         conditions.selective.append(build_lookup_condition(alternatives))

@@ -14,14 +14,9 @@ from sambung.pagination import fetch_page
 from sambung.periods import format_period, get_day_bounds, get_local_date, get_period_bounds
 from sambung.settings.queries import get_time_zone
 from sambung.subscribers.access import get_visible_subscriber
-from sambung.tickets.detail import list_ticket_details, list_ticket_fields
-from sambung.tickets.filters import (
-    Conditions,
-    Interval,
-    build_filter_condition,
-    match_cancellation,
-    match_interval,
-)
+from sambung.tickets.conditions import Interval, match_cancellation, match_interval
+from sambung.tickets.detail import list_ticket_details, list_ticket_fields_by_id
+from sambung.tickets.filters import Conditions, build_filter_condition
 from sambung.tickets.query_schemas import TicketFilter, TicketHistoryQuery, TicketQuery
 from sambung.tickets.schemas import (
     ActiveTicketsResponse,
@@ -46,7 +41,7 @@ def list_tickets(
     keys, next_cursor = fetch_page(
         session, select(*sort_key).where(condition), query, sort_key=sort_key, descending=True
     )
-    items = list_ticket_fields(session, Ticket.id.in_([key.id for key in keys]))
+    items = list_ticket_fields_by_id(session, [key.id for key in keys])
     return TicketPage(items=items, next_cursor=next_cursor)
 
 
@@ -76,9 +71,8 @@ def count_resolved_tickets(session: Session, assignee_id: str, interval: Interva
 
 def list_active_tickets(session: Session, *, actor: Actor, now: datetime) -> ActiveTicketsResponse:
     filters = TicketFilter(status=list(ACTIVE_STATUSES), assignee_id=actor.id)
-    items = list_ticket_details(
-        session, build_filter_condition(session, actor=actor, filters=filters, now=now)
-    )
+    condition = build_filter_condition(session, actor=actor, filters=filters, now=now)
+    items = list_ticket_details(session, condition)
     time_zone = get_time_zone(session)
     today = get_local_date(now, time_zone)
     day_bounds = get_day_bounds(today, time_zone)

@@ -10,8 +10,8 @@ from sambung.models.ticket import Ticket
 from sambung.periods import get_period_bounds
 from sambung.settings.queries import get_time_zone
 from sambung.spreadsheets import CellValue, Sheet
+from sambung.tickets.conditions import match_by_id, match_interval
 from sambung.tickets.detail import list_ticket_fields
-from sambung.tickets.filters import match_by_id, match_interval
 from sambung.tickets.report_labels import LABELS_BY_LANGUAGE
 from sambung.tickets.report_schemas import TicketReport
 

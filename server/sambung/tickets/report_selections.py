@@ -11,7 +11,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sambung.models.ticket import UNFINISHED_STATUSES, Ticket, TicketEvent
-from sambung.tickets.filters import Interval, match_by_id, match_interval, match_reopening
+from sambung.tickets.conditions import Interval, match_by_id, match_interval, match_reopening
 from sambung.tickets.queries import compute_median
 from sambung.tickets.query_schemas import TicketDateField
 from sambung.tickets.report_schemas import TicketFigure, TicketFigureFilter

@@ -4,8 +4,6 @@ import re
 from dataclasses import dataclass
 
 from sqlalchemy import (
-    ColumnElement,
-    Select,
     SQLColumnExpression,
     and_,
     bindparam,
@@ -24,15 +22,15 @@ from sambung.models.ticket import Ticket, TicketTerm
 from sambung.names import normalize_name
 from sambung.routers.queries import IS_ROUTER_PRESENT
 from sambung.subscribers.substring_search import SubstringSearch
+from sambung.tickets.conditions import Condition, select_ticket_ids
 
 MAX_TERM_LENGTH = 30
 MAX_SEARCH_TERM_COUNT = 5
 NUMBER_PATTERN = "[0-9]{1,15}"
 # Below these counts, looking up every match is faster than scanning from the newest ticket.
-COMMON_NAME_SUBSCRIBER_COUNT = 1000
+COMMON_NAME_SUBSCRIBER_COUNT = 1500
 COMMON_TERM_TICKET_COUNT = 1000
 
-Condition = ColumnElement[bool]
 OTHER_TERMS = TicketTerm.__table__.alias()
 # These are built once, because every search runs them.
 COUNT_TERM_ENTRIES = select(func.count()).select_from(
@@ -41,6 +39,7 @@ COUNT_TERM_ENTRIES = select(func.count()).select_from(
     .limit(bindparam("max_count"))
     .subquery()
 )
+SELECT_ROUTER_NAMES = select(Router.id, Router.normalized_name).where(IS_ROUTER_PRESENT)
 SELECT_NUMBERED_SUBSCRIBER_IDS = select(Subscriber.id).where(
     Subscriber.number.in_([bindparam("number"), bindparam("upper_case_number")])
 )
@@ -55,10 +54,6 @@ class Alternative:
     # Finds every match in an index. Cheap when few tickets match.
     lookup_condition: Condition
     is_rare: bool
-
-
-def select_ticket_ids(condition: Condition) -> Select[str]:
-    return select(Ticket.id).where(condition).correlate(None)
 
 
 def build_scan_condition(alternatives: list[Alternative]) -> Condition:
@@ -143,8 +138,9 @@ def plan_name_search(session: Session, search: str) -> Alternative | None:
 
 
 def plan_router_search(session: Session, search: str) -> Alternative | None:
-    has_name = Router.normalized_name.contains(normalize_name(search), autoescape=True)
-    router_ids = session.scalars(select(Router.id).where(IS_ROUTER_PRESENT, has_name)).all()
+    name = normalize_name(search)
+    routers = session.connection().execute(SELECT_ROUTER_NAMES)
+    router_ids = [router_id for router_id, router_name in routers if name in router_name]
     if not router_ids:
         return None
     condition = Ticket.router_id.in_(router_ids)
@@ -153,7 +149,7 @@ def plan_router_search(session: Session, search: str) -> Alternative | None:
 
 def plan_subscriber_number_search(session: Session, search: str) -> Alternative | None:
     parameters = {"number": search, "upper_case_number": search.upper()}
-    subscriber_ids = session.scalars(SELECT_NUMBERED_SUBSCRIBER_IDS, parameters).all()
+    subscriber_ids = session.connection().scalars(SELECT_NUMBERED_SUBSCRIBER_IDS, parameters).all()
     if not subscriber_ids:
         return None
     condition = Ticket.subscriber_id.in_(subscriber_ids)

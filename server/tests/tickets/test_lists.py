@@ -193,8 +193,8 @@ def search_strategy(request, monkeypatch):
     if request.param != "rare":
         monkeypatch.setattr(search, "COMMON_NAME_SUBSCRIBER_COUNT", 1)
         monkeypatch.setattr(search, "COMMON_TERM_TICKET_COUNT", 1)
-    if request.param == "common_scan":
-        monkeypatch.setattr(filters, "FREQUENT_MATCH_COUNT", 1)
+    if request.param == "common_lookup":
+        monkeypatch.setattr(filters, "SAMPLE_SIZE", 0)
 
 
 @pytest.mark.usefixtures("search_strategy")
