@@ -30,10 +30,7 @@ export function usePagedQuery<Name extends ListEndpointName>(
   args: ArgsOf<Name> & object,
   options: { skip?: boolean; pollingInterval?: number } = {},
 ): PagedQuery<ResultOf<Name>['items'][number], ResultOf<Name>> {
-  const query = api.useListPagesInfiniteQuery(
-    { endpointName, args },
-    { skipPollingIfUnfocused: true, ...options },
-  );
+  const query = api.useListPagesInfiniteQuery({ endpointName, args }, options);
   // The items of another month or filter, or of a failed search, must not pass for the result.
   const filterKey = JSON.stringify({ ...args, search: undefined });
   const [loadedFilterKey, setLoadedFilterKey] = useState(filterKey);

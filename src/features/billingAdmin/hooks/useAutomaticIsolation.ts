@@ -9,7 +9,7 @@ import {
   useUpdateSettingsMutation,
 } from '@/services/api';
 import { hasErrorCode } from '@/services/api/errors';
-import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+import { usePollingInterval } from '@/shared/hooks/usePollingInterval';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { useToast } from '@/shared/overlay/ToastProvider';
@@ -27,7 +27,7 @@ export function useAutomaticIsolation() {
   const [updateSettings] = useUpdateSettingsMutation();
   const [createRun] = useCreateIsolationRunMutation();
   const [runOutcome, setRunOutcome] = useState<RunOutcome>();
-  const pollingInterval = useIsScreenActive() ? POLLING_INTERVAL_MS : 0;
+  const pollingInterval = usePollingInterval(POLLING_INTERVAL_MS);
   const query = useGetIsolationSummaryQuery(undefined, {
     refetchOnMountOrArgChange: true,
     pollingInterval,

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { api, type Dashboard, useGetDashboardQuery } from '@/services/api';
 import { useAppDispatch } from '@/services/store/hooks';
 import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+import { usePollingInterval } from '@/shared/hooks/usePollingInterval';
 
 const POLLING_INTERVAL_MS = 30_000;
 const MAX_AGE_ON_RETURN_SEC = 5;
@@ -11,7 +12,7 @@ export function useDashboard() {
   const dispatch = useAppDispatch();
   const isActive = useIsScreenActive();
   const query = useGetDashboardQuery(undefined, {
-    pollingInterval: isActive ? POLLING_INTERVAL_MS : 0,
+    pollingInterval: usePollingInterval(POLLING_INTERVAL_MS),
   });
   useEffect(() => {
     if (!isActive) return;

@@ -1,5 +1,5 @@
 import { api, type LocationHistory } from '@/services/api';
-import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+import { usePollingInterval } from '@/shared/hooks/usePollingInterval';
 
 const POLLING_INTERVAL_MS = 60_000;
 
@@ -19,9 +19,9 @@ export function useLocationHistory(userId: string, date: string) {
   const { currentData } = historyApi.endpoints.pollLocationHistory.useQueryState({ userId, date });
   // The phone's date cannot decide this: a record stays open past midnight, in the company's time zone.
   const isRecordOpen = Boolean(currentData?.checkInAt && !currentData.checkOutAt);
-  const shouldPoll = useIsScreenActive() && isRecordOpen;
+  const pollingInterval = usePollingInterval(isRecordOpen ? POLLING_INTERVAL_MS : 0);
   return historyApi.usePollLocationHistoryQuery(
     { userId, date },
-    { refetchOnMountOrArgChange: true, pollingInterval: shouldPoll ? POLLING_INTERVAL_MS : 0 },
+    { refetchOnMountOrArgChange: true, pollingInterval },
   );
 }
