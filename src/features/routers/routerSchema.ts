@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { i18n } from '@/i18n';
 import { fieldLimits, type RouterResponse } from '@/services/api';
-import { integerRule, optionalRule, type TextLimits, textRule } from '@/shared/form/rules';
+import { integerRule, optionalRule, passwordRule, textRule } from '@/shared/form/rules';
 
 export const API_PORT = '8728';
 export const API_TLS_PORT = '8729';
@@ -10,14 +10,6 @@ export const API_TLS_PORT = '8729';
 const limits = fieldLimits.RouterCreate;
 // A DNS name or an IPv4 address, or an IPv6 address. The server validates each in full.
 const HOST_PATTERN = /^([\w.-]*|[\da-f]*:[\da-f]*:[\da-f:.]*)$/i;
-
-/** Unlike `textRule`, it does not trim: a space can be part of a password. */
-export function passwordRule({ minLength = 0, maxLength }: TextLimits) {
-  return z
-    .string()
-    .min(minLength, { error: () => i18n.t('common.fieldErrors.required') })
-    .max(maxLength, { error: () => i18n.t('common.fieldErrors.maxLength', { count: maxLength }) });
-}
 
 /** The fields that Test connection sends. An empty `apiPassword` keeps the stored one. */
 export const accessSchema = z.object({
@@ -66,7 +58,3 @@ export function buildRouterSchema(router?: RouterResponse) {
     { path: ['apiPassword'], error: () => i18n.t('errors.router_password_required') },
   );
 }
-
-export const profileChoiceRule = z
-  .string()
-  .min(1, { error: () => i18n.t('common.fieldErrors.choose') });

@@ -14,14 +14,24 @@ export interface NumberLimits {
   maximum: number;
 }
 
-export function textRule({ minLength = 0, maxLength }: TextLimits) {
-  return z
-    .string()
-    .trim()
+function limitLength(rule: z.ZodString, { minLength = 0, maxLength }: TextLimits) {
+  return rule
     .min(Math.min(minLength, 1), { error: () => i18n.t('common.fieldErrors.required') })
     .min(minLength, { error: () => i18n.t('common.fieldErrors.minLength', { count: minLength }) })
     .max(maxLength, { error: () => i18n.t('common.fieldErrors.maxLength', { count: maxLength }) });
 }
+
+export function textRule(limits: TextLimits) {
+  return limitLength(z.string().trim(), limits);
+}
+
+/** Unlike `textRule`, it does not trim: a space can be part of a password. */
+export function passwordRule(limits: TextLimits) {
+  return limitLength(z.string(), limits);
+}
+
+/** The value of a date field or a radio group that starts as the empty string. */
+export const choiceRule = z.string().min(1, { error: () => i18n.t('common.fieldErrors.choose') });
 
 /** Converts the text of a `TextField` or `MoneyField` to a number. */
 export function integerRule(

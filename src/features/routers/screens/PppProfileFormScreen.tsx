@@ -7,6 +7,7 @@ import {
   useUpdatePppSecretMutation,
 } from '@/services/api';
 import { FormScreen } from '@/shared/form/FormScreen';
+import { choiceRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
@@ -23,9 +24,8 @@ import {
   type SecretFormProps,
   SecretOwnerCard,
 } from '../components/SecretFormParts';
-import { profileChoiceRule } from '../routerSchema';
 
-const schema = z.object({ profile: profileChoiceRule });
+const schema = z.object({ profile: choiceRule });
 
 export function PppProfileFormScreen({ navigation, route }: StackScreenProps<'PppProfileForm'>) {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { fieldLimits, useCreatePppSecretMutation } from '@/services/api';
 import { TextField } from '@/shared/form/fields';
 import { FormScreen } from '@/shared/form/FormScreen';
+import { choiceRule, passwordRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
@@ -16,11 +17,10 @@ import {
   type SecretFormProps,
   SecretOwnerCard,
 } from '../components/SecretFormParts';
-import { passwordRule, profileChoiceRule } from '../routerSchema';
 
 const schema = z.object({
   password: passwordRule(fieldLimits.PppSecretCreate.password),
-  profile: profileChoiceRule,
+  profile: choiceRule,
 });
 
 export function PppSecretFormScreen({ route }: StackScreenProps<'PppSecretForm'>) {
