@@ -1,11 +1,11 @@
 /** Derives the user's attendance from the cached response and the queue, so that it works offline. */
-import moment from 'moment';
 
 import type { AttendanceRecordResponse, AttendanceToday, WorkDay } from '@/services/api';
 import { selectSnapshot } from '@/services/offline/offlineCacheApi';
 import type { RootState } from '@/services/store/types';
 import { selectPendingActions } from '@/services/sync/selectors';
 import type { PendingAction } from '@/services/sync/types';
+import { addDays } from '@/shared/format/dates';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -52,14 +52,14 @@ function getWorkDay({ days }: AttendanceToday, timestamp: number): WorkDay {
   if (workDay) return workDay;
   const lastDay = days.at(-1) as WorkDay;
   const dayCount = Math.floor((timestamp - Date.parse(lastDay.dayStartAt)) / DAY_MS);
-  const addDays = (time: string) => toIsoString(Date.parse(time) + dayCount * DAY_MS);
+  const advanceTime = (time: string) => toIsoString(Date.parse(time) + dayCount * DAY_MS);
   return {
-    date: moment(lastDay.date).add(dayCount, 'days').format('YYYY-MM-DD'),
-    dayStartAt: addDays(lastDay.dayStartAt),
-    dayEndAt: addDays(lastDay.dayEndAt),
-    shiftStartAt: addDays(lastDay.shiftStartAt),
-    graceEndAt: addDays(lastDay.graceEndAt),
-    shiftEndAt: addDays(lastDay.shiftEndAt),
+    date: addDays(lastDay.date, dayCount),
+    dayStartAt: advanceTime(lastDay.dayStartAt),
+    dayEndAt: advanceTime(lastDay.dayEndAt),
+    shiftStartAt: advanceTime(lastDay.shiftStartAt),
+    graceEndAt: advanceTime(lastDay.graceEndAt),
+    shiftEndAt: advanceTime(lastDay.shiftEndAt),
     dayOff: null,
   };
 }

@@ -1,4 +1,5 @@
 import type { Position } from '@/services/device/location';
+import { compareText } from '@/shared/format/compareText';
 
 import type { SamplingState } from './trackingSlice';
 
@@ -25,7 +26,8 @@ export function samplePositions(
   let { lastPingTime, lastPositionAt, gap } = previous;
   const samples: Position[] = [];
 
-  for (const position of [...positions].sort((a, b) => a.at.localeCompare(b.at))) {
+  const sortedPositions = [...positions].sort((first, second) => compareText(first.at, second.at));
+  for (const position of sortedPositions) {
     const time = Date.parse(position.at);
     if (shouldDetectGaps && lastPositionAt && time - Date.parse(lastPositionAt) > minGapMs) {
       gap = { startAt: lastPositionAt, endAt: position.at };

@@ -12,6 +12,10 @@ export function toLocalDate(time?: MomentInput): string {
   return moment(time).format('YYYY-MM-DD');
 }
 
+export function addDays(date: string, dayCount: number): string {
+  return toLocalDate(moment(date).add(dayCount, 'days'));
+}
+
 export function addMonths(period: string, monthCount: number): string {
   return toPeriod(moment(period, 'YYYY-MM').add(monthCount, 'months'));
 }

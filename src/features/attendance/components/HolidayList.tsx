@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_PAGE_SIZE } from '@/config';
 import { type HolidayResponse, useDeleteHolidayMutation } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { toLocalDate } from '@/shared/format/dates';
@@ -12,9 +13,6 @@ import { PagedList } from '@/shared/ui/PagedList';
 
 import { DeleteDayOffButton } from './DeleteDayOffButton';
 
-/** The largest page, so that the first one holds every upcoming holiday. */
-const PAGE_SIZE = 200;
-
 /** Given `holidays` latest first, returns the upcoming ones soonest first, then the past ones. */
 function sortUpcomingFirst(holidays: HolidayResponse[]): HolidayResponse[] {
   const today = toLocalDate();
@@ -25,7 +23,8 @@ function sortUpcomingFirst(holidays: HolidayResponse[]): HolidayResponse[] {
 export function HolidayList({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation();
   const [deleteHoliday] = useDeleteHolidayMutation();
-  const query = usePagedQuery('listHolidays', { limit: PAGE_SIZE });
+  // The largest page, so that the first one holds every upcoming holiday.
+  const query = usePagedQuery('listHolidays', { limit: MAX_PAGE_SIZE });
   return (
     <PagedList
       query={{ ...query, items: query.items && sortUpcomingFirst(query.items) }}

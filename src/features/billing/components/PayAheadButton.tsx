@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_MONTHS_AHEAD } from '@/config';
 import { type CompactInvoice, useCreateAdvanceInvoiceMutation } from '@/services/api';
 import { addMonths, toPeriod } from '@/shared/format/dates';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
@@ -10,8 +11,6 @@ import { Button } from '@/shared/ui/Button';
 import { MonthPicker } from '@/shared/ui/MonthPicker';
 
 import type { BillingAccount } from '../hooks/useBillingAccount';
-
-const MAX_MONTHS_AHEAD = 12;
 
 interface PayAheadProps {
   account: BillingAccount;

@@ -10,7 +10,7 @@ import { DateField, SegmentedField, TextField } from '@/shared/form/fields';
 import { FormSheet } from '@/shared/form/FormSheet';
 import { textRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
-import { toLocalDate } from '@/shared/format/dates';
+import { addDays } from '@/shared/format/dates';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { Chips } from '@/shared/ui/Chips';
@@ -23,10 +23,6 @@ const schema = z.object({
   promisedDate: z.string(),
   note: textRule(fieldLimits.VisitCreate.note),
 });
-
-function addDays(date: string, dayCount: number): string {
-  return toLocalDate(moment(date).add(dayCount, 'days'));
-}
 
 interface VisitFormSheetProps {
   subscriber: BilledSubscriber;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_MONTHS_AHEAD } from '@/config';
 import { addMonths, formatPeriod, toPeriod } from '@/shared/format/dates';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import type { StackScreenProps } from '@/shared/navigation/types';
@@ -13,7 +14,6 @@ import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { GenerationPreview } from '../components/GenerationPreview';
 import { OnlineButton } from '../components/OnlineButton';
 import { useInvoiceGeneration } from '../hooks/useInvoiceGeneration';
-import { MAX_MONTHS_AHEAD } from '../limits';
 
 export function GenerateInvoicesScreen({ navigation }: StackScreenProps<'GenerateInvoices'>) {
   const today = useCompanyDate();

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_MONTHS_AHEAD } from '@/config';
 import { type GetSubscriberApiResponse, useGetSubscriberQuery } from '@/services/api';
 import { DateField, MoneyField, SegmentedField, TextField } from '@/shared/form/fields';
 import { FormScreen } from '@/shared/form/FormScreen';
@@ -12,7 +13,6 @@ import { Summary } from '@/shared/ui/ListRow';
 import { QueryGate } from '@/shared/ui/QueryContent';
 
 import { ONE_OFF_KINDS, useInvoiceForm } from '../hooks/useInvoiceForm';
-import { MAX_MONTHS_AHEAD } from '../limits';
 
 export function InvoiceFormScreen({ route }: StackScreenProps<'InvoiceForm'>) {
   const { t } = useTranslation();
