@@ -1,8 +1,8 @@
 import type { DeviceServices } from '@/services/device/types';
+import { selectUserId } from '@/services/session/sessionSlice';
 import type { AppStore } from '@/services/store/createAppStore';
 import { reportFailure } from '@/services/store/reportFailure';
 import { watchState } from '@/services/store/watchState';
-import { selectUserId } from '@/services/sync/selectors';
 
 import { fetchMissedNotifications, requestNotificationPermission } from './notificationThunks';
 

@@ -1,9 +1,10 @@
 import { api } from '@/services/api';
 import { sendAuthorizedRequest } from '@/services/api/authorizedRequest';
 import { createTransportError, isApiError } from '@/services/api/errors';
+import { selectUserId } from '@/services/session/sessionSlice';
 import type { AppThunk, RootState, StoreApi } from '@/services/store/types';
 import { getActionDefinition } from '@/services/sync/actions';
-import { selectDeliveryCount, selectOwnActions, selectUserId } from '@/services/sync/selectors';
+import { selectDeliveryCount, selectOwnActions } from '@/services/sync/selectors';
 import type { QueuedAction } from '@/services/sync/types';
 
 import { type Snapshot, snapshotFetched } from './offlineCacheSlice';

@@ -31,9 +31,10 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectUser: state => state.user,
+    selectUserId: state => state.user?.id,
     selectSessionEndReason: state => state.endReason,
   },
 });
 
 export const { sessionStarted, userRefreshed, sessionEnded } = sessionSlice.actions;
-export const { selectUser, selectSessionEndReason } = sessionSlice.selectors;
+export const { selectUser, selectUserId, selectSessionEndReason } = sessionSlice.selectors;

@@ -2,6 +2,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import { isApiError } from '@/services/api/errors';
+import { selectUserId } from '@/services/session/sessionSlice';
 import { selectIsOnline } from '@/services/store/deviceStatusSlice';
 import { reportFailure } from '@/services/store/reportFailure';
 import type { AppThunk } from '@/services/store/types';
@@ -9,7 +10,7 @@ import type { AppThunk } from '@/services/store/types';
 import { commitQueue, loadQueue } from './commit';
 import { type ActionError, createQueueError } from './errors';
 import { replayQueue } from './replay';
-import { selectActionById, selectUserId } from './selectors';
+import { selectActionById } from './selectors';
 import {
   appendAction,
   createPendingAction,

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectUserId } from '@/services/session/sessionSlice';
 import type { RootState } from '@/services/store/types';
 
 import type { QueuedAction } from './types';
@@ -8,7 +9,6 @@ const NO_ACTIONS: QueuedAction[] = [];
 
 const selectAllActions = (state: RootState) => state.queue.stored?.actions ?? NO_ACTIONS;
 
-export const selectUserId = (state: RootState) => state.session.user?.id;
 export const selectIsQueueUnreadable = (state: RootState) => state.queue.stored === null;
 export const selectIsReplaying = (state: RootState) => state.queue.isReplaying;
 export const selectDeliveryCount = (state: RootState) => state.queue.stored?.deliveryCount ?? 0;

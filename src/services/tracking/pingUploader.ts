@@ -1,10 +1,10 @@
 import { api, type LocationPingCreate, type LocationPingReceipt } from '@/services/api';
 import { sendAuthorizedRequest } from '@/services/api/authorizedRequest';
-import { userRefreshed } from '@/services/session/sessionSlice';
+import { selectUserId, userRefreshed } from '@/services/session/sessionSlice';
 import type { AppStore } from '@/services/store/createAppStore';
 import type { AppThunk, RootState } from '@/services/store/types';
 import { isRefusal } from '@/services/sync/errors';
-import { selectPendingActions, selectUserId } from '@/services/sync/selectors';
+import { selectPendingActions } from '@/services/sync/selectors';
 
 import { getOpenAttendance } from './attendanceState';
 import { pingsSettled, selectBufferedPings } from './trackingSlice';

@@ -20,7 +20,7 @@ const METHOD_APPEARANCES = {
 } as const;
 
 /** Renders nothing for an ordinary recorded payment. */
-export function PaymentStatusBadge({ payment }: { payment: PaymentEntry }) {
+function PaymentStatusBadge({ payment }: { payment: PaymentEntry }) {
   const { t } = useTranslation();
   const { queueStatus, reversedAt } = payment;
   if (queueStatus === 'pending') return <PendingBadge />;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AttendanceRecordResponse } from '@/services/api';
-import { useOpenInMapApp } from '@/shared/attendance/useOpenInMapApp';
 import { formatDateTime, formatTime } from '@/shared/format/dates';
 import { getCoordinates } from '@/shared/format/distance';
 import { joinDetails } from '@/shared/format/text';
 import { MapPreview } from '@/shared/location/MapPreview';
+import { useOpenInMapApp } from '@/shared/location/useOpenInMapApp';
 import { Card } from '@/shared/ui/Card';
 import { Summary } from '@/shared/ui/ListRow';
 import { Stats } from '@/shared/ui/Stats';

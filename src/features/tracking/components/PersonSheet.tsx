@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenInMapApp } from '@/shared/attendance/useOpenInMapApp';
 import { MapPreview } from '@/shared/location/MapPreview';
+import { useOpenInMapApp } from '@/shared/location/useOpenInMapApp';
 import { Sheet } from '@/shared/overlay/Sheet';
 
 import { PersonDetails } from './PersonDetails';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocationHistory } from '@/services/api';
 import { useDevice } from '@/services/device/DeviceContext';
-import { useOpenInMapApp } from '@/shared/attendance/useOpenInMapApp';
 import { formatTime, toLocalDate } from '@/shared/format/dates';
 import { formatDistance } from '@/shared/format/distance';
 import { EMPTY_VALUE, joinDetails } from '@/shared/format/text';
 import { formatCoordinates } from '@/shared/location/coordinates';
+import { useOpenInMapApp } from '@/shared/location/useOpenInMapApp';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Banner } from '@/shared/ui/Banner';
 import { Card } from '@/shared/ui/Card';
