@@ -61,7 +61,7 @@ export function createFakeQueueServer() {
   const userIdsByToken = new Map<string, string>();
   const disabledUserIds = new Set<string>();
   const faults: { fault: Fault; pathPrefix: string }[] = [];
-  const gates = new Map<string, Promise<void>>();
+  const releaseSignals = new Map<string, Promise<void>>();
   const invoice = { id: 'i1', amount: INVOICE_AMOUNT, paidTotal: 0 };
   let signInCount = 0;
 
@@ -153,10 +153,10 @@ export function createFakeQueueServer() {
       const isAffected = isQueuedWrite && url.pathname.startsWith(faults[0]?.pathPrefix ?? '');
       const fault = isAffected ? faults.shift()?.fault : undefined;
       if (fault && fault !== 'lostResponse') return FAULT_RESPONSES[fault]();
-      const gate = gates.get(url.pathname);
-      gates.delete(url.pathname);
+      const releaseSignal = releaseSignals.get(url.pathname);
+      releaseSignals.delete(url.pathname);
       const response = await handleRequest(url, init);
-      if (gate) await Promise.race([gate, rejectOnAbort(init.signal)]);
+      if (releaseSignal) await Promise.race([releaseSignal, rejectOnAbort(init.signal)]);
       return fault ? FAULT_RESPONSES.lostRequest() : response;
     },
     /** Applies `fault` to the next queued write whose path starts with `pathPrefix`. */
@@ -165,7 +165,7 @@ export function createFakeQueueServer() {
     /** Processes the next request for `path` at once, but responds only when the result is called. */
     delayNextResponse(path: string): () => void {
       let release = () => {};
-      gates.set(path, new Promise(resolve => (release = resolve)));
+      releaseSignals.set(path, new Promise(resolve => (release = resolve)));
       return release;
     },
     expireSessions: () => userIdsByToken.clear(),

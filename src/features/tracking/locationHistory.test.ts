@@ -21,7 +21,7 @@ it('adds up the distance of a journey', () => {
   expect(summarizeHistory(createPoints([0, 0], [1, 500], [2, 0])).distanceM).toBeCloseTo(1000, 0);
 });
 
-it('reports ten minutes at one place as a stop', () => {
+it('reports ten minutes at one location as a stop', () => {
   const points = createPoints([0, 0], [1, 500], [6, 510], [11, 490], [12, 1000]);
 
   expect(summarizeHistory(points).events).toMatchObject([
@@ -29,6 +29,6 @@ it('reports ten minutes at one place as a stop', () => {
   ]);
 });
 
-it('reports a long pause as a gap, also at one place', () => {
+it('reports a long pause as a gap, also at one location', () => {
   expect(summarizeHistory(createPoints([0, 0], [40, 0])).events).toMatchObject([{ kind: 'gap' }]);
 });

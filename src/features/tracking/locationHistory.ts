@@ -2,7 +2,7 @@ import type { LocationHistoryPoint } from '@/services/api';
 import type { Coordinates } from '@/services/device/location';
 import { getDistanceM } from '@/shared/format/distance';
 
-/** Positions this close together are one place: the worst accuracy that the server accepts. */
+/** Positions this close together are one location: the worst accuracy that the server accepts. */
 const STOP_RADIUS_M = 100;
 const MIN_STOP_MS = 10 * 60_000;
 /** Longer than the longest GPS interval. */
@@ -23,13 +23,13 @@ function getElapsedMs(from: LocationHistoryPoint, to: LocationHistoryPoint): num
   return Date.parse(to.at) - Date.parse(from.at);
 }
 
-/** Groups consecutive points that are at one place, with no gap between them. */
+/** Groups consecutive points that are at one location, with no gap between them. */
 function clusterPoints(points: LocationHistoryPoint[]): Cluster[] {
   const clusters: Cluster[] = [];
   for (const point of points) {
     const cluster = clusters.at(-1);
-    const isSamePlace = cluster && getDistanceM(cluster.first, point) <= STOP_RADIUS_M;
-    if (isSamePlace && getElapsedMs(cluster.last, point) < MIN_GAP_MS) cluster.last = point;
+    const isSameLocation = cluster && getDistanceM(cluster.first, point) <= STOP_RADIUS_M;
+    if (isSameLocation && getElapsedMs(cluster.last, point) < MIN_GAP_MS) cluster.last = point;
     else clusters.push({ first: point, last: point });
   }
   return clusters;

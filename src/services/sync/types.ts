@@ -34,7 +34,7 @@ export type PendingAction = OfEachKind<ActionFields & { status: 'pending' }>;
 export type RejectedAction = OfEachKind<
   ActionFields & {
     status: 'rejected';
-    /** The action that took this one's place, which can then not be retried. */
+    /** The action that replaced this one, which can then not be retried. */
     replacedBy: { id: string; relation: 'followUp' | 'newerAction' } | null;
   }
 >;

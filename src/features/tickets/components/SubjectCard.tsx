@@ -19,7 +19,7 @@ import { Stats } from '@/shared/ui/Stats';
 export function SubjectCard({ ticket }: { ticket: TicketDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isAdministrator = useCurrentUser().role === 'admin';
+  const isAdmin = useCurrentUser().role === 'admin';
   const { subscriber, routerId, routerName } = ticket;
   if (subscriber) {
     return (
@@ -40,9 +40,7 @@ export function SubjectCard({ ticket }: { ticket: TicketDetail }) {
         tone="info"
         title={routerName ?? ''}
         subtitle={t('tickets.fields.router')}
-        onPress={
-          isAdministrator ? () => navigation.navigate('RouterDetail', { routerId }) : undefined
-        }
+        onPress={isAdmin ? () => navigation.navigate('RouterDetail', { routerId }) : undefined}
       />
     </ListGroup>
   );

@@ -25,13 +25,13 @@ interface TicketBrowserProps extends Pick<ScreenProps, 'title' | 'actions' | 'to
 /** A screen of tickets. An administrator assigns open ones there, and closes a list of resolved ones. */
 export function TicketBrowser({ filters, empty, ...screenProps }: TicketBrowserProps) {
   const { t } = useTranslation();
-  const isAdministrator = useCurrentUser().role === 'admin';
+  const isAdmin = useCurrentUser().role === 'admin';
   const tickets = usePagedQuery('listTickets', filters);
   const assignment = useAssignment();
   const items = tickets.items ?? [];
   // The previous filter's tickets stay on screen while the resolved ones load.
   const isReview =
-    isAdministrator &&
+    isAdmin &&
     filters.status?.join() === 'resolved' &&
     items.every(ticket => ticket.status === 'resolved');
   const closing = useBulkClosing(isReview ? items : []);
@@ -47,8 +47,8 @@ export function TicketBrowser({ filters, empty, ...screenProps }: TicketBrowserP
       <TicketCard
         ticket={ticket}
         note={isReview ? ticket.resolutionNote : undefined}
-        badge={isAdministrator && isUnseen(ticket) && <UnseenBadge />}
-        action={isAdministrator && ticket.status === 'open' ? assignAction : undefined}
+        badge={isAdmin && isUnseen(ticket) && <UnseenBadge />}
+        action={isAdmin && ticket.status === 'open' ? assignAction : undefined}
         isSelected={closing.isSelecting ? closing.selectedIds.includes(ticket.id) : undefined}
         onPress={closing.isSelecting ? toggleSelection : undefined}
         onLongPress={isReview ? toggleSelection : undefined}

@@ -18,7 +18,7 @@ const SUBJECT_KINDS = ['subscriber', 'router'] as const;
 
 export function TicketFormScreen({ route }: StackScreenProps<'TicketForm'>) {
   const { t } = useTranslation();
-  const isAdministrator = useCurrentUser().role === 'admin';
+  const isAdmin = useCurrentUser().role === 'admin';
   const form = useNewTicketForm(route.params);
   const { control } = form;
   const [subjectKind, subject] = useWatch({ control, name: ['subjectKind', 'subject'] });
@@ -36,7 +36,7 @@ export function TicketFormScreen({ route }: StackScreenProps<'TicketForm'>) {
       form={form}
       submitLabel={t('tickets.form.create')}
     >
-      {isAdministrator && (
+      {isAdmin && (
         <SegmentedControl
           accessibilityLabel={t('tickets.form.subjectKind')}
           options={SUBJECT_KINDS.map(value => ({
@@ -56,7 +56,7 @@ export function TicketFormScreen({ route }: StackScreenProps<'TicketForm'>) {
       />
       {subscriberId ? <SubscriberWarnings subscriberId={subscriberId} /> : null}
       <TicketFields control={control} />
-      {isAdministrator && <AssigneeField control={control} subscriberId={subscriberId} />}
+      {isAdmin && <AssigneeField control={control} subscriberId={subscriberId} />}
       <AppointmentFields control={control} />
     </FormScreen>
   );

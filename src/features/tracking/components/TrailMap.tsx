@@ -25,7 +25,7 @@ export function TrailMap({ history, entries, selectedEntry, onPressEntry }: Trai
   const color = useTheme().tones.brand.graphic;
   if (!MapView) return null;
 
-  // The first position is drawn over a stop at the same place.
+  // The first position is drawn over a stop at the same location.
   const markers = [...entries.slice(1), ...entries.slice(0, 1)].map((entry): MapMarker => {
     const isSelected = entry.id === selectedEntry?.id;
     return {
