@@ -28,6 +28,7 @@ export function TransferList({ view, date }: TransferListProps) {
     <>
       <PagedList
         query={query}
+        scrollResetKey={view + date}
         header={summary && <TransferTotal summary={summary} view={view} />}
         renderItem={transfer => (
           <TransferCard

@@ -35,8 +35,7 @@ export function TransfersScreen() {
 
   return (
     <Screen title={t('billingAdmin.transfers.title')} toolbar={toolbar}>
-      {/* The key drops the previous day's rows while the next ones load. */}
-      <TransferList key={view + date} view={view} date={date} />
+      <TransferList view={view} date={date} />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import type { StackScreenProps } from '@/shared/navigation/types';
-import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { PagedList } from '@/shared/ui/PagedList';
@@ -17,9 +16,13 @@ const STATUSES = ['open', 'settled'] as const;
 
 type Status = (typeof STATUSES)[number];
 
-export function UnappliedPaymentsScreen(props: StackScreenProps<'UnappliedPayments'>) {
+export function UnappliedPaymentsScreen({
+  navigation,
+  route,
+}: StackScreenProps<'UnappliedPayments'>) {
   const { t } = useTranslation();
   const [status, setStatus] = useState<Status>('open');
+  const query = usePagedQuery('listUnappliedPayments', { status, ...route.params });
   return (
     <Screen
       title={t('billingAdmin.unapplied.title')}
@@ -34,43 +37,34 @@ export function UnappliedPaymentsScreen(props: StackScreenProps<'UnappliedPaymen
         />
       }
     >
-      {/* The key drops the other status's rows while these load. */}
-      <UnappliedPaymentList key={status} status={status} {...props.route.params} />
+      <PagedList
+        query={query}
+        scrollResetKey={status}
+        header={
+          status === 'open' && query.items?.length ? (
+            <Text variant="caption">{t('billingAdmin.unapplied.listHint')}</Text>
+          ) : null
+        }
+        renderItem={payment => (
+          <Card
+            onPress={() =>
+              navigation.navigate('UnappliedPaymentDetail', {
+                unappliedPaymentId: payment.id,
+              })
+            }
+          >
+            <UnappliedPaymentSummary payment={payment} />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon="cash-check"
+            tone={status === 'open' ? 'success' : 'brand'}
+            title={t(`billingAdmin.unapplied.emptyTitles.${status}`)}
+            message={t(`billingAdmin.unapplied.emptyMessages.${status}`)}
+          />
+        }
+      />
     </Screen>
-  );
-}
-
-function UnappliedPaymentList({ status, collectedBy }: { status: Status; collectedBy?: string }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const query = usePagedQuery('listUnappliedPayments', { status, collectedBy });
-  return (
-    <PagedList
-      query={query}
-      header={
-        status === 'open' && query.items?.length ? (
-          <Text variant="caption">{t('billingAdmin.unapplied.listHint')}</Text>
-        ) : null
-      }
-      renderItem={payment => (
-        <Card
-          onPress={() =>
-            navigation.navigate('UnappliedPaymentDetail', {
-              unappliedPaymentId: payment.id,
-            })
-          }
-        >
-          <UnappliedPaymentSummary payment={payment} />
-        </Card>
-      )}
-      empty={
-        <EmptyState
-          icon="cash-check"
-          tone={status === 'open' ? 'success' : 'brand'}
-          title={t(`billingAdmin.unapplied.emptyTitles.${status}`)}
-          message={t(`billingAdmin.unapplied.emptyMessages.${status}`)}
-        />
-      }
-    />
   );
 }

@@ -32,6 +32,7 @@ export function TaskHistory({ period }: { period: string }) {
   return (
     <PagedList
       query={{ ...tickets, refetch: () => Promise.all([tickets.refetch(), summary.refetch()]) }}
+      scrollResetKey={period}
       header={tickets.items?.length !== 0 && <HistorySummary summary={summary.currentData} />}
       renderItem={ticket => <TicketCard ticket={ticket} caption={formatOutcome(ticket)} />}
       empty={

@@ -29,11 +29,7 @@ export function TicketBrowser({ filters, empty, ...screenProps }: TicketBrowserP
   const tickets = usePagedQuery('listTickets', filters);
   const assignment = useAssignment();
   const items = tickets.items ?? [];
-  // The previous filter's tickets stay on screen while the resolved ones load.
-  const isReview =
-    isAdmin &&
-    filters.status?.join() === 'resolved' &&
-    items.every(ticket => ticket.status === 'resolved');
+  const isReview = isAdmin && filters.status?.join() === 'resolved';
   const closing = useBulkClosing(isReview ? items : []);
 
   function renderTicket(ticket: TicketSummary) {

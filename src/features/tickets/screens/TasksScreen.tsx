@@ -40,8 +40,7 @@ export function TasksScreen() {
         </>
       }
     >
-      {/* The key keeps one month's tickets from showing while another's load. */}
-      {segment === 'history' ? <TaskHistory key={period} period={period} /> : <ActiveTasks />}
+      {segment === 'history' ? <TaskHistory period={period} /> : <ActiveTasks />}
     </Screen>
   );
 }
