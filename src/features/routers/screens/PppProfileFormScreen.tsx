@@ -18,12 +18,9 @@ import { QueryGate } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 
-import {
-  ProfileField,
-  SecretFormGate,
-  type SecretFormProps,
-  SecretOwnerCard,
-} from '../components/SecretFormParts';
+import { ProfileField } from '../components/ProfileField';
+import { SecretFormGate, type SecretFormProps } from '../components/SecretFormGate';
+import { SecretOwnerCard } from '../components/SecretOwnerCard';
 
 const schema = z.object({ profile: choiceRule });
 

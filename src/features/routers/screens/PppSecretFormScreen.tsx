@@ -11,12 +11,9 @@ import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { Banner } from '@/shared/ui/Banner';
 
-import {
-  ProfileField,
-  SecretFormGate,
-  type SecretFormProps,
-  SecretOwnerCard,
-} from '../components/SecretFormParts';
+import { ProfileField } from '../components/ProfileField';
+import { SecretFormGate, type SecretFormProps } from '../components/SecretFormGate';
+import { SecretOwnerCard } from '../components/SecretOwnerCard';
 
 const schema = z.object({
   password: passwordRule(fieldLimits.PppSecretCreate.password),

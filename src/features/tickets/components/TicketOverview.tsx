@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TicketDetail } from '@/services/api';
-import {
-  formatDuration,
-  formatLongDate,
-  formatTime,
-  formatTimeOrDateTime,
-} from '@/shared/format/dates';
+import { formatLongDate, formatTime, formatTimeOrDateTime } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { TicketPriorityBadge } from '@/shared/tickets/TicketPriorityBadge';
@@ -15,7 +10,6 @@ import { isFinal } from '@/shared/tickets/ticketStatuses';
 import { Banner } from '@/shared/ui/Banner';
 import { Card } from '@/shared/ui/Card';
 import { Column, Row } from '@/shared/ui/Layout';
-import { Summary } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 
 import { StatusSteps } from './StatusSteps';
@@ -74,25 +68,4 @@ export function TicketOverview({ ticket, timeline }: TicketOverviewProps) {
 function ReasonBanner({ entry }: { entry: TimelineEntry }) {
   const { icon, title, text } = describeEntry(entry);
   return <Banner tone="warning" icon={icon} message={`${title}: ${text}`} />;
-}
-
-export function ResolutionCard({ ticket }: { ticket: TicketDetail }) {
-  const { t } = useTranslation();
-  const { resolvedAt, timeToResolveSec } = ticket;
-  if (!resolvedAt) return null;
-  return (
-    <Card>
-      <Summary
-        icon="check-circle-outline"
-        tone="success"
-        title={t('tickets.resolve.note')}
-        subtitle={joinDetails(
-          formatTimeOrDateTime(resolvedAt),
-          timeToResolveSec !== null &&
-            t('tickets.detail.duration', { duration: formatDuration(timeToResolveSec) }),
-        )}
-      />
-      <Text selectable>{ticket.resolutionNote}</Text>
-    </Card>
-  );
 }

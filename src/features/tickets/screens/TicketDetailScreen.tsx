@@ -14,9 +14,10 @@ import { AdministratorMenu, AssignButton, ReviewButtons } from '../components/Ad
 import { AssigneeCard } from '../components/AssigneeCard';
 import { AssigneeMenu } from '../components/AssigneeMenu';
 import { NextStepButton } from '../components/NextStepButton';
+import { ResolutionCard } from '../components/ResolutionCard';
 import { SiteDetails } from '../components/SiteDetails';
 import { SubjectCard } from '../components/SubjectCard';
-import { ResolutionCard, TicketOverview } from '../components/TicketOverview';
+import { TicketOverview } from '../components/TicketOverview';
 import { TicketPhotos } from '../components/TicketPhotos';
 import { TicketTimeline } from '../components/TicketTimeline';
 import { TicketUnavailable } from '../components/TicketUnavailable';

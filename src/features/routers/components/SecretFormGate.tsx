@@ -1,7 +1,5 @@
-/** The parts that the forms for a subscriber's PPP secret share. */
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,19 +7,10 @@ import {
   useGetSubscriberQuery,
   useListRouterProfilesQuery,
 } from '@/services/api';
-import { FieldFrame } from '@/shared/form/FieldFrame';
-import type { FieldBinding } from '@/shared/form/fields';
-import { joinDetails } from '@/shared/format/text';
-import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Avatar } from '@/shared/ui/IconSquare';
-import { Summary } from '@/shared/ui/ListRow';
 import { QueryGate } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
-import { Stats } from '@/shared/ui/Stats';
-
-import { ProfileList } from './ProfileList';
 
 export interface SecretFormProps {
   subscriber: SubscriberResponse;
@@ -63,45 +52,5 @@ export function SecretFormGate({ title, subscriberId, children }: SecretFormGate
         )
       }
     </QueryGate>
-  );
-}
-
-export function SecretOwnerCard({ subscriber }: { subscriber: SubscriberResponse }) {
-  const { t } = useTranslation();
-  const { name, routerName, pppUsername, planName, planSpeedMbps: speed } = subscriber;
-  const speedStats =
-    speed > 0
-      ? [{ label: t('routers.secret.speed'), value: t('plans.speedValue', { speed }) }]
-      : [];
-  return (
-    <Card>
-      <Summary
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={joinDetails(routerName, pppUsername)}
-      />
-      <Stats items={[{ label: t('routers.import.plan'), value: planName }, ...speedStats]} />
-    </Card>
-  );
-}
-
-export function ProfileField<Values extends FieldValues, Output>({
-  control,
-  name,
-  profiles,
-  hint,
-}: FieldBinding<Values, Output> & { profiles: string[]; hint?: string }) {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  const label = t('routers.profile.label');
-  return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <ProfileList
-        label={label}
-        profiles={profiles}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </FieldFrame>
   );
 }
