@@ -3,7 +3,8 @@ import type { Coordinates } from '@/services/device/location';
 import { getOverdueDays, getTotalBalance, isOutstanding } from '@/shared/billing/invoices';
 import { toCompanyDate } from '@/shared/format/companyDate';
 import { compareText } from '@/shared/format/compareText';
-import { getCoordinates, getDistanceM } from '@/shared/format/distance';
+import { getCoordinates } from '@/shared/location/coordinates';
+import { getDistanceM } from '@/shared/location/getDistanceM';
 
 export type VisitOrder = 'distance' | 'overdue';
 

@@ -1,6 +1,6 @@
 import type { LocationHistoryPoint } from '@/services/api';
 import type { Coordinates } from '@/services/device/location';
-import { getDistanceM } from '@/shared/format/distance';
+import { getDistanceM } from '@/shared/location/getDistanceM';
 
 /** Positions this close together are one location: the worst accuracy that the server accepts. */
 const STOP_RADIUS_M = 100;

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { getCoordinates } from '@/shared/format/distance';
+import { getCoordinates } from '@/shared/location/coordinates';
 
 export interface Destination {
   address: string;

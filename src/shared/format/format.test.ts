@@ -1,7 +1,8 @@
 import { buildWhatsAppUrl } from '@/shared/contact/links';
+import { getDistanceM } from '@/shared/location/getDistanceM';
 
 import { formatDuration, formatRelativeTime } from './dates';
-import { formatDistance, getDistanceM } from './distance';
+import { formatDistance } from './distance';
 import { getErrorMessage } from './errors';
 import { formatRupiah } from './money';
 import { formatPhone, getInitials } from './text';

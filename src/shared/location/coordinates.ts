@@ -56,3 +56,12 @@ export function parseCoordinates(text: string): Coordinates | null {
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(DECIMAL_PLACE_COUNT)}, ${lng.toFixed(DECIMAL_PLACE_COUNT)}`;
 }
+
+/** Returns the pin of a record whose `lat` and `lng` are optional. */
+export function getCoordinates(record: {
+  lat?: number | null;
+  lng?: number | null;
+}): Coordinates | null {
+  const { lat, lng } = record;
+  return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
+}

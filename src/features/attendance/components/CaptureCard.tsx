@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { AttendanceRecordResponse } from '@/services/api';
 import { formatDateTime, formatTime } from '@/shared/format/dates';
-import { getCoordinates } from '@/shared/format/distance';
 import { joinDetails } from '@/shared/format/text';
+import { getCoordinates } from '@/shared/location/coordinates';
 import { MapPreview } from '@/shared/location/MapPreview';
 import { useOpenInMapApp } from '@/shared/location/useOpenInMapApp';
 import { Card } from '@/shared/ui/Card';

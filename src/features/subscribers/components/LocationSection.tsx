@@ -5,7 +5,7 @@ import { type SubscriberResponse, useUpdateSubscriberMutation } from '@/services
 import type { Coordinates } from '@/services/device/location';
 import { buildNavigationUrl } from '@/shared/contact/links';
 import { useOpenLink } from '@/shared/contact/useOpenLink';
-import { getCoordinates } from '@/shared/format/distance';
+import { getCoordinates } from '@/shared/location/coordinates';
 import { MapPreview } from '@/shared/location/MapPreview';
 import { PinEditorSheet } from '@/shared/location/PinEditorSheet';
 import { useToast } from '@/shared/overlay/ToastProvider';

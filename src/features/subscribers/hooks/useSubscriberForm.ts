@@ -19,8 +19,8 @@ import {
   textRule,
 } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
-import { getCoordinates } from '@/shared/format/distance';
 import { formatPhone } from '@/shared/format/text';
+import { getCoordinates } from '@/shared/location/coordinates';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { useToast } from '@/shared/overlay/ToastProvider';
 

@@ -5,7 +5,7 @@ import type { TicketSubscriber } from '@/services/api';
 import type { Coordinates } from '@/services/device/location';
 import { useAppDispatch } from '@/services/store/hooks';
 import { enqueueAction, usePendingActions } from '@/services/sync';
-import { getCoordinates } from '@/shared/format/distance';
+import { getCoordinates } from '@/shared/location/coordinates';
 import { PinEditorSheet } from '@/shared/location/PinEditorSheet';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
