@@ -43,7 +43,9 @@ def write_sheet(workbook: Any, sheet: Sheet) -> None:
     worksheet.write_row(0, 0, sheet.headers, workbook.add_format({"bold": True}))
     for row_index, row in enumerate(sheet.rows, start=1):
         for column_index, value in enumerate(row):
-            if isinstance(value, str) and value:
+            if value is None or value == "":
+                continue
+            if isinstance(value, str):
                 write_text(worksheet, row_index, column_index, value)
             else:
                 worksheet.write(row_index, column_index, value)

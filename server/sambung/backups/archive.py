@@ -63,6 +63,8 @@ def copy_database(source_path: Path, snapshot_path: Path) -> None:
         closing(sqlite3.connect(source_path)) as source,
         closing(sqlite3.connect(snapshot_path)) as snapshot,
     ):
+        # The snapshot is temporary; only the archive has to reach the disk.
+        snapshot.execute("PRAGMA synchronous = OFF")
         source.backup(snapshot)
     # A backup of a corrupt database must fail, or rotation would delete the usable ones.
     check_database_integrity(snapshot_path)

@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import Row
 from sqlalchemy.orm import Session
 
 from sambung.billing.export_labels import get_label
@@ -60,6 +61,8 @@ COLUMNS_BY_SHEET = {
         *("received_by_name", "note", "reversed_amount", "reversal_reason"),
     ),
 }
+# Columns that no sheet shows are not fetched, except the one that marks a reversal.
+FETCHED_COLUMNS = {"reversed_at"}.union(*COLUMNS_BY_SHEET.values())
 
 
 @dataclass(frozen=True)
@@ -84,16 +87,21 @@ class SheetFormat:
         )
 
 
+def stream_rows(session: Session, statement: Statement) -> Iterable[Row[*tuple[Any, ...]]]:
+    columns = [column for column in statement.selected_columns if column.key in FETCHED_COLUMNS]
+    return session.execute(statement.with_only_columns(*columns).execution_options(yield_per=1000))
+
+
 def read_invoices(session: Session, statement: Statement, today: date) -> Iterator[Record]:
     statement = statement.order_by(Subscriber.number, Invoice.period, Invoice.id)
-    for row in session.execute(statement.execution_options(yield_per=1000)):
+    for row in stream_rows(session, statement):
         record = get_invoice_fields(row, today)
         is_void = row.status is InvoiceStatus.VOID
         yield record | {"amount": 0, "void_amount": row.amount} if is_void else record
 
 
 def read_money_records(session: Session, statement: Statement) -> Iterator[Record]:
-    for row in session.execute(statement.execution_options(yield_per=1000)):
+    for row in stream_rows(session, statement):
         record = row._asdict()
         is_reversed = record.get("reversed_at") is not None
         yield record | {"amount": 0, "reversed_amount": row.amount} if is_reversed else record
