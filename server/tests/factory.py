@@ -12,6 +12,7 @@ from sambung.models.subscriber import Subscriber
 from sambung.models.ticket import Ticket, TicketPriority, TicketStatus, TicketType
 from sambung.models.user import Role, User
 from sambung.names import normalize_name
+from sambung.subscribers.changes import build_derived_columns
 
 PASSWORD = "correct-password"
 PASSWORD_HASH = hash_password(PASSWORD)
@@ -68,12 +69,14 @@ class Factory:
 
     def create_subscriber(self, **columns):
         defaults = self._get_named_defaults("Subscriber", columns)
-        number = columns.get("number", f"T{next(self._sequence):05d}")
         defaults |= {
-            "number": number,
-            "search_text": normalize_name(f"{defaults['name']} {number}"),
+            "number": columns.get("number", f"T{next(self._sequence):05d}"),
+            "phone": "",
+            "address": "",
+            "ppp_username": None,
             "plan_id": columns.get("plan_id") or self.create_plan().id,
         }
+        defaults |= build_derived_columns(defaults | columns)
         return self.insert(Subscriber, **defaults | columns)
 
     def create_ticket(self, **columns):

@@ -16,7 +16,13 @@ from sambung.billing.monthly_invoices import check_period_limit
 from sambung.billing.restore_requests import request_restore_if_due
 from sambung.billing.schemas.invoices import InvoiceCreate, InvoiceReassignment
 from sambung.lookups import is_active_collector
-from sambung.models.billing import OUTSTANDING_STATUSES, Invoice, InvoiceKind, InvoiceStatus
+from sambung.models.billing import (
+    IS_IMPORTED,
+    OUTSTANDING_STATUSES,
+    Invoice,
+    InvoiceKind,
+    InvoiceStatus,
+)
 from sambung.models.subscriber import Subscriber
 from sambung.periods import format_period
 from sambung.settings.queries import get_company_date
@@ -61,7 +67,7 @@ def create_arrears_invoices(
     A subscriber who already has one, void or not, is skipped.
     """
     today = get_company_date(session, now)
-    imported_ids = set(session.scalars(select(Invoice.subscriber_id).where(Invoice.is_imported)))
+    imported_ids = set(session.scalars(select(Invoice.subscriber_id).where(IS_IMPORTED)))
     subscriber_ids = [
         subscriber_id
         for subscriber_id, amount in amount_by_subscriber_id.items()

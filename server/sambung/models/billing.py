@@ -32,6 +32,8 @@ OUTSTANDING_STATUSES = (InvoiceStatus.UNPAID, InvoiceStatus.PARTIAL)
 # negated so that SQLite cannot search `ix_invoices_status` by it instead.
 OUTSTANDING_SQL = "status NOT IN ('paid', 'void')"
 IS_IN_OUTSTANDING_INDEXES = text(f"invoices.{OUTSTANDING_SQL}")
+# SQLAlchemy would render `is_imported = 1`, which `uq_invoices_imported` does not serve.
+IS_IMPORTED = text("invoices.is_imported")
 
 
 class Invoice(Entity):

@@ -24,6 +24,12 @@ def build_search_text(
     return text.encode()[:MAX_SEARCH_TEXT_SIZE].decode(errors="ignore")
 
 
+def split_search_text(text: str) -> list[str] | None:
+    """Return the normalized name, number, local phone, username and address; None if truncated."""
+    # Truncation drops a partial character, of up to three bytes.
+    return text.split("\n") if len(text.encode()) < MAX_SEARCH_TEXT_SIZE - 3 else None
+
+
 def convert_to_local_digits(fragment: str) -> str:
     """Return the partly typed phone number `fragment` as `format_local_phone` would start it."""
     digits = re.sub(r"[^0-9]", "", fragment)

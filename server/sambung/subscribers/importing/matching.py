@@ -132,6 +132,8 @@ def find_candidates(
     for subscriber_id, stored in subscribers.items():
         for key in list_keys(stored):
             ids_by_key[key].append(subscriber_id)
+    if not ids_by_key:
+        return {}
     return {
         row_number: {
             subscriber_id

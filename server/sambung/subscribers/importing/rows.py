@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from functools import partial
+from itertools import takewhile
 from typing import Any, NamedTuple, TypeVar
 
 from sambung.models.subscriber import SubscriberStatus
@@ -10,6 +11,7 @@ from sambung.names import normalize_name
 from sambung.subscribers.importing import dates, values
 from sambung.subscribers.importing.cells import collapse_whitespace
 from sambung.subscribers.importing.coordinates import Pin, parse_pin, parse_pin_cell
+from sambung.subscribers.importing.footers import has_only_name
 from sambung.subscribers.importing.schemas import ImportErrorCode, ImportField, ImportWarningCode
 from sambung.subscribers.importing.table import Table, TableRow
 from sambung.subscribers.importing.values import CellError
@@ -128,6 +130,14 @@ def parse_row(table_row: TableRow, *, day_first: bool) -> ImportRow:
     return row
 
 
+def flag_trailing_names(rows: list[ImportRow]) -> None:
+    """Warn of the rows with only a name at the end of a table whose other rows have more."""
+    trailing_rows = list(takewhile(lambda row: has_only_name(row.cells), reversed(rows)))
+    if len(trailing_rows) < len(rows):
+        for row in trailing_rows:
+            row.issues.append(Issue(ImportWarningCode.POSSIBLE_FOOTER, ImportField.NAME))
+
+
 def parse_rows(table: Table) -> list[ImportRow]:
     due_texts = [row.cells.get(ImportField.DUE_DAY, "") for row in table.rows]
     day_first = dates.detect_day_first(due_texts)
@@ -138,4 +148,5 @@ def parse_rows(table: Table) -> list[ImportRow]:
             if dates.is_order_ambiguous(text) and not has_error(row.issues):
                 row.issues.append(Issue(ImportWarningCode.DAY_FIRST_ASSUMED, ImportField.DUE_DAY))
                 break
+    flag_trailing_names(rows)
     return rows

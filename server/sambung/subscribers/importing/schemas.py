@@ -74,6 +74,7 @@ class ImportWarningCode(StrEnum):
     RETIRED_PLAN = "retired_plan"
     NAME_CHANGED = "name_changed"
     POSSIBLE_DUPLICATE = "possible_duplicate"
+    POSSIBLE_FOOTER = "possible_footer"
     STATUS_NOT_CHANGED = "status_not_changed"
     ARREARS_ALREADY_IMPORTED = "arrears_already_imported"
 
@@ -172,7 +173,7 @@ class SubscriberImportResult(ResponseModel):
     header_row: int
     columns: list[ImportColumn]
     ignored_columns: list[str]
-    # Total rows, repeated headers, and rows with values only in ignored columns.
+    # Totals, remarks, signatures, repeated headers, and rows with values only in ignored columns.
     skipped_rows: list[int]
     new_plans: list[ImportNewPlan]
     arrears_count: int

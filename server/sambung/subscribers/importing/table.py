@@ -1,6 +1,5 @@
 """An uploaded file as headers, a column mapping and the rows that describe subscribers."""
 
-import re
 from dataclasses import dataclass
 
 from sambung.errors import ValidationFailedError
@@ -12,6 +11,7 @@ from sambung.subscribers.importing.cells import (
 )
 from sambung.subscribers.importing.csv_reader import read_csv
 from sambung.subscribers.importing.errors import ImportEmptyError
+from sambung.subscribers.importing.footers import find_footer_rows, is_total_row
 from sambung.subscribers.importing.header_rows import is_column_numbering, split_header
 from sambung.subscribers.importing.headers import detect_column_mapping
 from sambung.subscribers.importing.schemas import (
@@ -24,17 +24,6 @@ from sambung.subscribers.importing.schemas import (
 from sambung.subscribers.importing.xlsx_reader import ZIP_SIGNATURE, read_xlsx
 
 SAMPLE_VALUE_COUNT = 3
-# Matches "Total", "Jumlah Dusun Cijeruk" and the like, but not a shop named "Total Motor".
-TOTAL_LABEL_PATTERN = re.compile(
-    r"(sub ?total|grand total|jumlah|jml)\b.*"
-    r"|total (pelanggan|tagihan|tunggakan|pendapatan|pemasukan|iuran|keseluruhan|semua"
-    r"|area|wilayah|desa|dusun|rt|rw|subscribers|customers)\b.*"
-    r"|(totals?|jumlah|jml)[ :=.]*([0-9][0-9., ]*[a-z]*)?",
-    re.IGNORECASE,
-)
-NUMERIC_PATTERN = re.compile(r"(rp)?[-0-9., ]*", re.IGNORECASE)
-# A row with nothing else is a total without a label, or a remark.
-FOOTER_FIELDS = {ImportField.PRICE, ImportField.ARREARS, ImportField.NOTES}
 
 
 @dataclass(frozen=True)
@@ -59,12 +48,6 @@ class Table:
         """Without names or numbers, no row can create or update a subscriber."""
         key_fields = (ImportField.NAME, ImportField.NUMBER)
         return any(column.field in key_fields for column in self.columns)
-
-
-def is_total_row(row: SourceRow) -> bool:
-    """Return whether the first cell that is not a number or an amount is a total's label."""
-    label = next((cell for cell in row.cells if not NUMERIC_PATTERN.fullmatch(cell)), "")
-    return TOTAL_LABEL_PATTERN.fullmatch(label[:MAX_QUOTED_LENGTH]) is not None
 
 
 def list_column_values(rows: list[SourceRow], index: int) -> list[str]:
@@ -122,9 +105,10 @@ def build_table(sheet: SourceSheet, mapping: ColumnMapping | None) -> Table:
         cells = {
             field: text for field, text in zip(fields, row.cells, strict=False) if field and text
         }
-        if not cells.keys() <= FOOTER_FIELDS:
-            has_extra_cells = sheet.is_csv and any(row.cells[len(header.cells) :])
-            rows.append(TableRow(row.row_number, cells, has_extra_cells))
+        has_extra_cells = sheet.is_csv and any(row.cells[len(header.cells) :])
+        rows.append(TableRow(row.row_number, cells, has_extra_cells))
+    footer_row_numbers = find_footer_rows({row.row_number: row.cells for row in rows})
+    rows = [row for row in rows if row.row_number not in footer_row_numbers]
     skipped = {row.row_number for row in body} - {row.row_number for row in rows}
     return Table(sheet.name, sheet.sheet_names, header.row_number, columns, rows, sorted(skipped))
 

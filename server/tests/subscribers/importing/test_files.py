@@ -38,6 +38,11 @@ FILE_VARIANTS = {
     "repeated_header": HEADER + ROWS.replace("\n", "\n" + HEADER),
     "subtotal_of_an_area": CLEAN + "Jumlah Dusun Cijeruk;;;375000\n",
     "total_with_a_remark": CLEAN + "Total Pelanggan Aktif;;;375000\n",
+    "signature": CLEAN + "\nMengetahui,\nKepala Desa\n\n\n( Asep Saepudin )\n",
+    "dated_signature": CLEAN + "Bandung, 12 Januari 2027;;;\nHormat kami;;;\nAsep;;;\n",
+    "two_signatures": CLEAN + "Mengetahui,;;Dibuat oleh,;\n\nAsep;;Rina;\n",
+    "signature_on_each_page": HEADER + ROWS.replace("\n", "\nTtd.\nAsep\n" + HEADER),
+    "remarks": CLEAN + "Catatan: harga termasuk PPN\nHalaman 1 dari 1\n",
     "column_numbers": HEADER + "(1);(2);(3);(4)\n" + ROWS,
     "two_row_header": "Nama;Alamat;Paket;\n;;Nama;Harga\n" + ROWS,
     "two_row_header_with_more_fields_below": "Nama;Data;Paket;\n;Alamat;Nama;Harga\n" + ROWS,
@@ -70,6 +75,28 @@ def test_file_of_one_column_is_read(run_import, plan):
 
 def test_business_named_total_is_not_a_total_row(import_one):
     assert import_one({"Nama": "Total Motor"})["name"] == "Total Motor"
+
+
+def test_signature_rows_are_reported_as_skipped(run_import, plan):
+    result = run_import(FILE_VARIANTS["signature"], defaultPlanId=plan.id)
+
+    assert result["skippedRows"] == [5, 6, 9]
+
+
+@pytest.mark.parametrize("name", ["TTD Cell", "Hormat Jaya", "Sumber Rejeki", "Budi, S.Pd"])
+def test_name_that_resembles_a_footer_is_imported(import_one, name):
+    assert import_one({"Nama": name, "Alamat": ""})["name"] == name
+
+
+def test_lone_name_below_the_table_is_imported_with_a_warning(run_import, plan):
+    result = run_import(CLEAN + "Asep\n", defaultPlanId=plan.id)
+
+    assert get_counts(result) == (3, 0, 0)
+    assert list_codes(result["warnings"]) == [(4, "possible_footer")]
+
+
+def test_lone_name_inside_the_table_has_no_warning(run_import, plan):
+    assert run_import(HEADER + "Asep\n" + ROWS, defaultPlanId=plan.id)["warnings"] == []
 
 
 def test_row_shifted_by_an_unquoted_delimiter_is_rejected(run_import):

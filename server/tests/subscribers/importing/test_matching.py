@@ -51,6 +51,13 @@ def test_row_updates_the_subscriber_that_it_matches(
     assert [(item["number"], item["odp"]) for item in list_details()] == [("0042", "CBR-01")]
 
 
+def test_address_matches_when_the_search_text_is_truncated(add_subscriber, run_import):
+    name, address = "\U0001f3e0" * 100, "\U0001f3e1" * 300
+    add_subscriber(name=name, address=address)
+
+    assert get_counts(run_import(f"Nama;Alamat\n{name};{address}")) == (0, 0, 1)
+
+
 def test_number_without_zeros_does_not_match_another_name(add_subscriber, run_import):
     add_subscriber(number="000001")
 

@@ -97,7 +97,7 @@ export const subscriberImport: Translation<typeof english> = {
     samples: 'Beberapa baris pertama',
     arrears: 'Tunggakan {{amount}} menjadi {{count}} tagihan.',
     ignoredColumns: 'Kolom yang tidak diimpor: {{names}}',
-    skippedRows: 'Baris total, judul, atau kosong yang dilewati: {{numbers}}',
+    skippedRows: 'Baris total, judul, tanda tangan, atau kosong yang dilewati: {{numbers}}',
     upToDate: 'Tidak ada yang perlu diimpor. Data pelanggan ini sudah sama.',
     nothingValid:
       'Tidak ada baris yang bisa diimpor. Kembali dan periksa kolomnya, atau perbaiki file.',
@@ -148,6 +148,7 @@ export const subscriberImport: Translation<typeof english> = {
     retired_plan: 'Paket ini sudah tidak ditawarkan, tetapi tetap dipakai.',
     name_changed: 'Nama pelanggan ikut berubah. Pastikan orangnya sama.',
     possible_duplicate: 'Pelanggan baru ini mirip dengan yang sudah ada.',
+    possible_footer: 'Baris ini hanya berisi nama. Hapus jika ini catatan atau tanda tangan.',
     status_not_changed: 'Impor tidak mengubah status pelanggan yang sudah ada.',
     arrears_already_imported: 'Tunggakan sudah pernah diimpor, jadi nominal ini dilewati.',
   },
