@@ -4,7 +4,6 @@ import re
 from dataclasses import dataclass
 
 from sqlalchemy import (
-    SQLColumnExpression,
     and_,
     bindparam,
     exists,
@@ -31,7 +30,6 @@ NUMBER_PATTERN = "[0-9]{1,15}"
 COMMON_NAME_SUBSCRIBER_COUNT = 1500
 COMMON_TERM_TICKET_COUNT = 1000
 
-OTHER_TERMS = TicketTerm.__table__.alias()
 # These are built once, because every search runs them.
 COUNT_TERM_ENTRIES = select(func.count()).select_from(
     select(TicketTerm.ticket_id)
@@ -39,6 +37,7 @@ COUNT_TERM_ENTRIES = select(func.count()).select_from(
     .limit(bindparam("max_count"))
     .subquery()
 )
+HAS_TERM_ENTRY = exists().where(TicketTerm.ticket_id == Ticket.id)
 SELECT_ROUTER_NAMES = select(Router.id, Router.normalized_name).where(IS_ROUTER_PRESENT)
 SELECT_NUMBERED_SUBSCRIBER_IDS = select(Subscriber.id).where(
     Subscriber.number.in_([bindparam("number"), bindparam("upper_case_number")])
@@ -79,16 +78,9 @@ def get_last_term(prefix: str) -> str:
     return prefix.ljust(MAX_TERM_LENGTH, "z")
 
 
-def match_prefix(term: SQLColumnExpression[str], prefix: str) -> Condition:
+def match_prefix(prefix: str) -> Condition:
     # Unlike LIKE, a range uses the index on both databases.
-    return term.between(prefix, get_last_term(prefix))
-
-
-def match_terms(ticket_id: SQLColumnExpression[str], terms: list[str]) -> list[Condition]:
-    return [
-        exists().where(OTHER_TERMS.c.ticket_id == ticket_id, match_prefix(OTHER_TERMS.c.term, term))
-        for term in terms
-    ]
+    return TicketTerm.term.between(prefix, get_last_term(prefix))
 
 
 def count_term_entries(session: Session, term: str) -> int:
@@ -112,12 +104,11 @@ def plan_description_search(session: Session, search: str) -> Alternative | None
         return None
     # Rarest first. Among common terms, the longer one is likely the rarer.
     terms = sorted(entry_counts, key=lambda term: (entry_counts[term], -len(term)))
-    ticket_ids = select(TicketTerm.ticket_id).where(
-        match_prefix(TicketTerm.term, terms[0]), *match_terms(TicketTerm.ticket_id, terms[1:])
-    )
+    term_conditions = [HAS_TERM_ENTRY.where(match_prefix(term)) for term in terms]
+    first_term_ticket_ids = select(TicketTerm.ticket_id).where(match_prefix(terms[0]))
     return Alternative(
-        scan_condition=and_(*match_terms(Ticket.id, terms)),
-        lookup_condition=Ticket.id.in_(ticket_ids),
+        scan_condition=and_(*term_conditions),
+        lookup_condition=and_(Ticket.id.in_(first_term_ticket_ids), *term_conditions[1:]),
         is_rare=entry_counts[terms[0]] < COMMON_TERM_TICKET_COUNT,
     )
 

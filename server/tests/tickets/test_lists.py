@@ -246,6 +246,17 @@ def test_search_matches_the_name_of_a_subscriber_but_not_the_address(admin, fact
     assert list_ticket_ids(admin, search="kartini") == []
 
 
+@pytest.mark.usefixtures("search_strategy")
+def test_search_unites_name_and_description_matches(admin, factory):
+    other = factory.create_subscriber(name="Budi")
+    by_name = create_ticket(admin, factory.create_subscriber(name="Toko Jaya"))
+    by_description = create_ticket(admin, other, description="Kabel ke toko Jaya putus")
+    for description in ("Toko tutup", "Jaya pindah"):
+        create_ticket(admin, other, description=description)
+
+    assert list_ticket_ids(admin, search="toko jaya") == [by_description["id"], by_name["id"]]
+
+
 def test_search_follows_an_edited_title(admin, ticket_id):
     admin.patch(f"/tickets/{ticket_id}", {"description": "No signal"})
 
