@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { type Role, useGetSessionQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
-import type { FeatureRoutes, TabRoutes } from '@/shared/navigation/types';
+import type { TabRoutes } from '@/shared/navigation/types';
 import { useNotificationPresses } from '@/shared/notifications/useOpenNotification';
 
-import { FEATURE_ROUTES } from './featureRoutes';
+import { TAB_COMPONENTS } from './featureRoutes';
 import { TabBar } from './TabBar';
 
 const TAB_NAMES_BY_ROLE: Record<Role, (keyof TabRoutes)[]> = {
@@ -13,10 +13,6 @@ const TAB_NAMES_BY_ROLE: Record<Role, (keyof TabRoutes)[]> = {
   collector: ['CollectorToday', 'Invoices', 'Attendance', 'More'],
   technician: ['TechnicianToday', 'Tasks', 'Attendance', 'More'],
 };
-const TAB_COMPONENTS: NonNullable<FeatureRoutes['tabs']> = Object.assign(
-  {},
-  ...FEATURE_ROUTES.map(feature => feature.tabs),
-);
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -28,10 +24,9 @@ export function TabNavigator() {
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
-      {TAB_NAMES_BY_ROLE[role].map(name => {
-        const component = TAB_COMPONENTS[name];
-        return component && <Tabs.Screen key={name} name={name} component={component} />;
-      })}
+      {TAB_NAMES_BY_ROLE[role].map(name => (
+        <Tabs.Screen key={name} name={name} component={TAB_COMPONENTS[name]} />
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import { accountRoutes } from '@/features/account/routes';
 import { attendanceRoutes } from '@/features/attendance/routes';
 import { billingRoutes } from '@/features/billing/routes';
@@ -12,7 +14,7 @@ import { syncRoutes } from '@/features/sync/routes';
 import { ticketReportRoutes } from '@/features/ticketReport/routes';
 import { ticketsRoutes } from '@/features/tickets/routes';
 import { trackingRoutes } from '@/features/tracking/routes';
-import type { FeatureRoutes } from '@/shared/navigation/types';
+import type { FeatureRoutes, TabRoutes } from '@/shared/navigation/types';
 
 export const FEATURE_ROUTES: FeatureRoutes[] = [
   accountRoutes,
@@ -30,3 +32,13 @@ export const FEATURE_ROUTES: FeatureRoutes[] = [
   ticketsRoutes,
   trackingRoutes,
 ];
+
+export const TAB_COMPONENTS: Record<keyof TabRoutes, ComponentType> = {
+  ...accountRoutes.tabs,
+  ...attendanceRoutes.tabs,
+  ...billingRoutes.tabs,
+  ...dashboardRoutes.tabs,
+  ...subscribersRoutes.tabs,
+  ...ticketsRoutes.tabs,
+  ...trackingRoutes.tabs,
+};

@@ -7,7 +7,7 @@ import { StaffDetailScreen } from './screens/StaffDetailScreen';
 import { StaffFormScreen } from './screens/StaffFormScreen';
 import { StaffListScreen } from './screens/StaffListScreen';
 
-export const accountRoutes: FeatureRoutes = {
+export const accountRoutes = {
   tabs: { More: MoreScreen },
   screens: {
     ChangePassword: { component: ChangePasswordScreen, roles: ALL_ROLES },
@@ -16,4 +16,4 @@ export const accountRoutes: FeatureRoutes = {
     StaffDetail: { component: StaffDetailScreen, roles: ['admin'] },
     StaffForm: { component: StaffFormScreen, roles: ['admin'] },
   },
-};
+} satisfies FeatureRoutes;

@@ -9,7 +9,7 @@ import { ScheduleFormScreen } from './screens/ScheduleFormScreen';
 import { SchedulesScreen } from './screens/SchedulesScreen';
 import { StaffAttendanceScreen } from './screens/StaffAttendanceScreen';
 
-export const attendanceRoutes: FeatureRoutes = {
+export const attendanceRoutes = {
   tabs: { Attendance: AttendanceScreen },
   screens: {
     AttendanceBoard: { component: AttendanceBoardScreen, roles: ['admin'] },
@@ -20,4 +20,4 @@ export const attendanceRoutes: FeatureRoutes = {
     Schedules: { component: SchedulesScreen, roles: ['admin'] },
     StaffAttendance: { component: StaffAttendanceScreen, roles: ['admin'] },
   },
-};
+} satisfies FeatureRoutes;

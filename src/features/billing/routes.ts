@@ -10,7 +10,7 @@ import { RemindersScreen } from './screens/RemindersScreen';
 
 const roles = ['admin', 'collector'] as const;
 
-export const billingRoutes: FeatureRoutes = {
+export const billingRoutes = {
   tabs: { CollectorToday: CollectorTodayScreen, Invoices: InvoicesTabScreen },
   screens: {
     InvoiceList: { component: InvoiceListScreen, roles },
@@ -20,4 +20,4 @@ export const billingRoutes: FeatureRoutes = {
     Reminders: { component: RemindersScreen, roles },
     PaymentList: { component: PaymentListScreen, roles: ['collector'] },
   },
-};
+} satisfies FeatureRoutes;

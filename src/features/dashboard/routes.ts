@@ -2,4 +2,7 @@ import type { FeatureRoutes } from '@/shared/navigation/types';
 
 import { DashboardScreen } from './screens/DashboardScreen';
 
-export const dashboardRoutes: FeatureRoutes = { tabs: { Dashboard: DashboardScreen }, screens: {} };
+export const dashboardRoutes = {
+  tabs: { Dashboard: DashboardScreen },
+  screens: {},
+} satisfies FeatureRoutes;

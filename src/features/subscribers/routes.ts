@@ -5,7 +5,7 @@ import { SubscriberDetailScreen } from './screens/SubscriberDetailScreen';
 import { SubscriberFormScreen } from './screens/SubscriberFormScreen';
 import { SubscriberListScreen, SubscribersTab } from './screens/SubscriberListScreen';
 
-export const subscribersRoutes: FeatureRoutes = {
+export const subscribersRoutes = {
   tabs: { Subscribers: SubscribersTab },
   screens: {
     SubscriberList: { component: SubscriberListScreen, roles: ['admin'] },
@@ -13,4 +13,4 @@ export const subscribersRoutes: FeatureRoutes = {
     SubscriberActivity: { component: SubscriberActivityScreen, roles: ['admin'] },
     SubscriberForm: { component: SubscriberFormScreen, roles: ['admin'] },
   },
-};
+} satisfies FeatureRoutes;

@@ -8,7 +8,7 @@ import { TicketFormScreen } from './screens/TicketFormScreen';
 import { TicketListScreen } from './screens/TicketListScreen';
 import { TicketsScreen } from './screens/TicketsScreen';
 
-export const ticketsRoutes: FeatureRoutes = {
+export const ticketsRoutes = {
   tabs: { Tasks: TasksScreen, TechnicianToday: TechnicianTodayScreen, Tickets: TicketsScreen },
   screens: {
     TicketDetail: { component: TicketDetailScreen, roles: ALL_ROLES },
@@ -16,4 +16,4 @@ export const ticketsRoutes: FeatureRoutes = {
     TicketForm: { component: TicketFormScreen, roles: ALL_ROLES },
     TicketList: { component: TicketListScreen, roles: ALL_ROLES },
   },
-};
+} satisfies FeatureRoutes;
