@@ -5,12 +5,10 @@ import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { DateInput } from '@/shared/form/DateInput';
 import { PickerInput } from '@/shared/form/fields';
 import { SwitchRow } from '@/shared/form/SwitchRow';
-import { Sheet } from '@/shared/overlay/Sheet';
+import { FilterSheet } from '@/shared/overlay/FilterSheet';
 import { CollectorPicker } from '@/shared/pickers/StaffPicker';
-import { Button } from '@/shared/ui/Button';
 import { Chips } from '@/shared/ui/Chips';
 import { IconButton } from '@/shared/ui/IconButton';
-import { Row } from '@/shared/ui/Layout';
 import { SearchBar } from '@/shared/ui/SearchBar';
 
 import {
@@ -48,25 +46,16 @@ export function InvoiceToolbar({ state }: FilterProps) {
   );
 }
 
-function FilterSheet({ state, onClose }: FilterProps & { onClose: () => void }) {
+function InvoiceFilterSheet({ state, onClose }: FilterProps & { onClose: () => void }) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
   const { refinements, setRefinements } = state;
   return (
-    <Sheet
-      title={t('common.filters')}
+    <FilterSheet
+      submitLabel={t('common.done')}
+      onSubmit={onClose}
+      onReset={() => setRefinements(NO_REFINEMENTS)}
       onClose={onClose}
-      footer={
-        <Row gap="md">
-          <Button
-            grow
-            variant="neutral"
-            label={t('common.reset')}
-            onPress={() => setRefinements(NO_REFINEMENTS)}
-          />
-          <Button grow label={t('common.done')} onPress={onClose} />
-        </Row>
-      }
     >
       <DateInput
         mode="month"
@@ -93,7 +82,7 @@ function FilterSheet({ state, onClose }: FilterProps & { onClose: () => void }) 
           />
         </>
       )}
-    </Sheet>
+    </FilterSheet>
   );
 }
 
@@ -109,7 +98,7 @@ export function InvoiceFilterButton({ state }: FilterProps) {
         badgeCount={state.refinementCount}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <FilterSheet state={state} onClose={() => setIsOpen(false)} />}
+      {isOpen && <InvoiceFilterSheet state={state} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

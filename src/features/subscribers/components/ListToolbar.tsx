@@ -7,7 +7,7 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { Column, Row } from '@/shared/ui/Layout';
 import { SearchBar } from '@/shared/ui/SearchBar';
 
-import { FilterSheet } from './FilterSheet';
+import { SubscriberFilterSheet } from './SubscriberFilterSheet';
 import type { SubscriberListState } from '../hooks/useSubscriberList';
 
 const STATUSES = [null, 'active', 'isolated', 'terminated'] as const;
@@ -41,7 +41,7 @@ export function ListToolbar({ list }: { list: SubscriberListState }) {
         value={list.status}
         onChange={list.setStatus}
       />
-      {isFilterOpen && <FilterSheet list={list} onClose={() => setIsFilterOpen(false)} />}
+      {isFilterOpen && <SubscriberFilterSheet list={list} onClose={() => setIsFilterOpen(false)} />}
     </>
   );
 }

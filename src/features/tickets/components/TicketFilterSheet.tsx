@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/shared/form/FieldFrame';
 import { PickerInput, type PickerProps } from '@/shared/form/fields';
 import { SwitchRow } from '@/shared/form/SwitchRow';
-import { Sheet } from '@/shared/overlay/Sheet';
+import { FilterSheet } from '@/shared/overlay/FilterSheet';
 import { StaffPicker } from '@/shared/pickers/StaffPicker';
-import { Button } from '@/shared/ui/Button';
 import { Chips } from '@/shared/ui/Chips';
-import { Row } from '@/shared/ui/Layout';
 
 import type { SheetFilters } from '../hooks/useTicketFilters';
 import { getPriorityOptions, getTypeOptions } from '../options';
@@ -30,20 +28,11 @@ export function TicketFilterSheet({ filters, onApply, onClose }: TicketFilterShe
   }
 
   return (
-    <Sheet
-      title={t('common.filters')}
+    <FilterSheet
+      submitLabel={t('common.apply')}
+      onSubmit={() => applyFilters(draft)}
+      onReset={() => applyFilters({})}
       onClose={onClose}
-      footer={
-        <Row gap="md">
-          <Button
-            grow
-            variant="neutral"
-            label={t('common.reset')}
-            onPress={() => applyFilters({})}
-          />
-          <Button grow label={t('common.apply')} onPress={() => applyFilters(draft)} />
-        </Row>
-      }
     >
       <FieldFrame label={t('tickets.fields.type')}>
         <Chips
@@ -76,7 +65,7 @@ export function TicketFilterSheet({ filters, onApply, onClose }: TicketFilterShe
         value={draft.scheduledToday ?? false}
         onChange={scheduledToday => setDraft({ ...draft, scheduledToday })}
       />
-    </Sheet>
+    </FilterSheet>
   );
 }
 

@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerInput, type PickerProps } from '@/shared/form/fields';
 import { SwitchRow } from '@/shared/form/SwitchRow';
-import { Sheet } from '@/shared/overlay/Sheet';
+import { FilterSheet } from '@/shared/overlay/FilterSheet';
 import { PlanPicker } from '@/shared/pickers/PlanPicker';
 import { RouterPicker } from '@/shared/pickers/RouterPicker';
 import { CollectorPicker } from '@/shared/pickers/StaffPicker';
 import { AreaPicker } from '@/shared/subscribers/AreaPicker';
-import { Button } from '@/shared/ui/Button';
-import { Row } from '@/shared/ui/Layout';
 
 import { SELECTION_FILTER_NAMES, type SubscriberListState } from '../hooks/useSubscriberList';
 
@@ -23,13 +21,13 @@ const FILTER_INPUTS = {
   collectorId: { field: 'collector', Picker: CollectorPicker },
 } as const;
 
-interface FilterSheetProps {
+interface SubscriberFilterSheetProps {
   list: SubscriberListState;
   onClose: () => void;
 }
 
 /** Each change applies at once, so that the button can say how many subscribers match. */
-export function FilterSheet({ list, onClose }: FilterSheetProps) {
+export function SubscriberFilterSheet({ list, onClose }: SubscriberFilterSheetProps) {
   const { t } = useTranslation();
   const { filters, fixedFilters, matchCount, setFilters } = list;
   const showLabel =
@@ -38,22 +36,11 @@ export function FilterSheet({ list, onClose }: FilterSheetProps) {
       : t('subscribers.filters.show', { count: matchCount });
 
   return (
-    <Sheet
-      title={t('common.filters')}
+    <FilterSheet
+      submitLabel={showLabel}
+      onSubmit={onClose}
+      onReset={list.filterCount > 0 ? () => setFilters({}) : undefined}
       onClose={onClose}
-      footer={
-        <Row gap="md">
-          {list.filterCount > 0 && (
-            <Button
-              compact
-              variant="neutral"
-              label={t('common.reset')}
-              onPress={() => setFilters({})}
-            />
-          )}
-          <Button grow compact label={showLabel} onPress={onClose} />
-        </Row>
-      }
     >
       {SELECTION_FILTER_NAMES.filter(name => !fixedFilters[name]).map(name => (
         <PickerInput
@@ -74,6 +61,6 @@ export function FilterSheet({ list, onClose }: FilterSheetProps) {
           onChange={incomplete => setFilters({ ...filters, incomplete })}
         />
       )}
-    </Sheet>
+    </FilterSheet>
   );
 }
