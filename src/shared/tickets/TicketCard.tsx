@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TicketSummary } from '@/services/api';
 import { formatRelativeTime } from '@/shared/format/dates';
@@ -36,6 +36,7 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
   const navigation = useAppNavigation();
   const openTicket = () => navigation.navigate('TicketDetail', { ticketId: ticket.id });
   const age = caption === undefined && formatRelativeTime(ticket.createdAt);
+  const footnote = caption ?? ticket.assigneeName;
   const checkboxIcon = isSelected ? 'checkbox-marked' : 'checkbox-blank-outline';
   return (
     <Card
@@ -53,23 +54,23 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
           {props.note}
         </Text>
       ) : null}
-      <Row align="flex-end" style={action && styles.besideAction}>
-        <Row wrap style={styles.badges}>
-          <TicketBadges ticket={ticket} />
-          {props.badge}
-        </Row>
-        {!action && (
-          <Text variant="caption" align="right" numberOfLines={2} style={styles.caption}>
-            {caption ?? ticket.assigneeName}
+      <Row wrap style={styles.badges}>
+        <TicketBadges ticket={ticket} />
+        {props.badge}
+        {action && <View style={styles.actionSpacer} />}
+        {!action && footnote ? (
+          <Text variant="caption" align="right" numberOfLines={1} style={styles.footnote}>
+            {footnote}
           </Text>
-        )}
+        ) : null}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { flex: 1, gap: spacing.xs + 2 },
-  besideAction: { marginRight: '30%' },
-  caption: { maxWidth: '54%', marginBottom: 2 },
+  badges: { gap: spacing.xs + 2 },
+  // Like the footnote, it wraps to a new line when the badges leave no room.
+  actionSpacer: { width: '30%', height: spacing.xl },
+  footnote: { flexShrink: 1, marginLeft: 'auto' },
 });

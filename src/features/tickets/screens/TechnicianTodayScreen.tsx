@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { ListTicketsApiArg } from '@/services/api';
 import { CheckInCard } from '@/shared/attendance/CheckInCard';
@@ -8,12 +9,14 @@ import { toPeriod } from '@/shared/format/dates';
 import { EMPTY_VALUE } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { SyncBanner } from '@/shared/sync/SyncBanner';
+import { Card } from '@/shared/ui/Card';
 import { HeroTiles } from '@/shared/ui/Hero';
 import { Column } from '@/shared/ui/Layout';
 import { QueryFallback } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Section } from '@/shared/ui/Section';
+import { Stats } from '@/shared/ui/Stats';
 
 import { CurrentJobCard } from '../components/CurrentJobCard';
 import { NoTasks } from '../components/NoTasks';
@@ -22,11 +25,15 @@ import { useActiveTasks } from '../hooks/useActiveTasks';
 import { findCurrentJob, isStarted } from '../ticketRules';
 
 const MAX_OTHER_TASK_COUNT = 10;
+/** Up to this height, divided by the font scale, the counts follow the current job to keep its button in view. */
+const MAX_SHORT_WINDOW_HEIGHT = 640;
 
 export function TechnicianTodayScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { query, unfinishedTickets, position, now } = useActiveTasks();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale <= MAX_SHORT_WINDOW_HEIGHT;
   const currentJob = findCurrentJob(unfinishedTickets, now);
   const otherTickets = unfinishedTickets.filter(ticket => ticket !== currentJob);
 
@@ -38,7 +45,7 @@ export function TechnicianTodayScreen() {
     navigation.navigate('TicketList', { title, filters: { ...interval, dateField: 'resolved' } });
   }
 
-  const tiles = [
+  const counts = [
     {
       label: t('tickets.today.toDo'),
       value: query.data?.toDoCount ?? EMPTY_VALUE,
@@ -64,11 +71,7 @@ export function TechnicianTodayScreen() {
     <Screen>
       <ScrollContent
         onRefresh={query.refetch}
-        hero={
-          <TodayHero>
-            <HeroTiles items={tiles} />
-          </TodayHero>
-        }
+        hero={<TodayHero>{!isShortWindow && <HeroTiles items={counts} />}</TodayHero>}
       >
         <SyncBanner query={query} />
         <CheckInCard />
@@ -82,6 +85,11 @@ export function TechnicianTodayScreen() {
           >
             <CurrentJobCard key={currentJob.id} ticket={currentJob} position={position} />
           </Section>
+        )}
+        {isShortWindow && (
+          <Card>
+            <Stats items={counts} />
+          </Card>
         )}
         {otherTickets.length > 0 && (
           <Section
