@@ -17,6 +17,8 @@ test.describe('with demo data', () => {
     await phone.openFromMore('Ticket report');
     await phone.tap('Previous month');
     await capture(phone, 'ticketReport-month');
+    await phone.page.getByRole('img', { name: /^Bar chart/ }).click();
+    await capture(phone, 'ticketReport-day');
     await phone.tap('See figures');
     await capture(phone, 'ticketReport-days');
     await phone.tap('Close');

@@ -28,8 +28,9 @@ export function ReportChart({ months }: { months: BillingMonthTotals[] }) {
             { label: t('billingAdmin.report.collected'), tone: 'success' },
           ]}
           groups={months.map(({ month, billedTotal, collectedTotal }, index) => ({
+            title: formatPeriod(month),
             // Twelve labels would collide. The odd indexes include the report's own month.
-            label: index % 2 === 1 ? moment(month, 'YYYY-MM').format('MMM') : undefined,
+            axisLabel: index % 2 === 1 ? moment(month, 'YYYY-MM').format('MMM') : undefined,
             values: [billedTotal, collectedTotal],
           }))}
         />

@@ -30,9 +30,12 @@ export function DailySection({ report }: { report: TicketReport }) {
       <Card>
         <BarChart
           accessibilityLabel={t('ticketReport.daily.chartLabel')}
-          series={series}
+          isStacked
+          // Opened and reopened tickets add to the backlog, and resolved ones reduce it.
+          series={series.map(item => ({ ...item, isBelowAxis: item.name === 'resolved' }))}
           groups={report.days.map((day, index) => ({
-            label: index % AXIS_LABEL_INTERVAL_DAYS ? undefined : moment(day.date).format('D'),
+            title: formatDate(day.date),
+            axisLabel: index % AXIS_LABEL_INTERVAL_DAYS ? undefined : moment(day.date).format('D'),
             values: SERIES.map(({ name }) => day[name].count),
           }))}
         />
