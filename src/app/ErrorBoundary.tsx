@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { i18n } from '@/i18n';
 import type { CrashReporter } from '@/services/device/types';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -31,17 +31,16 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 }
 
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
-  const { t } = useTranslation();
   return (
     <View style={{ flex: 1, backgroundColor: useTheme().colors.page }}>
       <ScrollContent>
         <EmptyState
           icon="alert-circle-outline"
           tone="danger"
-          title={t('common.states.crashTitle')}
-          message={t('common.states.crashMessage')}
+          title={i18n.t('common.states.crashTitle')}
+          message={i18n.t('common.states.crashMessage')}
         >
-          <Button label={t('common.states.crashAction')} onPress={onRestart} />
+          <Button label={i18n.t('common.states.crashAction')} onPress={onRestart} />
         </EmptyState>
       </ScrollContent>
     </View>

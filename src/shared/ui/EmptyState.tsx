@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isTransportError } from '@/services/api/errors';
-import { getErrorMessage } from '@/shared/format/errors';
 import { spacing, type Tone } from '@/theme';
 
 import { Button } from './Button';
@@ -58,28 +56,6 @@ export function NoResults({ onClear }: { onClear?: () => void }) {
       message={t('common.states.noResultsMessage')}
     >
       {onClear && <Button variant="secondary" label={t('common.reset')} onPress={onClear} />}
-    </EmptyState>
-  );
-}
-
-interface ErrorStateProps {
-  error: unknown;
-  onRetry: () => void;
-  compact?: boolean;
-}
-
-export function ErrorState({ error, onRetry, compact }: ErrorStateProps) {
-  const { t } = useTranslation();
-  const isNetworkFailure = isTransportError(error);
-  return (
-    <EmptyState
-      compact={compact}
-      icon={isNetworkFailure ? 'cloud-off-outline' : 'alert-circle-outline'}
-      tone={isNetworkFailure ? 'warning' : 'danger'}
-      title={t('common.states.errorTitle')}
-      message={getErrorMessage(error)}
-    >
-      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );
 }

@@ -7,7 +7,7 @@ import type { PagedQuery } from '@/services/api/usePagedQuery';
 import { useRefreshControl } from '@/shared/hooks/useRefreshControl';
 import { spacing } from '@/theme';
 
-import { ErrorState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 import { Column } from './Layout';
 import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryContent';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { hasErrorCode } from '@/services/api/errors';
 
-import { ErrorState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import { Skeleton } from './Skeleton';
@@ -25,7 +25,7 @@ interface QueryFallbackProps {
   compact?: boolean;
 }
 
-/** What stands in for data that has not loaded: a skeleton, or the error with Retry. */
+/** What stands in for data that has not loaded: a skeleton, or the error. */
 export function QueryFallback({ query, compact }: QueryFallbackProps) {
   if (!query.error) return <Skeleton cardCount={compact ? 2 : 5} />;
   return <ErrorState compact={compact} error={query.error} onRetry={query.refetch} />;

@@ -64,6 +64,8 @@ export const common = {
   },
   states: {
     errorTitle: 'Could not load this',
+    unavailableTitle: 'Not available',
+    goBack: 'Go back',
     noResultsTitle: 'Nothing found',
     noResultsMessage: 'Check the spelling, or remove a filter.',
     offlineSince: 'You are offline. This is from {{time}}.',

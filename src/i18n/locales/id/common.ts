@@ -67,6 +67,8 @@ export const common: Translation<typeof english> = {
   },
   states: {
     errorTitle: 'Gagal memuat',
+    unavailableTitle: 'Tidak tersedia',
+    goBack: 'Kembali',
     noResultsTitle: 'Tidak ditemukan',
     noResultsMessage: 'Periksa ejaannya, atau hapus filter.',
     offlineSince: 'Anda sedang offline. Data ini dari {{time}}.',
