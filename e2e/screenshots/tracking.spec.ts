@@ -26,8 +26,10 @@ test.describe('with demo data', () => {
     await phone.signIn(logins.admin);
     await phone.openTab('Staff map');
     await capture(phone, 'tracking-map');
-    // Markers may overlap.
-    await phone.getButton(/^Agus Pratama:/).dispatchEvent('click');
+    await phone.tap(/: Live, /);
+    await capture(phone, 'tracking-map-cluster');
+    await phone.tap('Close');
+    await phone.tap(/^Agus Pratama:/);
     await capture(phone, 'tracking-map-card');
     await phone.tap('Trail');
     await capture(phone, 'tracking-trail');

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
@@ -19,7 +19,7 @@ export function FakeMap(props: MapProps) {
 }
 
 function FocusedMap(props: MapProps) {
-  const { markers = [], path, isInteractive = true, onCenterChange, style } = props;
+  const { markers = [], path, isInteractive = true, onCenterChange, onScaleChange, style } = props;
   const [focus] = useState(props.focus);
   const [size, setSize] = useState(INITIAL_SIZE);
   const [offset, setOffset] = useState(NO_OFFSET);
@@ -28,6 +28,7 @@ function FocusedMap(props: MapProps) {
   const fittedCamera = fitCamera(focus, size);
   const camera = panCamera(fittedCamera, offset);
   const project = (coordinates: Coordinates) => projectCoordinates(coordinates, camera, size);
+  useEffect(() => onScaleChange?.(camera.pixelsPerDegree), [camera.pixelsPerDegree, onScaleChange]);
 
   function startDrag({ nativeEvent }: GestureResponderEvent) {
     dragOrigin.current = { x: nativeEvent.pageX - offset.x, y: nativeEvent.pageY - offset.y };

@@ -24,5 +24,7 @@ export interface MapProps {
   isInteractive?: boolean;
   /** Called after the user has moved the map. */
   onCenterChange?: (center: Coordinates) => void;
+  /** Called once the camera rests, with the screen width of one degree of longitude. */
+  onScaleChange?: (pixelsPerDegree: number) => void;
   style?: StyleProp<ViewStyle>;
 }

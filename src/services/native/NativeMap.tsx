@@ -44,6 +44,7 @@ export function NativeMap(props: MapProps) {
   const { isDark } = useTheme();
   const map = useRef<MapView>(null);
   const isMovedByUser = useRef(false);
+  const mapWidth = useRef(0);
   const [isReady, setIsReady] = useState(false);
   const [initialRegion] = useState(() => fitRegion(focus));
 
@@ -59,6 +60,9 @@ export function NativeMap(props: MapProps) {
     <View
       style={[styles.container, props.style]}
       pointerEvents={isInteractive ? 'auto' : 'none'}
+      onLayout={event => {
+        mapWidth.current = event.nativeEvent.layout.width;
+      }}
       // Only Google Maps reports whether a gesture caused a region change.
       onTouchStart={() => {
         isMovedByUser.current = true;
@@ -74,7 +78,9 @@ export function NativeMap(props: MapProps) {
         pitchEnabled={false}
         rotateEnabled={false}
         onMapReady={() => setIsReady(true)}
-        onRegionChangeComplete={({ latitude, longitude }, { isGesture }) => {
+        onRegionChangeComplete={({ latitude, longitude, longitudeDelta }, { isGesture }) => {
+          if (mapWidth.current > 0 && longitudeDelta > 0)
+            props.onScaleChange?.(mapWidth.current / longitudeDelta);
           if (isGesture || isMovedByUser.current)
             onCenterChange?.({ lat: latitude, lng: longitude });
         }}

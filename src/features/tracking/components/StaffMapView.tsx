@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapProps } from '@/services/device/map';
-import { getInitials } from '@/shared/format/text';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { IconButton } from '@/shared/ui/IconButton';
 import { type QueryStatus, StaleDataBanner } from '@/shared/ui/StaleDataBanner';
-import { Text } from '@/shared/ui/Text';
 import { createStyleHook, radius, spacing } from '@/theme';
 
-import { MapBubble } from './MapBubble';
+import { ClusterSheet } from './ClusterSheet';
 import { PersonDetails } from './PersonDetails';
-import { FRESHNESS_TONES, type TrackedPerson } from '../freshness';
+import { StaffMarker } from './StaffMarker';
+import { buildClusters, type Cluster } from '../clusters';
+import type { TrackedPerson } from '../freshness';
+
+/** Street level, which applies until the map reports its scale. */
+const INITIAL_PIXELS_PER_DEGREE = 60_000;
 
 interface StaffMapViewProps {
   MapView: ComponentType<MapProps>;
@@ -28,30 +32,33 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
   const [selectedId, setSelectedId] = useState<string>();
   const [fitCount, setFitCount] = useState(0);
   const selectedPerson = people.find(person => person.id === selectedId);
+  const [pixelsPerDegree, setPixelsPerDegree] = useState(INITIAL_PIXELS_PER_DEGREE);
+  const [openClusterIds, setOpenClusterIds] = useState<string[]>();
+  useAndroidBack(selectedPerson !== undefined, () => setSelectedId(undefined));
 
-  const markers = people.flatMap(({ id, displayName, position, freshness }): MapMarker[] => {
-    if (!position) return [];
-    const isSelected = id === selectedId;
-    const initials = getInitials(displayName);
-    return [
-      {
-        id,
-        coordinates: position,
-        accessibilityLabel: `${displayName}: ${t(`tracking.freshness.${freshness}`)}`,
-        viewKey: [initials, freshness, isSelected].join(),
-        view: (
-          <MapBubble tone={FRESHNESS_TONES[freshness]} isSelected={isSelected}>
-            <Text variant="action" color="onPrimary" maxFontSizeMultiplier={1}>
-              {initials}
-            </Text>
-          </MapBubble>
-        ),
-        onPress: () => setSelectedId(isSelected ? undefined : id),
+  function buildMarker({ coordinates, members }: Cluster<TrackedPerson>): MapMarker {
+    const [person, ...others] = members;
+    const isSelected = person === selectedPerson;
+    return {
+      id: person.id,
+      coordinates,
+      accessibilityLabel: members
+        .map(member => `${member.displayName}: ${t(`tracking.freshness.${member.freshness}`)}`)
+        .join(', '),
+      viewKey: [person.displayName, isSelected, ...members.map(member => member.freshness)].join(),
+      view: <StaffMarker person={person} others={others} isSelected={isSelected} />,
+      onPress() {
+        if (others.length > 0) setOpenClusterIds(members.map(member => member.id));
+        else setSelectedId(isSelected ? undefined : person.id);
       },
-    ];
-  });
+    };
+  }
 
-  const selectedPosition = selectedPerson?.position;
+  // A marker shows its first member, so the selected person comes first.
+  const otherPeople = people.filter(person => person !== selectedPerson);
+  const orderedPeople = selectedPerson ? [selectedPerson, ...otherPeople] : people;
+  const markers = buildClusters(orderedPeople, pixelsPerDegree).map(buildMarker);
+  const focusedPeople = selectedPerson ? [selectedPerson] : people;
 
   // The card is below the map, since on a small phone it would cover its own marker.
   return (
@@ -59,8 +66,9 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
       <View style={styles.map}>
         <MapView
           markers={markers}
-          focus={selectedPosition ? [selectedPosition] : markers.map(marker => marker.coordinates)}
+          focus={focusedPeople.flatMap(person => person.position ?? [])}
           focusKey={[focusKey, fitCount, selectedPerson?.id].join()}
+          onScaleChange={setPixelsPerDegree}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.banner}>
@@ -78,6 +86,14 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
         <ScrollView style={styles.card} contentContainerStyle={styles.cardContent}>
           <PersonDetails person={selectedPerson} serverNow={serverNow} />
         </ScrollView>
+      )}
+      {openClusterIds && (
+        <ClusterSheet
+          people={people.filter(person => openClusterIds.includes(person.id))}
+          serverNow={serverNow}
+          onSelect={setSelectedId}
+          onClose={() => setOpenClusterIds(undefined)}
+        />
       )}
     </>
   );

@@ -70,6 +70,7 @@ export const tracking = {
     showList: 'Show as a list',
     showMap: 'Show on the map',
     showEveryone: 'Fit everyone on the map',
+    clusterTitle: 'Staff around here',
     lastPosition: 'Last position',
     noTicket: 'No ticket in progress',
     noPositionHint:

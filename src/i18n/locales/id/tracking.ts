@@ -73,6 +73,7 @@ export const tracking: Translation<typeof english> = {
     showList: 'Tampilkan daftar',
     showMap: 'Tampilkan peta',
     showEveryone: 'Tampilkan semua staf di peta',
+    clusterTitle: 'Staf di sekitar sini',
     lastPosition: 'Posisi terakhir',
     noTicket: 'Tidak sedang mengerjakan tiket',
     noPositionHint:
