@@ -1,9 +1,12 @@
+import type { FetchInit } from '@/services/device/types';
+
 export interface RecordedRequest {
   method: string;
   path: string;
   query: URLSearchParams;
   headers: Record<string, string>;
   body: any;
+  onUploadProgress: FetchInit['onUploadProgress'];
 }
 
 /** A JSON body, or a function that returns one or a `Response`. A function that throws is a lost connection. */
@@ -26,7 +29,7 @@ export function createPage<Item>(items: Item[]) {
 export function createFakeApi(handlers: Record<string, Handler> = {}) {
   const requests: RecordedRequest[] = [];
 
-  async function fetch(url: string, init: RequestInit): Promise<Response> {
+  async function fetch(url: string, init: FetchInit): Promise<Response> {
     const { pathname, searchParams } = new URL(url);
     const request = {
       method: init.method ?? 'GET',
@@ -34,6 +37,7 @@ export function createFakeApi(handlers: Record<string, Handler> = {}) {
       query: searchParams,
       headers: init.headers as Record<string, string>,
       body: typeof init.body === 'string' ? JSON.parse(init.body) : init.body,
+      onUploadProgress: init.onUploadProgress,
     };
     requests.push(request);
     const handler = handlers[`${request.method} ${request.path}`];

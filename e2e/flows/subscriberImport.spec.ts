@@ -52,11 +52,11 @@ test('a retry after a lost response reports the first import', async ({ phone })
   await phone.tap('Continue');
   // The request reaches the server, and only its response is lost.
   await phone.page.evaluate(() => {
-    const originalFetch = window.fetch;
-    window.fetch = async (url, init) => {
+    const originalFetch = window.fakeDevice.fetch;
+    window.fakeDevice.fetch = async (url, init) => {
       const response = await originalFetch(url, init);
-      if (!String(url).endsWith('/import')) return response;
-      window.fetch = originalFetch;
+      if (!url.endsWith('/import')) return response;
+      window.fakeDevice.fetch = originalFetch;
       throw new TypeError('Network request failed');
     };
   });

@@ -1,3 +1,4 @@
+import { uploadForm } from '@/services/api/uploadForm';
 import type { DeviceServices } from '@/services/device/types';
 import { createWebSocketPushGateway } from '@/services/push/webSocketPushGateway';
 
@@ -26,7 +27,10 @@ export function createBrowserDevice({ serverUrl }: { serverUrl: string }): Brows
   const device = createFakeDevice({
     defaultServerUrl: serverUrl,
     languageCode: navigator.language.slice(0, 2),
-    fetch: (url, init) => fetch(url, init),
+    fetch: (url, init) =>
+      init.onUploadProgress && init.body instanceof FormData
+        ? uploadForm(url, init.body, init)
+        : fetch(url, init),
     secureStore: createFakeSecureStore(localStorage),
     storage: createFakeStorage(localStorage),
     photos: createFakePhotoService(createBrowserPhotoSource()),

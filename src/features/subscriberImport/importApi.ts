@@ -3,11 +3,12 @@ import { FILE_TRANSFER_TIMEOUT_MS } from '@/config';
 import { api, type SubscriberImportForm, type SubscriberImportResult } from '@/services/api';
 import { sendAuthorizedRequest, type StoreAccess } from '@/services/api/authorizedRequest';
 import type { ApiError } from '@/services/api/errors';
+import { uploadEnded, uploadProgressed } from '@/services/store/uploadProgressSlice';
 
 export interface ImportRequest {
   fileUri: string;
   fields: Omit<SubscriberImportForm, 'file' | 'dryRun'>;
-  /** Changes with the file and with `fields`, so that only a retry repeats it. */
+  /** Changes with the file and with `fields`, so that only a retry repeats it. Also the upload ID. */
   idempotencyKey: string;
 }
 
@@ -27,13 +28,16 @@ async function sendImport(store: StoreAccess, request: ImportRequest, dryRun: bo
   for (const [name, value] of Object.entries(request.fields)) {
     if (value) body.append(name, value);
   }
+  const uploadId = request.idempotencyKey;
   const result = await sendAuthorizedRequest(store, {
     url: '/subscribers/import',
     method: 'POST',
     headers: { 'Idempotency-Key': dryRun ? null : request.idempotencyKey },
     body,
     timeoutMs: FILE_TRANSFER_TIMEOUT_MS,
+    onUploadProgress: fraction => store.dispatch(uploadProgressed({ uploadId, fraction })),
   });
+  store.dispatch(uploadEnded(uploadId));
   return result.error ? { error: result.error } : { data: result.data as SubscriberImportResult };
 }
 

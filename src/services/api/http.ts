@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@/config';
-import type { DeviceServices } from '@/services/device/types';
+import type { DeviceServices, FetchInit } from '@/services/device/types';
 
 import { type ApiError, createTransportError, isApiError } from './errors';
 
@@ -13,6 +13,7 @@ export interface ApiRequest {
   timeoutMs?: number;
   /** Expects a file of this media type, and returns it as a `Uint8Array`. */
   fileType?: string;
+  onUploadProgress?: FetchInit['onUploadProgress'];
 }
 
 export type ApiResult = { data: unknown; error?: undefined } | { error: ApiError };
@@ -33,7 +34,7 @@ function buildQueryString(params: Record<string, unknown> = {}): string {
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
-function buildRequestInit(request: ApiRequest, token: string | null): RequestInit {
+function buildRequestInit(request: ApiRequest, token: string | null): FetchInit {
   const isJson = request.body !== undefined && !(request.body instanceof FormData);
   const headers = Object.entries({
     ...request.headers,
@@ -47,6 +48,7 @@ function buildRequestInit(request: ApiRequest, token: string | null): RequestIni
     method: request.method ?? 'GET',
     headers: Object.fromEntries(headers),
     body: isJson ? JSON.stringify(request.body) : (request.body as FormData | undefined),
+    onUploadProgress: request.onUploadProgress,
   };
 }
 

@@ -113,13 +113,18 @@ export interface CrashReporter {
   reportError(error: Error): void;
 }
 
+export interface FetchInit extends RequestInit {
+  /** Receives the fraction of a `FormData` body that has been sent, from 0 to 1. */
+  onUploadProgress?: (fraction: number) => void;
+}
+
 /** Everything outside JavaScript that the app uses. The entry point supplies it. */
 export interface DeviceServices {
   /** The server address from the build's configuration, or the empty string. */
   defaultServerUrl: string;
   /** The phone's language, such as `id`. */
   languageCode: string;
-  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  fetch: (url: string, init: FetchInit) => Promise<Response>;
   secureStore: SecureStore;
   storage: KeyValueStorage;
   connectivity: Connectivity;

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fetch } from 'expo/fetch';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
@@ -16,6 +15,7 @@ import { IosDatePicker } from './IosDatePicker';
 import { createLifecycle } from './lifecycle';
 import { links } from './links';
 import { createLocationService } from './location';
+import { nativeFetch } from './nativeFetch';
 import { NativeMap } from './NativeMap';
 import { createNotifications } from './notifications';
 import { photoService } from './photos';
@@ -42,7 +42,7 @@ export function createNativeDevice(): NativeDevice {
       defaultServerUrl: buildConfig.serverUrl,
       // Android's own language code for Indonesian is the obsolete `in`; the tag has `id`.
       languageCode: getLocales()[0].languageTag.replace(/-.*/, ''),
-      fetch,
+      fetch: nativeFetch,
       secureStore,
       storage: AsyncStorage,
       connectivity,

@@ -12,6 +12,7 @@ import { trackingSlice } from '@/services/tracking/trackingSlice';
 
 import { deviceStatusSlice } from './deviceStatusSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { uploadProgressSlice } from './uploadProgressSlice';
 
 async function discardOtherVersions(state: PersistedState, version: number) {
   return state?._persist.version === version ? state : undefined;
@@ -41,5 +42,6 @@ export function createRootReducer(
     queue: queueSlice.reducer,
     session: persistReducer({ ...config, key: 'session' }, sessionSlice.reducer),
     tracking: persistReducer({ ...config, key: 'tracking' }, trackingSlice.reducer),
+    uploadProgress: uploadProgressSlice.reducer,
   });
 }

@@ -29,9 +29,15 @@ function isFileRefusal(error: unknown): boolean {
 export function ColumnsFooter({ importer, onPickFile, onContinue }: ColumnsFooterProps) {
   const { t } = useTranslation();
   const [isPlanPickerOpen, setIsPlanPickerOpen] = useState(false);
-  const { preview, previewError, isPreviewLoading } = importer;
+  const { preview, previewError, isPreviewLoading, uploadedPercent } = importer;
   const isNameUnmapped = countErrors(preview, 'missing_name_column') > 0;
   const missingPlanCount = countErrors(preview, 'missing_plan');
+
+  function getButtonLabel(): string {
+    if (!isPreviewLoading) return t('subscriberImport.continue');
+    if (uploadedPercent === 100) return t('subscriberImport.checking');
+    return t('subscriberImport.progress.uploadingPercent', { percent: uploadedPercent });
+  }
 
   if (previewError) {
     return (
@@ -62,7 +68,7 @@ export function ColumnsFooter({ importer, onPickFile, onContinue }: ColumnsFoote
         />
       )}
       <Button
-        label={t(isPreviewLoading ? 'subscriberImport.checking' : 'subscriberImport.continue')}
+        label={getButtonLabel()}
         isLoading={isPreviewLoading}
         disabled={isNameUnmapped}
         onPress={onContinue}

@@ -17,10 +17,10 @@ import { Summary } from '@/shared/ui/ListRow';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Section } from '@/shared/ui/Section';
-import { Skeleton } from '@/shared/ui/Skeleton';
 
 import { ColumnList } from './ColumnList';
 import { ColumnsFooter } from './ColumnsFooter';
+import { ImportProgress } from './ImportProgress';
 import { StepIndicator } from './StepIndicator';
 import type { SubscriberImport } from '../hooks/useSubscriberImport';
 
@@ -112,7 +112,10 @@ export function ColumnsStep({ fileName, importer, onPickFile, onContinue }: Colu
             message={getErrorMessage(previewError)}
           />
         ) : (
-          <Skeleton cardCount={4} />
+          <ImportProgress
+            uploadedPercent={importer.uploadedPercent}
+            serverStageLabel={t('subscriberImport.progress.checkingRows')}
+          />
         )}
       </ScrollContent>
     </Screen>

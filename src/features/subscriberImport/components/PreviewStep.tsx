@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import type { SubscriberImportResult } from '@/services/api';
 import { getErrorMessage } from '@/shared/format/errors';
@@ -13,8 +12,8 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Text } from '@/shared/ui/Text';
-import { useTheme } from '@/theme';
 
+import { ImportProgress } from './ImportProgress';
 import { ImportReport } from './ImportReport';
 import { SampleSection } from './SampleSection';
 import { StepIndicator } from './StepIndicator';
@@ -28,7 +27,6 @@ interface PreviewStepProps {
 
 export function PreviewStep({ preview, importer, onBack }: PreviewStepProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const toast = useToast();
   const { isImporting, importError } = importer;
@@ -46,13 +44,18 @@ export function PreviewStep({ preview, importer, onBack }: PreviewStepProps) {
   if (isImporting) {
     return (
       <Screen title={t('subscriberImport.title')}>
-        <EmptyState
-          icon="cloud-upload-outline"
-          title={t('subscriberImport.progress.title', countValues)}
-          message={t('subscriberImport.progress.message')}
-        >
-          <ActivityIndicator size="large" aria-label={t('common.loading')} color={colors.link} />
-        </EmptyState>
+        <ScrollContent>
+          <EmptyState
+            icon="cloud-upload-outline"
+            title={t('subscriberImport.progress.title', countValues)}
+            message={t('subscriberImport.progress.message')}
+          >
+            <ImportProgress
+              uploadedPercent={importer.uploadedPercent}
+              serverStageLabel={t('subscriberImport.progress.savingRows')}
+            />
+          </EmptyState>
+        </ScrollContent>
       </Screen>
     );
   }

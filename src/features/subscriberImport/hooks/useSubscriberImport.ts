@@ -2,6 +2,8 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
 import type { ImportField } from '@/services/api';
+import { useAppSelector } from '@/services/store/hooks';
+import { selectUploadedFraction } from '@/services/store/uploadProgressSlice';
 import type { Selection } from '@/shared/form/rules';
 
 import { assignField, type ColumnMapping } from '../columnMapping';
@@ -39,6 +41,7 @@ export function useSubscriberImport(fileUri: string) {
     refetchOnReconnect: false,
   });
   const [runImport, importMutation] = useRunSubscriberImportMutation();
+  const uploadedFraction = useAppSelector(state => selectUploadedFraction(state, idempotencyKey));
 
   // While a dry run loads, the previous one stays on screen, unless it is of another sheet.
   const lastPreview = previewQuery.data;
@@ -65,6 +68,8 @@ export function useSubscriberImport(fileUri: string) {
     previewError: previewQuery.isFetching ? undefined : previewQuery.error,
     isPreviewLoading: previewQuery.isFetching,
     retryPreview: previewQuery.refetch,
+    /** Of the running dry run or import. It is 100 only once every byte has been sent. */
+    uploadedPercent: Math.floor(uploadedFraction * 100),
     startImport: () => void runImport(request),
     isImporting: importMutation.isLoading,
     importError: importMutation.error,

@@ -107,6 +107,11 @@ export const subscriberImport = {
     title_one: 'Importing {{value}} subscriber',
     message:
       'Keep the app open. They are saved all together, so a lost signal cannot leave half a list.',
+    uploading: 'Sending the file',
+    uploadingPercent: 'Sending {{percent}}%',
+    uploaded: 'File sent',
+    checkingRows: 'Checking the rows',
+    savingRows: 'Checking and saving the rows',
     wait: 'Wait until the import has finished.',
   },
   result: {

@@ -106,6 +106,11 @@ export const subscriberImport: Translation<typeof english> = {
     title: 'Mengimpor {{value}} pelanggan',
     message:
       'Biarkan aplikasi terbuka. Semuanya disimpan sekaligus, jadi sinyal putus tidak membuat data setengah jadi.',
+    uploading: 'Mengirim file',
+    uploadingPercent: 'Mengirim {{percent}}%',
+    uploaded: 'File terkirim',
+    checkingRows: 'Memeriksa baris',
+    savingRows: 'Memeriksa dan menyimpan baris',
     wait: 'Tunggu sampai impor selesai.',
   },
   result: {
