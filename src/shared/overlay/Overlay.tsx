@@ -1,11 +1,9 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
 import {
   AccessibilityInfo,
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -15,14 +13,17 @@ import {
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackHandler } from '@/shared/hooks/useAndroidBack';
 import { spacing, useTheme } from '@/theme';
 
 import { Portal } from './Portal';
+import { Toast } from './Toast';
 import { useEntranceStyle } from './useEntranceStyle';
 
 interface OverlayProps {
   label: string;
-  position: 'center' | 'flex-end';
+  /** A `fullScreen` panel leaves no room for a toast above it, so its content draws a `Toast`. */
+  position: 'center' | 'bottom' | 'fullScreen';
   /** Called for Android's back button, and for a press on the scrim. */
   onClose: () => void;
   /** Ignores a press on the scrim, so that a stray touch cannot discard typed text. */
@@ -47,18 +48,14 @@ function ScreenOverlay(props: OverlayProps) {
 function VisibleOverlay({ label, position, onClose, hasInput, style, children }: OverlayProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const close = useEffectEvent(onClose);
+  // The room stays after the toast has gone, so that no button moves under a finger.
+  const [toastHeight, setToastHeight] = useState(0);
+  const paddingTop = insets.top + spacing.lg + toastHeight;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(label);
   }, [label]);
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
 
   return (
@@ -73,18 +70,26 @@ function VisibleOverlay({ label, position, onClose, hasInput, style, children }:
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={[styles.frame, { justifyContent: position, paddingTop: insets.top + spacing.lg }]}
+          style={[styles.frame, position === 'center' && styles.centered, { paddingTop }]}
         >
           <Panel label={label} onClose={onClose} style={style}>
             {children}
           </Panel>
         </KeyboardAvoidingView>
+        {position !== 'fullScreen' && (
+          <Toast
+            edge="top"
+            inset={insets.top}
+            onLayout={event => setToastHeight(event.nativeEvent.layout.height)}
+          />
+        )}
       </View>
     </Portal>
   );
 }
 
 function Panel({ label, onClose, style, children }: Omit<OverlayProps, 'position'>) {
+  useBackHandler(true, onClose);
   return (
     <Animated.View
       role="dialog"
@@ -99,6 +104,7 @@ function Panel({ label, onClose, style, children }: Omit<OverlayProps, 'position
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centered: { justifyContent: 'center' },
   panel: { flexShrink: 1, overflow: 'hidden' },
 });

@@ -7,13 +7,15 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 type SetPortalContent = (id: string, content: ReactNode | undefined) => void;
 
 const PortalContext = createContext<SetPortalContent>(() => {
   throw new Error('Portal requires a PortalHost');
 });
+
+const TopLayerContext = createContext(true);
 
 /**
  * Draws portals above the navigator. React Native's `Modal` is not used: iOS cannot present a
@@ -33,21 +35,29 @@ export function PortalHost({ children }: { children: ReactNode }) {
 
   return (
     <PortalContext value={setContent}>
-      <View aria-hidden={contentById.size > 0} collapsable={false} style={{ flex: 1 }}>
+      <Layer isTop={contentById.size === 0} style={{ flex: 1 }}>
         {children}
-      </View>
+      </Layer>
       {[...contentById].map(([id, content], index) => (
-        <View
-          key={id}
-          aria-hidden={index < contentById.size - 1}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        >
+        <Layer key={id} isTop={index === contentById.size - 1} style={StyleSheet.absoluteFill}>
           {content}
-        </View>
+        </Layer>
       ))}
     </PortalContext>
   );
+}
+
+function Layer({ isTop, ...props }: ViewProps & { isTop: boolean }) {
+  return (
+    <TopLayerContext value={isTop}>
+      <View aria-hidden={!isTop} collapsable={false} {...props} />
+    </TopLayerContext>
+  );
+}
+
+/** Returns false while a portal covers the caller's screen or portal. */
+export function useIsTopLayer(): boolean {
+  return useContext(TopLayerContext);
 }
 
 /** `children` render in the host, so they see its contexts and not those of the screen. */

@@ -30,7 +30,7 @@ export function Sheet({ title, onClose, hasList, hasInput, footer, children }: S
   return (
     <Overlay
       label={title}
-      position="flex-end"
+      position="bottom"
       onClose={onClose}
       hasInput={hasInput}
       style={[styles.sheet, hasList && styles.tall, { paddingBottom }]}

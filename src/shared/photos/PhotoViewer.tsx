@@ -4,8 +4,9 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Overlay } from '@/shared/overlay/Overlay';
+import { Toast } from '@/shared/overlay/Toast';
 import { IconButton } from '@/shared/ui/IconButton';
-import { Row } from '@/shared/ui/Layout';
+import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
 import { createStyleHook, spacing } from '@/theme';
 
@@ -48,7 +49,7 @@ export function PhotoViewer({
       ? t('sync.photos.single')
       : t('sync.photos.title', { number: index + 1, count: uris.length });
   return (
-    <Overlay label={title} position="center" onClose={onClose} style={styles.viewer}>
+    <Overlay label={title} position="fullScreen" onClose={onClose} style={styles.viewer}>
       <StatusBar barStyle="light-content" />
       <Row gap="md" style={[styles.bar, { marginTop: insets.top }]}>
         <IconButton variant="hero" icon="close" label={t('common.close')} onPress={onClose} />
@@ -64,18 +65,21 @@ export function PhotoViewer({
           />
         )}
       </Row>
-      <Zoomable key={uri} onSwipe={changePage}>
-        <PhotoImage
-          uri={uri}
-          label={title}
-          contentFit="contain"
-          fallback={
-            <Text color="onPrimary" align="center" style={styles.bar}>
-              {t('sync.photos.loadFailed')}
-            </Text>
-          }
-        />
-      </Zoomable>
+      <Column grow>
+        <Zoomable key={uri} onSwipe={changePage}>
+          <PhotoImage
+            uri={uri}
+            label={title}
+            contentFit="contain"
+            fallback={
+              <Text color="onPrimary" align="center" style={styles.bar}>
+                {t('sync.photos.loadFailed')}
+              </Text>
+            }
+          />
+        </Zoomable>
+        <Toast edge="top" />
+      </Column>
       <View style={{ marginBottom: insets.bottom }}>
         {uris.length > 1 && (
           <Row justify="space-between" style={styles.bar}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Toast } from '@/shared/overlay/Toast';
 import { createStyleHook, spacing, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -34,6 +35,7 @@ export function Screen({ title, actions, toolbar, footer, backIcon, children }: 
   const isFocused = useIsFocused();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
+  const bodyInset = footer ? 0 : bottomInset;
   const hasHeader = title !== undefined;
 
   return (
@@ -74,7 +76,10 @@ export function Screen({ title, actions, toolbar, footer, backIcon, children }: 
           </Column>
         ) : null}
       </View>
-      <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+      <View style={[styles.body, { paddingBottom: bodyInset }]}>
+        {children}
+        {isFocused && <Toast edge="bottom" inset={bodyInset} />}
+      </View>
       {footer ? (
         <Column gap="sm" style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
           {footer}

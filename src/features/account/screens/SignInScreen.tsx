@@ -10,6 +10,7 @@ import { selectDevicePendingCount } from '@/services/sync';
 import { TextField } from '@/shared/form/fields';
 import { FocusOrder } from '@/shared/form/FocusOrder';
 import { SubmitButton } from '@/shared/form/SubmitButton';
+import { Toast } from '@/shared/overlay/Toast';
 import { Banner } from '@/shared/ui/Banner';
 import { InputScrollView } from '@/shared/ui/InputScrollView';
 import { Column } from '@/shared/ui/Layout';
@@ -89,6 +90,7 @@ export function SignInScreen() {
           <SignInFooter onChangeServer={openServerSheet} />
         </Column>
       </InputScrollView>
+      <Toast edge="top" inset={insets.top} />
       {isServerSheetOpen && <ServerAddressSheet onClose={() => setIsServerSheetOpen(false)} />}
     </KeyboardAvoidingView>
   );
