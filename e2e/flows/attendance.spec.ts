@@ -174,6 +174,23 @@ test('the administrator sets a shift, a holiday and leave', async ({ adminApi, p
   expect(reasons).toEqual(['leave', 'holiday', undefined, undefined, 'rest_day']);
 });
 
+test('the board counts all staff, and loads them as it is scrolled', async ({ adminApi, phone }) => {
+  for (let index = 10; index < 45; index += 1) {
+    const user = { username: `staff${index}`, displayName: `Staff ${index}`, role: 'technician' };
+    await adminApi('POST', '/users', user);
+  }
+  const { counts } = await adminApi('GET', '/attendance/board');
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Attendance');
+  await phone.expectText(`Not yet ${counts.notYet}`);
+
+  await phone.page.mouse.move(180, 500);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 600);
+    await expect(phone.getButton(/^Staff 44/)).toBeVisible({ timeout: 300 });
+  }).toPass();
+});
+
 test.describe('with demo data', () => {
   test.use({ demo: true, startTime: '2027-01-12T09:41:00+07:00' });
 

@@ -165,6 +165,26 @@ test('each mismatch is fixed from its row', async ({ phone, network, adminApi })
   expect(await network.readSecret('dian')).toMatchObject({ disabled: false, profile: '10M' });
 });
 
+test('the check reads the router again when it is reopened', async ({ phone, network }) => {
+  await openMismatches(phone);
+  await phone.expectText(/Compared with 3 PPP secrets on the router at \d\d:\d\d\./);
+  await phone.tap('Back');
+  await network.setMode('down');
+
+  await phone.tap('Check against router');
+  await phone.expectText(/Router unreachable/);
+});
+
+test('the check reads the router again when it is refreshed', async ({ phone, network }) => {
+  await openMismatches(phone);
+  await phone.expectText(/Compared with 3 PPP secrets/);
+  await network.setMode('down');
+
+  await phone.tap('Check again');
+
+  await expect(phone.getButton('Retry')).toBeVisible();
+});
+
 async function openImportOf205Secrets(phone: Phone, server: Server, adminApi: ApiCall) {
   const secrets = Array.from({ length: 205 }, (_, index) => ({
     name: `user${index}`,

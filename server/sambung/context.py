@@ -9,6 +9,7 @@ from sambung.clock import Clock
 from sambung.config import Config
 from sambung.database import Database, create_database_engine
 from sambung.live_updates import LiveUpdateHub
+from sambung.routers.comparisons import ComparisonStore
 from sambung.routers.gateway import RouterGateway
 
 
@@ -22,6 +23,7 @@ class AppContext:
     live_updates: LiveUpdateHub
     login_throttle: LoginThrottle
     router_gateway: RouterGateway
+    router_comparisons: ComparisonStore
 
 
 def create_context(config: Config, clock: Clock) -> AppContext:
@@ -33,6 +35,7 @@ def create_context(config: Config, clock: Clock) -> AppContext:
         live_updates=live_updates,
         login_throttle=LoginThrottle(),
         router_gateway=RouterGateway(),
+        router_comparisons=ComparisonStore(),
     )
 
 

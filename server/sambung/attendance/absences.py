@@ -63,7 +63,7 @@ def apply_day_off_change(
 ) -> None:
     """Recompute lateness and absences after a holiday or leave was added or deleted."""
     calendar = load_work_calendar(
-        session, first_date=first_date, last_date=last_date, user_id=user_id
+        session, first_date=first_date, last_date=last_date, user_ids=[user_id] if user_id else None
     )
     is_affected = User.id == user_id if user_id else User.role.in_(FIELD_ROLES)
     users = list(session.scalars(select(User).where(is_affected)))

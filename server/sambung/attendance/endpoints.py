@@ -3,11 +3,12 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 from sqlalchemy.orm import Session
 
-from sambung.attendance import corrections, export, overviews, queries, service
+from sambung.attendance import board, corrections, export, overviews, queries, service
 from sambung.attendance.records import get_visible_user
 from sambung.attendance.schedule_endpoints import day_off_router, schedule_router
 from sambung.attendance.schemas import (
     AttendanceBoard,
+    AttendanceBoardQuery,
     AttendanceCheckIn,
     AttendanceCheckOut,
     AttendanceCorrectionCreate,
@@ -20,6 +21,7 @@ from sambung.attendance.schemas import (
     AttendanceQuery,
     AttendanceRecordResponse,
     AttendanceSummary,
+    AttendanceSummaryQuery,
     AttendanceToday,
 )
 from sambung.auth.dependencies import Admin, AnyStaff, FieldStaff
@@ -28,7 +30,7 @@ from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.models.user import User
 from sambung.routing import ThreadPoolRoute
-from sambung.schemas import Identifier, Period
+from sambung.schemas import Identifier
 from sambung.spreadsheets import XlsxResponse, create_xlsx_response
 
 record_router = APIRouter(prefix="/attendance", tags=["attendance"], route_class=ThreadPoolRoute)
@@ -89,15 +91,19 @@ def get_attendance_day(
 
 
 @record_router.get("/board")
-def get_attendance_board(_actor: Admin, context: Context) -> AttendanceBoard:
+def get_attendance_board(
+    query: Annotated[AttendanceBoardQuery, Query()], _actor: Admin, context: Context
+) -> AttendanceBoard:
     with context.database.read() as session:
-        return overviews.get_board(session, now=context.clock.now())
+        return board.get_board(session, query=query, now=context.clock.now())
 
 
 @record_router.get("/summary")
-def get_attendance_summary(month: Period, _actor: Admin, context: Context) -> AttendanceSummary:
+def get_attendance_summary(
+    query: Annotated[AttendanceSummaryQuery, Query()], _actor: Admin, context: Context
+) -> AttendanceSummary:
     with context.database.read() as session:
-        return overviews.get_summary(session, month=month)
+        return overviews.get_summary(session, query)
 
 
 @record_router.get("/export", response_class=XlsxResponse)

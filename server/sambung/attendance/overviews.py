@@ -1,36 +1,36 @@
-"""Reads that cover a month or all staff: the calendar, the month summary and the board."""
+"""Reads that cover a range of dates: the calendar and the month summary."""
 
 from collections import Counter, defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import ColumnElement, Row, and_, exists, or_, select
 from sqlalchemy.orm import Session
 
 from sambung.attendance import rules
-from sambung.attendance.schedule_schemas import DayOffReason, WorkDay
+from sambung.attendance.schedule_schemas import DayOffReason
 from sambung.attendance.schemas import (
-    AttendanceBoard,
-    AttendanceBoardCounts,
-    AttendanceBoardItem,
-    AttendanceBoardState,
     AttendanceCounts,
     AttendanceMonth,
     AttendanceMonthDay,
     AttendanceRecordResponse,
     AttendanceSummary,
     AttendanceSummaryItem,
+    AttendanceSummaryQuery,
 )
 from sambung.attendance.work_calendar import FIELD_ROLES, WorkCalendar, load_work_calendar
 from sambung.models.attendance import AttendanceRecord, AttendanceStatus
 from sambung.models.user import User
+from sambung.pagination import PageQuery, fetch_page
 from sambung.periods import get_local_date, get_period_end, get_period_start, list_dates
-from sambung.settings.queries import get_company_date, get_time_zone
 
 # The columns of an `AttendanceRecord`. Rows load several times faster than entities.
 RecordRow = Row[*tuple[Any, ...]]
+
+IS_ACTIVE_FIELD_STAFF = and_(User.active, User.role.in_(FIELD_ROLES))
+STAFF_SORT_KEY = (User.normalized_name, User.id)
 
 
 @dataclass(frozen=True)
@@ -52,16 +52,6 @@ class AttendanceRange:
         day_off = self.calendar.get_work_day(user, day).day_off
         return day_off is not None and day_off.reason is DayOffReason.LEAVE
 
-    def get_board_state(self, user: User, work_day: WorkDay, now: datetime) -> AttendanceBoardState:
-        if row := self.records_by_user_id[user.id].get(work_day.date):
-            return AttendanceBoardState(row.status)
-        if work_day.day_off is not None:
-            is_leave = work_day.day_off.reason is DayOffReason.LEAVE
-            return AttendanceBoardState.ON_LEAVE if is_leave else AttendanceBoardState.DAY_OFF
-        if now >= work_day.shift_end_at and rules.is_check_in_required(user, work_day):
-            return AttendanceBoardState.ABSENT
-        return AttendanceBoardState.NOT_YET
-
     def count_attendance(self, user: User) -> AttendanceCounts:
         rows = self.records_by_user_id[user.id].values()
         counts_by_status = Counter(row.status for row in rows)
@@ -79,38 +69,51 @@ class AttendanceRange:
         )
 
 
+def match_staff(dates: list[date]) -> ColumnElement[bool]:
+    """Match all active field staff, and everyone with a record in `dates`."""
+    has_record = exists().where(
+        AttendanceRecord.user_id == User.id, AttendanceRecord.date.between(dates[0], dates[-1])
+    )
+    return or_(IS_ACTIVE_FIELD_STAFF, has_record)
+
+
+def fetch_staff_page(
+    session: Session, query: PageQuery, *conditions: ColumnElement[bool], dates: list[date]
+) -> tuple[list[User], str | None]:
+    statement = select(User).where(match_staff(dates), *conditions)
+    return fetch_page(session, statement, query, sort_key=STAFF_SORT_KEY)
+
+
 def load_range(
-    session: Session, *, first_date: date, last_date: date, user: User | None = None
+    session: Session, *, dates: list[date], calendar: WorkCalendar, users: Sequence[User]
 ) -> AttendanceRange:
-    """Load the dates of `user`, or else of all active field staff and everyone with a record."""
     statement = select(*AttendanceRecord.__table__.columns).where(
-        AttendanceRecord.date.between(first_date, last_date)
+        AttendanceRecord.user_id.in_([user.id for user in users]),
+        AttendanceRecord.date.between(dates[0], dates[-1]),
     )
-    if user is not None:
-        statement = statement.where(AttendanceRecord.user_id == user.id)
     records_by_user_id: defaultdict[str, dict[date, RecordRow]] = defaultdict(dict)
-    for row in session.execute(statement):
+    for row in session.connection().execute(statement).all():
         records_by_user_id[row.user_id][row.date] = row
+    return AttendanceRange(dates, calendar, users, records_by_user_id)
 
-    users = [user] if user else list_staff(session, recorded_user_ids=set(records_by_user_id))
+
+def list_month_dates(month: str) -> list[date]:
+    return list_dates(get_period_start(month), get_period_end(month))
+
+
+def load_month_of_users(session: Session, *, month: str, users: Sequence[User]) -> AttendanceRange:
+    dates = list_month_dates(month)
     calendar = load_work_calendar(
-        session, first_date=first_date, last_date=last_date, user_id=user.id if user else None
+        session, first_date=dates[0], last_date=dates[-1], user_ids=[user.id for user in users]
     )
-    return AttendanceRange(list_dates(first_date, last_date), calendar, users, records_by_user_id)
-
-
-def list_staff(session: Session, *, recorded_user_ids: set[str]) -> list[User]:
-    return [
-        user
-        for user in session.scalars(select(User).order_by(User.normalized_name, User.id))
-        if user.id in recorded_user_ids or (user.active and user.role in FIELD_ROLES)
-    ]
+    return load_range(session, dates=dates, calendar=calendar, users=users)
 
 
 def load_month(session: Session, *, month: str, user: User | None = None) -> AttendanceRange:
-    return load_range(
-        session, first_date=get_period_start(month), last_date=get_period_end(month), user=user
-    )
+    """Load the month of `user`, or else of everyone in `match_staff`."""
+    statement = select(User).where(match_staff(list_month_dates(month))).order_by(*STAFF_SORT_KEY)
+    users = [user] if user else session.scalars(statement).all()
+    return load_month_of_users(session, month=month, users=users)
 
 
 def get_month(session: Session, *, user: User, month: str, now: datetime) -> AttendanceMonth:
@@ -133,46 +136,10 @@ def get_month(session: Session, *, user: User, month: str, now: datetime) -> Att
     )
 
 
-def get_summary(session: Session, *, month: str) -> AttendanceSummary:
-    attendance = load_month(session, month=month)
+def get_summary(session: Session, query: AttendanceSummaryQuery) -> AttendanceSummary:
+    users, next_cursor = fetch_staff_page(session, query, dates=list_month_dates(query.month))
+    attendance = load_month_of_users(session, month=query.month, users=users)
     items = [
-        AttendanceSummaryItem(user=user, counts=attendance.count_attendance(user))
-        for user in attendance.users
+        AttendanceSummaryItem(user=user, counts=attendance.count_attendance(user)) for user in users
     ]
-    return AttendanceSummary(month=month, items=items)
-
-
-def count_states(states: Iterable[AttendanceBoardState]) -> AttendanceBoardCounts:
-    return AttendanceBoardCounts.model_validate(Counter(state.value for state in states))
-
-
-def count_board_states(session: Session, *, now: datetime) -> AttendanceBoardCounts:
-    """Return the `counts` of `get_board`, without building its items."""
-    today = get_company_date(session, now)
-    attendance = load_range(session, first_date=today, last_date=today)
-    return count_states(
-        attendance.get_board_state(user, attendance.calendar.get_work_day(user, today), now)
-        for user in attendance.users
-    )
-
-
-def get_board(session: Session, *, now: datetime) -> AttendanceBoard:
-    time_zone = get_time_zone(session)
-    today = get_local_date(now, time_zone)
-    attendance = load_range(session, first_date=today, last_date=today)
-    items = []
-    for user in attendance.users:
-        work_day = attendance.calendar.get_work_day(user, today)
-        record = attendance.find_record(user, today)
-        state = attendance.get_board_state(user, work_day, now)
-        items.append(
-            AttendanceBoardItem(user=user, state=state, day_off=work_day.day_off, record=record)
-        )
-    needs_review_count = session.scalar(select(func.count()).where(AttendanceRecord.needs_review))
-    return AttendanceBoard(
-        date=today,
-        time_zone=time_zone.key,
-        counts=count_states(item.state for item in items),
-        needs_review_count=needs_review_count,
-        items=items,
-    )
+    return AttendanceSummary(month=query.month, items=items, next_cursor=next_cursor)

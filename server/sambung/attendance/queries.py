@@ -46,7 +46,9 @@ def get_today(session: Session, *, user_id: str, now: datetime) -> AttendanceTod
     time_zone = get_time_zone(session)
     today = get_local_date(now, time_zone)
     last_date = today + timedelta(days=OFFLINE_DAY_COUNT - 1)
-    calendar = load_work_calendar(session, first_date=today, last_date=last_date, user_id=user_id)
+    calendar = load_work_calendar(
+        session, first_date=today, last_date=last_date, user_ids=[user_id]
+    )
     days = [calendar.get_work_day(user, day) for day in list_dates(today, last_date)]
     open_record = session.scalar(
         select(AttendanceRecord).where(
@@ -75,7 +77,7 @@ def select_correction_rows() -> Select[*tuple[Any, ...]]:
 
 
 def get_day(session: Session, *, user: User, day: date) -> AttendanceDay:
-    calendar = load_work_calendar(session, first_date=day, last_date=day, user_id=user.id)
+    calendar = load_work_calendar(session, first_date=day, last_date=day, user_ids=[user.id])
     record = records.find_record(session, user_id=user.id, day=day)
     reviewer = session.get(User, record.reviewed_by) if record and record.reviewed_by else None
     corrections = session.execute(

@@ -3,14 +3,14 @@
 from datetime import datetime, timedelta
 
 from sambung.attendance.schedule_schemas import WorkDay
+from sambung.attendance.work_calendar import Employee
 from sambung.models.attendance import AttendanceRecord, AttendanceSource, AttendanceStatus
-from sambung.models.user import User
 
 AUTOMATIC_CHECK_OUT_DELAY = timedelta(hours=4)
 MINUTE = timedelta(minutes=1)
 
 
-def is_check_in_required(user: User, work_day: WorkDay) -> bool:
+def is_check_in_required(user: Employee, work_day: WorkDay) -> bool:
     return work_day.day_off is None and user.created_at <= work_day.shift_start_at
 
 

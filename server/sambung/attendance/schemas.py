@@ -19,6 +19,7 @@ from sambung.schemas import (
     Reason,
     RequestModel,
     ResponseModel,
+    SearchText,
 )
 
 
@@ -57,6 +58,10 @@ class AttendanceQuery(PageQuery):
 class AttendanceMonthQuery(RequestModel):
     month: Period
     user_id: Identifier | None = None
+
+
+class AttendanceSummaryQuery(PageQuery):
+    month: Period
 
 
 class AttendanceDayQuery(RequestModel):
@@ -170,9 +175,8 @@ class AttendanceSummaryItem(ResponseModel):
     counts: AttendanceCounts
 
 
-class AttendanceSummary(ResponseModel):
+class AttendanceSummary(Page[AttendanceSummaryItem]):
     month: str
-    items: list[AttendanceSummaryItem]
 
 
 class AttendanceCorrectionResponse(ResponseModel):
@@ -205,6 +209,25 @@ class AttendanceBoardState(StrEnum):
     DAY_OFF = "day_off"
 
 
+class AttendanceBoardFilter(StrEnum):
+    CHECKED_IN = "checked_in"
+    LATE = "late"
+    NOT_YET = "not_yet"
+    ABSENT = "absent"
+    ON_LEAVE = "on_leave"
+    DAY_OFF = "day_off"
+
+    def includes(self, state: AttendanceBoardState) -> bool:
+        if self is AttendanceBoardFilter.CHECKED_IN:
+            return state in (AttendanceBoardState.ON_TIME, AttendanceBoardState.LATE)
+        return state.value == self.value
+
+
+class AttendanceBoardQuery(PageQuery):
+    state: AttendanceBoardFilter | None = None
+    search: SearchText = ""
+
+
 class AttendanceBoardItem(ResponseModel):
     user: AttendanceStaffMember
     state: AttendanceBoardState
@@ -221,9 +244,10 @@ class AttendanceBoardCounts(ResponseModel):
     day_off: int = 0
 
 
-class AttendanceBoard(ResponseModel):
+class AttendanceBoard(Page[AttendanceBoardItem]):
+    """`counts` cover all staff, regardless of the filters."""
+
     date: dt.date
     time_zone: str
     counts: AttendanceBoardCounts
     needs_review_count: Annotated[int, Field(description="Records of any date.")]
-    items: list[AttendanceBoardItem]

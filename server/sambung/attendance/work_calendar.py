@@ -1,8 +1,10 @@
 """Decides, for a person and a date, when the shift is and whether the date is a day off."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from typing import NamedTuple, Protocol
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
@@ -15,6 +17,24 @@ from sambung.periods import get_day_bounds
 from sambung.settings.queries import get_time_zone
 
 FIELD_ROLES = (Role.COLLECTOR, Role.TECHNICIAN)
+
+
+class Employee(Protocol):
+    """What the calendar reads of a `User`, so that a row of these columns can stand for one."""
+
+    @property
+    def id(self) -> str: ...
+    @property
+    def active(self) -> bool: ...
+    @property
+    def created_at(self) -> datetime: ...
+
+
+class Shift(NamedTuple):
+    """A role's times on one date. `work_day.day_off` is None, since it depends on the person."""
+
+    work_day: WorkDay
+    schedule: WorkSchedule
 
 
 def build_default_schedule(role: Role) -> WorkSchedule:
@@ -40,7 +60,7 @@ def combine_local_time(day: date, local_time: str, time_zone: ZoneInfo) -> datet
 
 @dataclass(frozen=True)
 class WorkCalendar:
-    """Valid only for the dates and the user that `load_work_calendar` was given."""
+    """Valid only for the dates and the users that `load_work_calendar` was given."""
 
     time_zone: ZoneInfo
     # Newest first, ending with the default.
@@ -58,8 +78,8 @@ class WorkCalendar:
             and (as_of is None or schedule.created_at <= as_of)
         )
 
-    def get_work_day(self, user: User, day: date, as_of: datetime | None = None) -> WorkDay:
-        schedule = self.get_schedule(user.role, day, as_of)
+    def get_shift(self, role: Role, day: date, as_of: datetime | None = None) -> Shift:
+        schedule = self.get_schedule(role, day, as_of)
         day_start_at, day_end_at = get_day_bounds(day, self.time_zone)
         shift_start_at = combine_local_time(day, schedule.start_time, self.time_zone)
         work_day = WorkDay(
@@ -71,10 +91,15 @@ class WorkCalendar:
             shift_end_at=combine_local_time(day, schedule.end_time, self.time_zone),
             day_off=None,
         )
-        work_day.day_off = self._find_day_off(user, work_day, schedule)
-        return work_day
+        return Shift(work_day, schedule)
 
-    def _find_day_off(self, user: User, work_day: WorkDay, schedule: WorkSchedule) -> DayOff | None:
+    def get_work_day(self, user: User, day: date, as_of: datetime | None = None) -> WorkDay:
+        shift = self.get_shift(user.role, day, as_of)
+        shift.work_day.day_off = self.find_day_off(user, shift)
+        return shift.work_day
+
+    def find_day_off(self, user: Employee, shift: Shift) -> DayOff | None:
+        work_day, schedule = shift
         day = work_day.date
         if work_day.day_end_at <= user.created_at:
             return DayOff(reason=DayOffReason.BEFORE_ACCOUNT)
@@ -89,7 +114,7 @@ class WorkCalendar:
                 return DayOff(reason=DayOffReason.LEAVE, leave_id=leave.id, leave_type=leave.type)
         return None
 
-    def _is_inactive_during_shift(self, user: User, work_day: WorkDay) -> bool:
+    def _is_inactive_during_shift(self, user: Employee, work_day: WorkDay) -> bool:
         intervals = self.inactive_intervals_by_user_id[user.id]
         if not intervals:
             return not user.active
@@ -101,15 +126,15 @@ class WorkCalendar:
 
 
 def load_work_calendar(
-    session: Session, *, first_date: date, last_date: date, user_id: str | None = None
+    session: Session, *, first_date: date, last_date: date, user_ids: Sequence[str] | None = None
 ) -> WorkCalendar:
-    """Load the calendar from `first_date` to `last_date`, of `user_id` or else of everyone."""
+    """Load the calendar from `first_date` to `last_date`, of `user_ids` or else of everyone."""
     holidays = select(Holiday).where(Holiday.date.between(first_date, last_date))
     leaves = select(Leave).where(Leave.start_date <= last_date, Leave.end_date >= first_date)
     intervals = select(InactiveInterval)
-    if user_id is not None:
-        leaves = leaves.where(Leave.user_id == user_id)
-        intervals = intervals.where(InactiveInterval.user_id == user_id)
+    if user_ids is not None:
+        leaves = leaves.where(Leave.user_id.in_(user_ids))
+        intervals = intervals.where(InactiveInterval.user_id.in_(user_ids))
 
     schedules_by_role = {role: [build_default_schedule(role)] for role in Role}
     for schedule in session.scalars(select(WorkSchedule).order_by(WorkSchedule.id)):
@@ -131,5 +156,5 @@ def load_work_calendar(
 def load_work_day(
     session: Session, *, user: User, day: date, as_of: datetime | None = None
 ) -> WorkDay:
-    calendar = load_work_calendar(session, first_date=day, last_date=day, user_id=user.id)
+    calendar = load_work_calendar(session, first_date=day, last_date=day, user_ids=[user.id])
     return calendar.get_work_day(user, day, as_of)

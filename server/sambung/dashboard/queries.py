@@ -4,7 +4,7 @@ from datetime import datetime
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
-from sambung.attendance.overviews import count_board_states
+from sambung.attendance.board import count_board_states
 from sambung.auth.actor import Actor
 from sambung.billing.queries import totals
 from sambung.dashboard.alerts import list_alerts

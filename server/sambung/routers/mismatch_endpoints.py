@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 from sambung.auth.dependencies import Admin
 from sambung.context import Context
 from sambung.idempotency import Idempotent
+from sambung.routers.connections import load_router
 from sambung.routers.mismatch_schemas import (
     RouterMismatchPage,
     RouterMismatchQuery,
@@ -15,12 +16,22 @@ from sambung.routers.mismatch_schemas import (
 from sambung.routers.mismatches import list_mismatches, read_inventory
 from sambung.routers.schemas import ROUTER_CALL_RESPONSES
 from sambung.routers.threads import run_outside_request_pool
+from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
 from sambung.workflows.router_secret_import import import_secrets, link_secret
 
 router = APIRouter(
     prefix="/routers/{router_id}", tags=["connections"], responses=ROUTER_CALL_RESPONSES
 )
+# It has no tag, because its mutation changes no data that the app would have to read again.
+comparison_router = APIRouter(route_class=ThreadPoolRoute)
+
+
+@comparison_router.delete("/routers/{router_id}/comparison", status_code=204)
+def discard_router_comparison(router_id: Identifier, _actor: Admin, context: Context) -> None:
+    """Make the next request for the router's mismatches read its secrets again."""
+    load_router(context, router_id)
+    context.router_comparisons.invalidate(router_id)
 
 
 @router.get("/mismatches")

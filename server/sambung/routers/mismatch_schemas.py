@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal
 
@@ -59,6 +60,7 @@ class RouterMismatchPage(Page[RouterMismatch]):
 
     counts: RouterMismatchCounts
     secret_count: int
+    compared_at: datetime
 
 
 class SecretLinkRequest(RequestModel):

@@ -1,18 +1,25 @@
 """Comparison of a router's PPP secrets with its subscribers."""
 
-from collections import Counter
+from bisect import bisect_right
 from collections.abc import Iterator
 from dataclasses import dataclass
-from typing import Any, NamedTuple
+from itertools import islice
 
-from sqlalchemy import Row, select
+from sqlalchemy import func, select
 
 from sambung.context import AppContext
 from sambung.models.router import ProfileSwitch, Router
-from sambung.models.subscriber import Subscriber, SubscriberStatus
+from sambung.models.subscriber import Subscriber, SubscriberEvent, SubscriberStatus
 from sambung.names import normalize_name
 from sambung.pagination import decode_cursor, encode_cursor
 from sambung.routers.client import PppSecret
+from sambung.routers.comparisons import (
+    Comparison,
+    ComparisonVersion,
+    Difference,
+    SortKey,
+    SubscriberRow,
+)
 from sambung.routers.connections import connect_router, load_router
 from sambung.routers.mismatch_schemas import (
     MismatchSecret,
@@ -22,10 +29,12 @@ from sambung.routers.mismatch_schemas import (
     RouterMismatchPage,
     RouterMismatchQuery,
 )
+from sambung.routers.queries import get_router
 from sambung.routers.secret_states import SecretRules
+from sambung.routers.service import get_address
 
-SubscriberRow = Row[*tuple[Any, ...]]
 CURSOR_COLUMNS = (Subscriber.ppp_username, Subscriber.id)
+SELECT_LAST_EVENT_ID = select(func.max(SubscriberEvent.id))
 
 
 @dataclass(frozen=True)
@@ -38,20 +47,6 @@ class SecretInventory:
 
     def is_blocked(self, secret: PppSecret) -> bool:
         return SecretRules(self.router, self.switches_by_name.get(secret.name)).is_blocked(secret)
-
-
-class SortKey(NamedTuple):
-    """The values of `CURSOR_COLUMNS`, with "" for an absent one."""
-
-    ppp_username: str
-    id: str
-
-
-class Difference(NamedTuple):
-    sort_key: SortKey
-    kind: RouterMismatchKind
-    subscriber: SubscriberRow | None
-    secret: PppSecret | None
 
 
 def read_inventory(context: AppContext, router_id: str) -> SecretInventory:
@@ -86,11 +81,49 @@ def find_differences(
         secret = unlinked_secrets.pop(subscriber.ppp_username, None)
         if kind := classify_subscriber(inventory, subscriber.status, secret):
             sort_key = SortKey(subscriber.ppp_username or "", subscriber.id)
-            yield Difference(sort_key, kind, subscriber, secret)
+            is_blocked = secret is not None and inventory.is_blocked(secret)
+            yield Difference(sort_key, kind, subscriber, secret, is_blocked)
     for name, secret in unlinked_secrets.items():
-        yield Difference(
-            SortKey(name, ""), RouterMismatchKind.SECRET_WITHOUT_SUBSCRIBER, None, secret
+        kind = RouterMismatchKind.SECRET_WITHOUT_SUBSCRIBER
+        yield Difference(SortKey(name, ""), kind, None, secret, inventory.is_blocked(secret))
+
+
+def compare_router(context: AppContext, router_id: str, version: ComparisonVersion) -> Comparison:
+    compared_at = context.clock.now()
+    inventory = read_inventory(context, router_id)
+    statement = select(*CURSOR_COLUMNS, Subscriber.name, Subscriber.number, Subscriber.status)
+    with context.database.read() as session:
+        subscribers: list[SubscriberRow] = list(
+            session.execute(statement.where(Subscriber.router_id == router_id)).all()
         )
+    differences = sorted(find_differences(inventory, subscribers), key=lambda item: item.sort_key)
+    return Comparison(
+        version=version,
+        compared_at=compared_at,
+        secret_count=len(inventory.secrets_by_name),
+        differences=differences,
+        differences_by_kind={
+            kind: [item for item in differences if item.kind is kind] for kind in RouterMismatchKind
+        },
+    )
+
+
+def get_comparison(context: AppContext, router_id: str) -> Comparison:
+    """Return the stored comparison if it is current, or else make and store a new one."""
+    store = context.router_comparisons
+    # Read before the comparison, so that a change during it makes the result out of date.
+    with context.database.read() as session:
+        router = get_router(session, router_id)
+        version = ComparisonVersion(
+            last_subscriber_event_id=session.scalar(SELECT_LAST_EVENT_ID),
+            invalidation_count=store.get_invalidation_count(router_id),
+            router_settings=(get_address(router), router.isolation_profile),
+        )
+    comparison = store.find_current(router_id, version=version, now=context.clock.now())
+    if comparison is None:
+        comparison = compare_router(context, router_id, version)
+        store.save(router_id, comparison)
+    return comparison
 
 
 def build_search_text(difference: Difference) -> str:
@@ -99,20 +132,21 @@ def build_search_text(difference: Difference) -> str:
     return normalize_name(f"{difference.sort_key.ppp_username} {subscriber_name} {comment}")
 
 
-def filter_differences(
-    differences: list[Difference], query: RouterMismatchQuery
-) -> list[Difference]:
+def filter_differences(comparison: Comparison, query: RouterMismatchQuery) -> Iterator[Difference]:
+    differences = comparison.differences
     if query.kind is not None:
-        differences = [item for item in differences if item.kind is query.kind]
-    if search_text := normalize_name(query.search):
-        differences = [item for item in differences if search_text in build_search_text(item)]
+        differences = comparison.differences_by_kind[query.kind]
+    start_index = 0
     if query.cursor:
         cursor_key = tuple(item.value for item in decode_cursor(query.cursor, CURSOR_COLUMNS))
-        differences = [item for item in differences if item.sort_key > cursor_key]
-    return differences
+        start_index = bisect_right(differences, cursor_key, key=lambda item: item.sort_key)
+    search_text = normalize_name(query.search)
+    for difference in islice(differences, start_index, None):
+        if not search_text or search_text in build_search_text(difference):
+            yield difference
 
 
-def describe_difference(inventory: SecretInventory, difference: Difference) -> RouterMismatch:
+def describe_difference(difference: Difference) -> RouterMismatch:
     secret = difference.secret
     return RouterMismatch(
         kind=difference.kind,
@@ -123,7 +157,7 @@ def describe_difference(inventory: SecretInventory, difference: Difference) -> R
             profile=secret.profile,
             comment=secret.comment,
             is_disabled=secret.is_disabled,
-            is_blocked=inventory.is_blocked(secret),
+            is_blocked=difference.is_blocked,
         ),
     )
 
@@ -131,19 +165,15 @@ def describe_difference(inventory: SecretInventory, difference: Difference) -> R
 def list_mismatches(
     context: AppContext, router_id: str, query: RouterMismatchQuery
 ) -> RouterMismatchPage:
-    inventory = read_inventory(context, router_id)
-    statement = select(*CURSOR_COLUMNS, Subscriber.name, Subscriber.number, Subscriber.status)
-    with context.database.read() as session:
-        subscribers: list[SubscriberRow] = list(
-            session.execute(statement.where(Subscriber.router_id == router_id))
-        )
-    differences = sorted(find_differences(inventory, subscribers), key=lambda item: item.sort_key)
-    matches = filter_differences(differences, query)
+    comparison = get_comparison(context, router_id)
+    matches = list(islice(filter_differences(comparison, query), query.limit + 1))
     page = matches[: query.limit]
     has_next_page = len(matches) > query.limit
+    counts = {kind.value: len(items) for kind, items in comparison.differences_by_kind.items()}
     return RouterMismatchPage(
-        items=[describe_difference(inventory, difference) for difference in page],
+        items=[describe_difference(difference) for difference in page],
         next_cursor=encode_cursor(page[-1].sort_key, CURSOR_COLUMNS) if has_next_page else None,
-        counts=RouterMismatchCounts(**Counter(item.kind.value for item in differences)),
-        secret_count=len(inventory.secrets_by_name),
+        counts=RouterMismatchCounts(**counts),
+        secret_count=comparison.secret_count,
+        compared_at=comparison.compared_at,
     )

@@ -109,4 +109,8 @@ def open_secret(
         with context.database.read() as session:
             rules = load_secret_rules(session, router_id, ppp_username)
         with connect_router(context, rules.router, deadline) as client:
-            yield SecretWriter(client, rules.router, ppp_username, rules)
+            try:
+                yield SecretWriter(client, rules.router, ppp_username, rules)
+            finally:
+                # Also without a subscriber event: the secret may have been corrected by hand.
+                context.router_comparisons.invalidate(router_id)

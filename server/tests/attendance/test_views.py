@@ -151,3 +151,60 @@ def test_board_shows_absent_from_end_time(admin, clock):
     set_local_time(clock, "17:00")
 
     assert admin.get("/attendance/board").json()["counts"]["absent"] == 1
+
+
+@pytest.fixture
+def board_staff(factory, sign_in, clock):
+    """Ani is on time, Budi is late, and Citra has not checked in."""
+    ani, budi, _ = (factory.create_user(display_name=name) for name in ("Ani", "Budi", "Citra"))
+    FakePhone(sign_in(ani), clock).check_in("08:00")
+    FakePhone(sign_in(budi), clock).check_in("09:00")
+    return ani, budi
+
+
+def list_names(page):
+    return [item["user"]["displayName"] for item in page["items"]]
+
+
+@pytest.mark.usefixtures("board_staff")
+@pytest.mark.parametrize("path", ["/attendance/board", "/attendance/summary"])
+def test_staff_overview_is_paged_by_name(admin, path):
+    parameters = {"month": "2027-01", "limit": 2}
+
+    first_page = admin.get(path, params=parameters).json()
+    last_page = admin.get(path, params=parameters | {"cursor": first_page["nextCursor"]}).json()
+
+    assert (list_names(first_page), list_names(last_page)) == (["Ani", "Budi"], ["Citra"])
+    assert last_page["nextCursor"] is None
+
+
+@pytest.mark.parametrize("path", ["/attendance/board", "/attendance/summary"])
+def test_staff_overview_keeps_a_deactivated_user_with_a_record(admin, factory, board_staff, path):
+    factory.update(board_staff[0], active=False)
+    factory.create_user(display_name="Dewi", active=False)
+
+    page = admin.get(path, params={"month": "2027-01"}).json()
+
+    assert list_names(page) == ["Ani", "Budi", "Citra"]
+
+
+@pytest.mark.usefixtures("board_staff")
+@pytest.mark.parametrize(
+    ("parameters", "expected_names"),
+    [
+        ({"state": "checked_in"}, ["Ani", "Budi"]),
+        ({"state": "late"}, ["Budi"]),
+        ({"state": "not_yet"}, ["Citra"]),
+        ({"state": "absent"}, []),
+        ({"search": "CIT"}, ["Citra"]),
+    ],
+)
+def test_board_filters_its_items(admin, parameters, expected_names):
+    assert list_names(admin.get("/attendance/board", params=parameters).json()) == expected_names
+
+
+@pytest.mark.usefixtures("board_staff")
+def test_board_counts_cover_all_staff_regardless_of_page_and_filter(admin):
+    counts = admin.get("/attendance/board", params={"state": "late", "limit": 1}).json()["counts"]
+
+    assert (counts["onTime"], counts["late"], counts["notYet"]) == (1, 1, 1)

@@ -18,12 +18,19 @@ export interface UnlinkedSecret extends MismatchSecret {
 export const { useListUnlinkedSecretsQuery } = api.injectEndpoints({
   endpoints: build => ({
     /**
-     * Reads every page, so that Select all covers the whole router. It provides no tag: each batch
-     * of an import would otherwise read them all again.
+     * Reads every page of a new comparison, so that Select all covers the whole router. It provides
+     * no tag: each batch of an import would otherwise read them all again.
      */
     listUnlinkedSecrets: build.query<UnlinkedSecret[], { routerId: string }>({
       keepUnusedDataFor: 0,
       async queryFn({ routerId }, { dispatch }) {
+        const discard = api.endpoints.discardRouterComparison.initiate(
+          { routerId },
+          { track: false },
+        );
+        const { error } = await dispatch(discard);
+        if (error) return { error: error as ApiError };
+
         const secrets: UnlinkedSecret[] = [];
         let cursor: string | null = null;
         do {

@@ -25,10 +25,16 @@ export interface PagedQuery<Item, FirstPage = unknown> {
   refetch: () => unknown;
 }
 
+export interface PagedQueryOptions {
+  skip?: boolean;
+  pollingInterval?: number;
+  refetchOnMountOrArgChange?: boolean;
+}
+
 export function usePagedQuery<Name extends ListEndpointName>(
   endpointName: Name,
   args: ArgsOf<Name> & object,
-  options: { skip?: boolean; pollingInterval?: number } = {},
+  options: PagedQueryOptions = {},
 ): PagedQuery<ResultOf<Name>['items'][number], ResultOf<Name>> {
   const query = api.useListPagesInfiniteQuery({ endpointName, args }, options);
   // The items of another month or filter, or of a failed search, must not pass for the result.

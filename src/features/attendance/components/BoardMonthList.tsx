@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetAttendanceSummaryQuery } from '@/services/api';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { joinDetails } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Card } from '@/shared/ui/Card';
@@ -17,8 +17,8 @@ import { formatWorkedHours } from '../appearance';
 export function BoardMonthList({ month }: { month: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useGetAttendanceSummaryQuery({ month });
-  const items = query.currentData?.items.map(item => ({ ...item, id: item.user.id }));
+  const query = usePagedQuery('getAttendanceSummary', { month });
+  const items = query.items?.map(item => ({ ...item, id: item.user.id }));
   return (
     <PagedList
       query={{ ...query, items }}

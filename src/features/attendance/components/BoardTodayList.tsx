@@ -32,15 +32,14 @@ function PresenceCard({ board: { date, counts } }: { board: AttendanceBoard }) {
   );
 }
 
-export function BoardTodayList({ model: { query, filter } }: { model: AttendanceBoardModel }) {
+export function BoardTodayList({ model }: { model: AttendanceBoardModel }) {
   const { t } = useTranslation();
-  const board = query.data;
-  const hasStaff = board !== undefined && board.items.length > 0;
+  const { query, board, hasStaff, filter } = model;
   return (
     <PagedList
       query={query}
       scrollResetKey={filter}
-      header={hasStaff && <PresenceCard board={board} />}
+      header={board && hasStaff && <PresenceCard board={board} />}
       renderItem={({ user, state, record, dayOff }) => (
         <RecordCard
           userId={user.id}

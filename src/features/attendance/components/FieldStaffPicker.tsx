@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetAttendanceBoardQuery } from '@/services/api';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
 import type { PickerProps } from '@/shared/form/fields';
 import { useSearch } from '@/shared/hooks/useSearch';
 import { SelectSheet } from '@/shared/overlay/SelectSheet';
@@ -11,10 +11,12 @@ import { Avatar } from '@/shared/ui/IconSquare';
 export function FieldStaffPicker({ onSelect, ...props }: PickerProps) {
   const { t } = useTranslation();
   const { search, inputProps } = useSearch();
-  const query = useGetAttendanceBoardQuery();
-  const items = query.data?.items
-    .map(({ user }) => ({ id: user.id, name: user.displayName, role: user.role }))
-    .filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()));
+  const query = usePagedQuery('getAttendanceBoard', { search });
+  const items = query.items?.map(({ user }) => ({
+    id: user.id,
+    name: user.displayName,
+    role: user.role,
+  }));
   return (
     <SelectSheet
       {...props}

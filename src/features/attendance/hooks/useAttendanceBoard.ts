@@ -1,37 +1,51 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import {
-  type AttendanceBoardItem,
-  type AttendanceBoardState,
-  useGetAttendanceBoardQuery,
-} from '@/services/api';
+import type { AttendanceBoard, AttendanceBoardCounts, AttendanceBoardFilter } from '@/services/api';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 
 /** "Not yet" becomes "absent" with time alone, and the date changes at midnight. */
 const POLLING_INTERVAL_MS = 60_000;
-const FILTERS = ['all', 'checked_in', 'late', 'not_yet', 'absent', 'on_leave', 'day_off'] as const;
 
-export type BoardFilter = (typeof FILTERS)[number];
+export type BoardFilter = AttendanceBoardFilter | 'all';
 
-function matchesFilter(state: AttendanceBoardState, filter: BoardFilter): boolean {
-  if (filter === 'checked_in') return state === 'on_time' || state === 'late';
-  return filter === 'all' || state === filter;
+function countStaff(counts: AttendanceBoardCounts): number {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
+}
+
+function listFilterCounts(counts: AttendanceBoardCounts): { value: BoardFilter; count: number }[] {
+  return [
+    { value: 'all', count: countStaff(counts) },
+    { value: 'checked_in', count: counts.onTime + counts.late },
+    { value: 'late', count: counts.late },
+    { value: 'not_yet', count: counts.notYet },
+    { value: 'absent', count: counts.absent },
+    { value: 'on_leave', count: counts.onLeave },
+    { value: 'day_off', count: counts.dayOff },
+  ];
 }
 
 export function useAttendanceBoard(initialFilter: BoardFilter = 'all') {
   const [filter, setFilter] = useState(initialFilter);
   const pollingInterval = useIsScreenActive() ? POLLING_INTERVAL_MS : 0;
-  const query = useGetAttendanceBoardQuery(undefined, { pollingInterval });
+  const query = usePagedQuery(
+    'getAttendanceBoard',
+    { state: filter === 'all' ? null : filter },
+    { pollingInterval },
+  );
+  const items = useMemo(
+    () => query.items?.map(item => ({ ...item, id: item.user.id })),
+    [query.items],
+  );
+  // The counts are the same for every filter, so the chips remain while another filter loads.
+  const [board, setBoard] = useState<AttendanceBoard>();
+  if (query.firstPage && query.firstPage !== board) setBoard(query.firstPage);
 
-  function listItems(value: BoardFilter): AttendanceBoardItem[] {
-    return query.data?.items.filter(item => matchesFilter(item.state, value)) ?? [];
-  }
-
-  const filterCounts = FILTERS.map(value => ({ value, count: listItems(value).length })).filter(
+  const filterCounts = (board ? listFilterCounts(board.counts) : []).filter(
     ({ value, count }) => value !== 'day_off' || count > 0 || value === filter,
   );
-  const items = query.data && listItems(filter).map(item => ({ ...item, id: item.user.id }));
-  return { query: { ...query, items }, filter, setFilter, filterCounts };
+  const hasStaff = board !== undefined && countStaff(board.counts) > 0;
+  return { query: { ...query, items }, board, hasStaff, filter, setFilter, filterCounts };
 }
 
 export type AttendanceBoardModel = ReturnType<typeof useAttendanceBoard>;

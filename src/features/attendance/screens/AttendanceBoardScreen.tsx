@@ -21,7 +21,7 @@ export function AttendanceBoardScreen({ navigation, route }: StackScreenProps<'A
   const [segment, setSegment] = useState<Segment>(route.params?.segment ?? 'today');
   const [selectedMonth, setMonth] = useState<string>();
   const model = useAttendanceBoard(route.params?.filter);
-  const board = model.query.data;
+  const { board } = model;
   const currentMonth = toPeriod(board?.date);
   const month = selectedMonth ?? currentMonth;
   const reviewLabel = [t('attendance.board.review'), board?.needsReviewCount];
@@ -37,7 +37,7 @@ export function AttendanceBoardScreen({ navigation, route }: StackScreenProps<'A
           { value: 'review', label: reviewLabel.filter(Boolean).join(' ') },
         ]}
       />
-      {segment === 'today' && board && board.items.length > 0 && (
+      {segment === 'today' && model.hasStaff && (
         <Chips
           accessibilityLabel={t('common.filters')}
           value={model.filter}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RouterMismatchCounts, RouterMismatchKind } from '@/services/api';
 import { RefreshButton } from '@/shared/connection/RefreshButton';
+import { formatTimeOrDateTime } from '@/shared/format/dates';
 import { useAction } from '@/shared/hooks/useAction';
 import { useSearch } from '@/shared/hooks/useSearch';
 import type { StackScreenProps } from '@/shared/navigation/types';
@@ -15,8 +16,8 @@ import { SearchBar } from '@/shared/ui/SearchBar';
 import { Text } from '@/shared/ui/Text';
 
 import { MismatchCard } from '../components/MismatchCard';
-import { useMismatches } from '../hooks/useMismatches';
 import { useMismatchFixes } from '../hooks/useMismatchFixes';
+import { useRouterComparison } from '../hooks/useRouterComparison';
 
 function listKindCounts(counts: RouterMismatchCounts): [RouterMismatchKind, number][] {
   return [
@@ -32,14 +33,19 @@ export function RouterMismatchesScreen(props: StackScreenProps<'RouterMismatches
   const { t } = useTranslation();
   const { search, inputProps, clearSearch } = useSearch();
   const [kind, setKind] = useState<RouterMismatchKind | null>(null);
-  const mismatches = useMismatches({ routerId, search, kind });
-  const refresh = useAction(async () => mismatches.refetch());
+  const mismatches = useRouterComparison({ routerId, search, kind });
+  const refresh = useAction(mismatches.refetch);
   const { showFixes, overlay } = useMismatchFixes(routerId);
   const page = mismatches.firstPage;
   const kindCounts = page ? listKindCounts(page.counts) : [];
   const mismatchCount = kindCounts.reduce((sum, [, count]) => sum + count, 0);
   const unlinkedCount = page?.counts.secretWithoutSubscriber ?? 0;
-  const comparison = t('routers.mismatches.compared', { count: page?.secretCount ?? 0 });
+  const comparison =
+    page &&
+    t('routers.mismatches.compared', {
+      count: page.secretCount,
+      time: formatTimeOrDateTime(page.comparedAt),
+    });
 
   function clearFilters() {
     clearSearch();

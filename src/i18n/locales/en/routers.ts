@@ -86,8 +86,8 @@ export const routers = {
   mismatches: {
     title: 'Check against router',
     search: 'Name or username',
-    compared: 'Compared with {{count}} PPP secrets on the router.',
-    compared_one: 'Compared with 1 PPP secret on the router.',
+    compared: 'Compared with {{count}} PPP secrets on the router at {{time}}.',
+    compared_one: 'Compared with 1 PPP secret on the router at {{time}}.',
     emptyTitle: 'Everything matches',
     fix: 'Fix',
     blocked: 'Blocked',

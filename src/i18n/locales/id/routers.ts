@@ -87,7 +87,7 @@ export const routers: Translation<typeof english> = {
   mismatches: {
     title: 'Cocokkan dengan router',
     search: 'Nama atau username',
-    compared: 'Dicocokkan dengan {{count}} secret PPP di router.',
+    compared: 'Dicocokkan dengan {{count}} secret PPP di router pada {{time}}.',
     emptyTitle: 'Semua sudah cocok',
     fix: 'Atasi',
     blocked: 'Diblokir',
