@@ -174,7 +174,10 @@ test('the administrator sets a shift, a holiday and leave', async ({ adminApi, p
   expect(reasons).toEqual(['leave', 'holiday', undefined, undefined, 'rest_day']);
 });
 
-test('the board counts all staff, and loads them as it is scrolled', async ({ adminApi, phone }) => {
+test('the board counts all staff, and loads them as it is scrolled', async ({
+  adminApi,
+  phone,
+}) => {
   for (let index = 10; index < 45; index += 1) {
     const user = { username: `staff${index}`, displayName: `Staff ${index}`, role: 'technician' };
     await adminApi('POST', '/users', user);
