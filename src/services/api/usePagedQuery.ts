@@ -20,6 +20,8 @@ export interface PagedQuery<Item, FirstPage = unknown> {
   firstPage?: FirstPage;
   error?: unknown;
   fulfilledTimeStamp?: number;
+  /** Whether the loaded pages are being read again, or failed to be. */
+  isOutdated?: boolean;
   hasNextPage?: boolean;
   fetchNextPage?: () => void;
   refetch: () => unknown;
@@ -51,6 +53,9 @@ export function usePagedQuery<Name extends ListEndpointName>(
     firstPage: pages?.[0],
     error: query.isError ? query.error : undefined,
     fulfilledTimeStamp: query.fulfilledTimeStamp,
+    isOutdated: query.isFetching
+      ? !query.isFetchingNextPage
+      : query.isError && !query.isFetchNextPageError,
     hasNextPage: query.hasNextPage,
     fetchNextPage: () => {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

@@ -26,5 +26,9 @@ export function useRouterComparison(args: ListRouterMismatchesApiArg) {
     await query.refetch();
   }
 
+  // The previous result may list what a fix has just corrected, so it does not outlast a failure.
+  if (query.isOutdated && query.error) {
+    return { ...query, items: undefined, firstPage: undefined, refetch };
+  }
   return { ...query, refetch };
 }

@@ -88,7 +88,13 @@ export function RouterMismatchesScreen(props: StackScreenProps<'RouterMismatches
       <PagedList
         query={mismatches}
         scrollResetKey={`${kind}:${search}`}
-        header={mismatchCount > 0 && <Text variant="caption">{comparison}</Text>}
+        header={
+          mismatchCount > 0 && (
+            <Text variant="caption">
+              {mismatches.isOutdated ? t('routers.mismatches.comparing') : comparison}
+            </Text>
+          )
+        }
         renderItem={item => <MismatchCard mismatch={item} onPress={() => showFixes(item)} />}
         empty={
           mismatchCount > 0 ? (

@@ -86,6 +86,7 @@ export const routers = {
   mismatches: {
     title: 'Check against router',
     search: 'Name or username',
+    comparing: 'Comparing with the router…',
     compared: 'Compared with {{count}} PPP secrets on the router at {{time}}.',
     compared_one: 'Compared with 1 PPP secret on the router at {{time}}.',
     emptyTitle: 'Everything matches',

@@ -87,6 +87,7 @@ export const routers: Translation<typeof english> = {
   mismatches: {
     title: 'Cocokkan dengan router',
     search: 'Nama atau username',
+    comparing: 'Mencocokkan dengan router…',
     compared: 'Dicocokkan dengan {{count}} secret PPP di router pada {{time}}.',
     emptyTitle: 'Semua sudah cocok',
     fix: 'Atasi',
