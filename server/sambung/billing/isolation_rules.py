@@ -24,7 +24,7 @@ from sambung.billing.monthly_invoices import IS_ACTIVE, IS_ACTIVE_UNINDEXED
 from sambung.billing.schemas.isolation import IsolationSkipReason
 from sambung.models.billing import Invoice, UnappliedPayment
 from sambung.models.isolation import IsolationPolicy
-from sambung.models.subscriber import Subscriber
+from sambung.models.subscriber import Subscriber, SubscriberStatus
 from sambung.settings.queries import get_company_date, get_company_settings
 
 MAX_UNCONFIRMED_COUNT = 20
@@ -36,6 +36,11 @@ HAS_UNAPPLIED_PAYMENT = exists().where(
     UnappliedPayment.subscriber_id == Subscriber.id, UnappliedPayment.remaining_amount > 0
 )
 IS_NOT_LINKED = or_(Subscriber.router_id.is_(None), Subscriber.ppp_username.is_(None))
+ISOLATED_IDS = (
+    select(Subscriber.id)
+    .where(Subscriber.status == SubscriberStatus.ISOLATED, Subscriber.deleted_at.is_(None))
+    .correlate(None)
+)
 
 
 def build_skip_reason(today: date | BindParameter[date]) -> Case[str | None]:
@@ -53,7 +58,11 @@ def build_candidate_condition(
     session: Session, now: datetime, *, is_skipped: bool
 ) -> ColumnElement[bool]:
     """Match active subscribers past a grace period, whom a run skips or else isolates."""
-    debtor_ids = select(Invoice.subscriber_id).where(build_past_grace_condition(session, now))
+    debtor_ids = select(Invoice.subscriber_id).where(
+        build_past_grace_condition(session, now),
+        # Most debtors are isolated already; this saves reading their rows.
+        Invoice.subscriber_id.not_in(ISOLATED_IDS),
+    )
     skip_reason = build_skip_reason(get_company_date(session, now))
     return and_(
         Subscriber.id.in_(debtor_ids),
