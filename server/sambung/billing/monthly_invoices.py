@@ -1,20 +1,19 @@
 """Creation of monthly invoices, for every active subscriber or for one."""
 
 from calendar import monthrange
-from collections.abc import Sequence
 from datetime import date, datetime
-from typing import Any
 
 from sqlalchemy import (
     BindParameter,
     ColumnElement,
-    Row,
     Select,
     and_,
     bindparam,
+    case,
     exists,
     func,
     insert,
+    literal,
     or_,
     select,
 )
@@ -27,7 +26,7 @@ from sambung.billing.errors import (
 )
 from sambung.billing.queries.columns import exclude_from_index
 from sambung.billing.schemas.invoices import InvoiceGenerationPreview, InvoiceGenerationResult
-from sambung.models.base import generate_id
+from sambung.models.base import generate_id_sequence
 from sambung.models.billing import BilledPeriod, Invoice, InvoiceKind
 from sambung.models.plan import Plan
 from sambung.models.subscriber import Subscriber, SubscriberStatus
@@ -62,10 +61,10 @@ def build_invoiced_condition(period: str | BindParameter[str]) -> ColumnElement[
     )
 
 
-def select_uninvoiced_subscribers(period: str | BindParameter[str]) -> Select[*tuple[Any, ...]]:
+def select_uninvoiced_subscribers(period: str | BindParameter[str]) -> Select[str]:
     """Select the subscribers, of any status, who are billable in `period` and have no invoice."""
     return (
-        select(Subscriber.id, MONTHLY_PRICE, Subscriber.due_day, Subscriber.collector_id)
+        select(Subscriber.id)
         .join(Plan, Plan.id == Subscriber.plan_id)
         .where(
             MONTHLY_PRICE > 0,
@@ -78,30 +77,32 @@ def select_uninvoiced_subscribers(period: str | BindParameter[str]) -> Select[*t
     )
 
 
+# Spares most restores from building the insert, which takes longer than this query.
 UNINVOICED_SUBSCRIBER_STATEMENT = select_uninvoiced_subscribers(bindparam("period")).where(
     Subscriber.id == bindparam("subscriber_id")
 )
 
 
 def insert_monthly_invoices(
-    session: Session, subscribers: Sequence[Row[*tuple[Any, ...]]], *, period: str, now: datetime
+    session: Session, condition: ColumnElement[bool], *, period: str, now: datetime
 ) -> list[str]:
-    """Insert an invoice for each row of `select_uninvoiced_subscribers`, and return their ids."""
-    due_days = {subscriber.due_day for subscriber in subscribers}
-    due_date_by_day = {day: get_due_date(period, day) for day in due_days}
-    rows = [
-        {
-            "id": generate_id(),
-            "subscriber_id": subscriber_id,
-            "amount": price,
-            "due_date": due_date_by_day[due_day],
-            "collector_id": collector_id,
-        }
-        for subscriber_id, price, due_day, collector_id in subscribers
-    ]
-    if rows:
-        session.connection().execute(insert(Invoice).values(period=period, created_at=now), rows)
-    return [row["id"] for row in rows]
+    """Invoice the `select_uninvoiced_subscribers` that match `condition`; return new ids."""
+    due_date_by_day = {day: get_due_date(period, day) for day in range(1, 32)}
+    values = {
+        # Ascending subscriber ids make the inserts into the subscriber indexes sequential.
+        Invoice.id: generate_id_sequence(order_by=Subscriber.id),
+        Invoice.subscriber_id: Subscriber.id,
+        Invoice.amount: MONTHLY_PRICE,
+        Invoice.due_date: case(due_date_by_day, value=Subscriber.due_day),
+        Invoice.collector_id: Subscriber.collector_id,
+        Invoice.period: literal(period),
+        Invoice.created_at: literal(now, Invoice.created_at.type),
+    }
+    rows = (
+        select_uninvoiced_subscribers(period).where(condition).with_only_columns(*values.values())
+    )
+    statement = insert(Invoice).from_select(list(values), rows).returning(Invoice.id)
+    return list(session.connection().scalars(statement))
 
 
 def count_subscribers(session: Session, *conditions: ColumnElement[bool]) -> int:
@@ -136,14 +137,10 @@ def generate_invoices(
     skipped_count = count_subscribers(
         session, IS_ACTIVE_UNINDEXED, build_invoiced_condition(period)
     )
-    # Ascending subscriber ids make the inserts into the subscriber indexes sequential.
-    subscribers = session.execute(
-        select_uninvoiced_subscribers(period).where(IS_ACTIVE_UNINDEXED).order_by(Subscriber.id)
-    ).all()
-    insert_monthly_invoices(session, subscribers, period=period, now=now)
+    invoice_ids = insert_monthly_invoices(session, IS_ACTIVE_UNINDEXED, period=period, now=now)
     if session.get(BilledPeriod, period) is None:
         session.add(BilledPeriod(period=period, generated_by=actor_id, generated_at=now))
-    return InvoiceGenerationResult(created_count=len(subscribers), skipped_count=skipped_count)
+    return InvoiceGenerationResult(created_count=len(invoice_ids), skipped_count=skipped_count)
 
 
 def create_monthly_invoice(
@@ -151,8 +148,12 @@ def create_monthly_invoice(
 ) -> str | None:
     """Return the new invoice's id, or None if the subscriber is invoiced or not billable."""
     parameters = {"period": period, "subscriber_id": subscriber_id}
-    subscribers = session.execute(UNINVOICED_SUBSCRIBER_STATEMENT, parameters).all()
-    return next(iter(insert_monthly_invoices(session, subscribers, period=period, now=now)), None)
+    if session.scalar(UNINVOICED_SUBSCRIBER_STATEMENT, parameters) is None:
+        return None
+    (invoice_id,) = insert_monthly_invoices(
+        session, Subscriber.id == subscriber_id, period=period, now=now
+    )
+    return invoice_id
 
 
 def create_advance_invoice(

@@ -4,13 +4,33 @@ import time
 from datetime import UTC, datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import JSON, BigInteger, DateTime, Dialect, Enum, MetaData, Text, TypeDecorator
+from sqlalchemy import (
+    JSON,
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Enum,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    TypeDecorator,
+    cast,
+    func,
+    literal,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 
 def generate_id() -> str:
     """Return an identifier that sorts by creation time, which keeps index inserts sequential."""
     return f"{time.time_ns():016x}{secrets.token_hex(4)}"
+
+
+def generate_id_sequence(order_by: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """Return SQL for identifiers like `generate_id`'s, one for each selected row."""
+    eight_digit_counter = func.row_number().over(order_by=order_by) + 10_000_000
+    return literal(f"{time.time_ns():016x}") + cast(eight_digit_counter, Text)
 
 
 class UtcDateTime(TypeDecorator[datetime]):
