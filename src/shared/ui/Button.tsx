@@ -45,8 +45,9 @@ export function Button({ label, onPress, variant = 'primary', icon, ...props }: 
   const isLarge = !props.compact && ['primary', 'danger', 'neutral'].includes(variant);
   return (
     <Touchable
-      aria-label={props.accessibilityLabel}
-      aria-busy={props.isLoading}
+      // Without a label, Android replaces the button's name with "busy" and never restores it.
+      aria-label={props.accessibilityLabel ?? label}
+      aria-busy={props.isLoading ?? false}
       disabled={props.disabled || props.isLoading}
       onPress={() => onPress()}
       style={[

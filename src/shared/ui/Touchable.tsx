@@ -5,10 +5,12 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A `Pressable` with the app's press feedback. Its role defaults to `button`. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      // Android enables a disabled view again only for `false`, and ignores `undefined`.
+      disabled={disabled ?? false}
       style={({ pressed }) => [style, pressed && { opacity: 0.65 }]}
       {...props}
     />
