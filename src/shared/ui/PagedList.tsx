@@ -12,7 +12,7 @@ import { Column } from './Layout';
 import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryContent';
 import { ScrollContent } from './ScrollContent';
-import { Skeleton } from './Skeleton';
+import { SkeletonCard } from './Skeleton';
 import { StaleDataBanner } from './StaleDataBanner';
 
 interface PagedListProps<Item> {
@@ -61,9 +61,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const nextPageStatus = query.error ? (
     <ErrorState compact error={query.error} onRetry={() => query.fetchNextPage?.()} />
   ) : (
-    <View aria-hidden>
-      <Skeleton cardCount={1} />
-    </View>
+    // It does not pulse: the footer stays mounted while out of view, also on a hidden tab.
+    <SkeletonCard />
   );
   return (
     <FlashList

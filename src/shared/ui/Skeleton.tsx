@@ -15,10 +15,25 @@ import { Column, Row } from './Layout';
 
 const PULSE_DURATION_MS = 800;
 
-export function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }) {
+function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }) {
   const backgroundColor = useTheme().colors.track;
   return (
     <View style={{ width, height, backgroundColor, borderRadius: Math.min(height / 2, 10) }} />
+  );
+}
+
+export function SkeletonCard() {
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <SkeletonBlock width={40} height={40} />
+        <Column grow gap="sm">
+          <SkeletonBlock width="55%" height={14} />
+          <SkeletonBlock width="40%" height={12} />
+          <SkeletonBlock width="80%" height={12} />
+        </Column>
+      </Row>
+    </Card>
   );
 }
 
@@ -39,16 +54,7 @@ export function Skeleton({ cardCount = 5 }: { cardCount?: number }) {
       style={[{ gap: spacing.sm }, pulse]}
     >
       {Array.from({ length: cardCount }, (_, index) => (
-        <Card key={index}>
-          <Row gap="md" align="flex-start">
-            <SkeletonBlock width={40} height={40} />
-            <Column grow gap="sm">
-              <SkeletonBlock width="55%" height={14} />
-              <SkeletonBlock width="40%" height={12} />
-              <SkeletonBlock width="80%" height={12} />
-            </Column>
-          </Row>
-        </Card>
+        <SkeletonCard key={index} />
       ))}
     </Animated.View>
   );
