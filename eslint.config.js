@@ -6,6 +6,8 @@ const prettierConfig = require('eslint-config-prettier');
 
 const BARE_TEXT_SELECTOR =
   "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > :matches(Literal, TemplateLiteral)";
+const IGNORED_ARIA_LABEL_SELECTOR =
+  "JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > JSXAttribute[name.name='aria-label']";
 const METHODS_MISSING_IN_HERMES = ['toSorted', 'groupBy', 'union', 'intersection', 'difference'];
 
 const featureDirectories = readdirSync('src/features').map(name => `./src/features/${name}`);
@@ -69,10 +71,11 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      // The preview tolerates these, and a phone crashes on them.
+      // The preview tolerates these, and a phone crashes on them or ignores them.
       'no-restricted-syntax': [
         'error',
         { selector: BARE_TEXT_SELECTOR, message: 'Wrap text in <Text>.' },
+        { selector: IGNORED_ARIA_LABEL_SELECTOR, message: 'Use accessibilityLabel here.' },
       ],
       'no-restricted-properties': [
         'error',

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/shared/ui/IconButton';
-import { TOUCH_TARGET_SIZE, useTheme } from '@/theme';
+import { Spinner } from '@/shared/ui/Spinner';
 
 interface RefreshButtonProps {
   isRefreshing: boolean;
@@ -11,17 +10,6 @@ interface RefreshButtonProps {
 
 export function RefreshButton({ isRefreshing, onPress }: RefreshButtonProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  if (!isRefreshing) {
-    return <IconButton icon="refresh" label={t('routers.checkAgain')} onPress={onPress} />;
-  }
-  return (
-    <View style={styles.indicator}>
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.link} />
-    </View>
-  );
+  if (isRefreshing) return <Spinner />;
+  return <IconButton icon="refresh" label={t('routers.checkAgain')} onPress={onPress} />;
 }
-
-const styles = StyleSheet.create({
-  indicator: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-});

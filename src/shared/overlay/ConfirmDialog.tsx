@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type TextLimits, textRule } from '@/shared/form/rules';
 import { TextInput } from '@/shared/form/TextInput';
 import { getErrorMessage } from '@/shared/format/errors';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import type { IconName } from '@/shared/ui/Icon';
@@ -47,6 +48,8 @@ export function ConfirmDialog({ tone = 'brand', input, onClose, ...props }: Conf
   const [inputError, setInputError] = useState<string>();
   const [submission, setSubmission] = useState<{ isRunning?: boolean; error?: unknown }>({});
   const isRunningRef = useRef(false);
+  const errorMessage = submission.error ? getErrorMessage(submission.error) : undefined;
+  useAnnouncement(errorMessage);
 
   async function handleConfirm() {
     const validationError = input && textRule(input.limits).safeParse(text).error;
@@ -96,9 +99,7 @@ export function ConfirmDialog({ tone = 'brand', input, onClose, ...props }: Conf
             error={inputError}
           />
         )}
-        {submission.error ? (
-          <Banner tone="danger" message={getErrorMessage(submission.error)} />
-        ) : null}
+        {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       </InputScrollView>
       <Row wrap gap="md" style={styles.buttons}>
         <Button

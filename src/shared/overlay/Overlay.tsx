@@ -1,7 +1,6 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useState } from 'react';
 import {
-  AccessibilityInfo,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -14,6 +13,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/shared/hooks/useAndroidBack';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { spacing, useTheme } from '@/theme';
 
 import { Portal } from './Portal';
@@ -51,9 +51,7 @@ function VisibleOverlay({ label, position, onClose, hasInput, style, children }:
   // The room stays after the toast has gone, so that no button moves under a finger.
   const [toastHeight, setToastHeight] = useState(0);
   const paddingTop = insets.top + spacing.lg + toastHeight;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useAnnouncement(label);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);

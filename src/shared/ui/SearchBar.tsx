@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useControlledText } from '@/shared/hooks/useControlledText';
-import { createStyleHook, radius, spacing, TOUCH_TARGET_SIZE, typography, useTheme } from '@/theme';
+import {
+  createStyleHook,
+  MAX_FONT_SCALE,
+  radius,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  typography,
+  useTheme,
+} from '@/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -31,6 +39,7 @@ export function SearchBar({ value, onChangeText, placeholder }: SearchBarProps) 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_SEARCH_LENGTH}
         style={styles.input}
       />

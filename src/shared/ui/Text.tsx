@@ -1,8 +1,13 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, type Tone, typography, useTheme } from '@/theme';
-
-const MAX_FONT_SCALE = 1.6;
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  type Tone,
+  typography,
+  useTheme,
+} from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

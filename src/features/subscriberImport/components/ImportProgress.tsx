@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Divider, Row } from '@/shared/ui/Layout';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
+import { Spinner } from '@/shared/ui/Spinner';
 import { Text } from '@/shared/ui/Text';
-import { useTheme } from '@/theme';
 
 const ICON_SIZE = 24;
 
@@ -45,17 +45,13 @@ interface StageProps {
 }
 
 function Stage({ status, label, detail }: StageProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Row gap="md">
       <View style={styles.icon}>
         {status === 'waiting' && (
           <Icon name="circle-outline" size={ICON_SIZE} color="inputBorder" />
         )}
-        {status === 'running' && (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.link} />
-        )}
+        {status === 'running' && <Spinner size={ICON_SIZE} />}
         {status === 'done' && <Icon name="check-circle" size={ICON_SIZE} tone="success" />}
       </View>
       <Text

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { toLocalDate } from '@/shared/format/dates';
 import { useSpreadsheetExport } from '@/shared/hooks/useSpreadsheetExport';
@@ -7,7 +6,7 @@ import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { ActionMenu } from '@/shared/overlay/ActionMenu';
 import { Button } from '@/shared/ui/Button';
 import { IconButton } from '@/shared/ui/IconButton';
-import { TOUCH_TARGET_SIZE, useTheme } from '@/theme';
+import { Spinner } from '@/shared/ui/Spinner';
 
 import type { SubscriberListState } from '../hooks/useSubscriberList';
 import type { SubscriberSelection } from '../hooks/useSubscriberSelection';
@@ -21,7 +20,6 @@ interface ListActionsProps {
 /** The buttons of the list's header. */
 export function ListActions({ list, selection, canAdd }: ListActionsProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const spreadsheetExport = useSpreadsheetExport();
 
@@ -52,11 +50,7 @@ export function ListActions({ list, selection, canAdd }: ListActionsProps) {
   return (
     <>
       {spreadsheetExport.isRunning ? (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.link}
-          style={{ width: TOUCH_TARGET_SIZE }}
-        />
+        <Spinner />
       ) : (
         <ActionMenu
           title={t('subscribers.list.title')}
