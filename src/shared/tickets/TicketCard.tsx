@@ -6,7 +6,7 @@ import { formatRelativeTime } from '@/shared/format/dates';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Button, type ButtonProps } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { Icon } from '@/shared/ui/Icon';
+import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
 import { Row } from '@/shared/ui/Layout';
 import { Summary } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
@@ -37,7 +37,6 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
   const openTicket = () => navigation.navigate('TicketDetail', { ticketId: ticket.id });
   const age = caption === undefined && formatRelativeTime(ticket.createdAt);
   const footnote = caption ?? ticket.assigneeName;
-  const checkboxIcon = isSelected ? 'checkbox-marked' : 'checkbox-blank-outline';
   return (
     <Card
       isSelected={isSelected}
@@ -47,7 +46,7 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
     >
       <Summary
         {...describeTicket(ticket, getTicketSubjectName(ticket), age)}
-        trailing={isSelected !== undefined && <Icon name={checkboxIcon} size={24} color="link" />}
+        trailing={isSelected !== undefined && <CheckboxIcon isChecked={isSelected} />}
       />
       {props.note ? (
         <Text variant="caption" color="text" numberOfLines={2}>

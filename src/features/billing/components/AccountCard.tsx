@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatRupiah } from '@/shared/format/money';
 import { Card } from '@/shared/ui/Card';
-import { Icon } from '@/shared/ui/Icon';
+import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
 import { Avatar } from '@/shared/ui/IconSquare';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
@@ -51,16 +51,6 @@ export function AccountCard({ name, details, amount, badges, ...cardProps }: Acc
         </Column>
       </Row>
     </Card>
-  );
-}
-
-export function CheckboxIcon({ isChecked }: { isChecked: boolean }) {
-  return (
-    <Icon
-      name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-      color={isChecked ? 'link' : 'secondaryText'}
-      size={26}
-    />
   );
 }
 

@@ -14,6 +14,7 @@ import { joinDetails } from '@/shared/format/text';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
+import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
 import { Avatar } from '@/shared/ui/IconSquare';
 import { Divider } from '@/shared/ui/Layout';
 import { Summary } from '@/shared/ui/ListRow';
@@ -21,7 +22,6 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { TOUCH_TARGET_SIZE } from '@/theme';
 
-import { CheckboxIcon } from './AccountCard';
 import { InvoiceProgress } from './InvoiceProgress';
 import type { PaymentFormState } from '../hooks/usePaymentForm';
 

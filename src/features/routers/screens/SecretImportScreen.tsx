@@ -7,9 +7,9 @@ import type { StackScreenProps } from '@/shared/navigation/types';
 import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
+import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
 import { Chips } from '@/shared/ui/Chips';
 import { EmptyState, NoResults } from '@/shared/ui/EmptyState';
-import { Icon } from '@/shared/ui/Icon';
 import { Summary } from '@/shared/ui/ListRow';
 import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
@@ -118,13 +118,7 @@ function SecretCard({ secret, isSelected, onChange }: SecretCardProps) {
   return (
     <Card isSelected={isSelected} onPress={() => onChange(!isSelected)}>
       <Summary
-        leading={
-          <Icon
-            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            color={isSelected ? 'link' : 'inputBorder'}
-            size={24}
-          />
-        }
+        leading={<CheckboxIcon isChecked={isSelected} />}
         title={secret.id}
         subtitle={joinDetails(secret.profile, secret.comment)}
         trailing={

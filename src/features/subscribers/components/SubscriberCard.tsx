@@ -6,7 +6,7 @@ import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
 import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
 import { Card } from '@/shared/ui/Card';
-import { Icon } from '@/shared/ui/Icon';
+import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
 import { Avatar } from '@/shared/ui/IconSquare';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
@@ -32,11 +32,7 @@ export function SubscriberCard({ subscriber, ...cardProps }: SubscriberCardProps
           <Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />
         ) : (
           <Column align="center" justify="center" style={styles.checkbox}>
-            <Icon
-              name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-              color={isSelected ? 'link' : 'secondaryText'}
-              size={28}
-            />
+            <CheckboxIcon isChecked={isSelected} />
           </Column>
         )}
         <Column grow style={styles.texts}>
