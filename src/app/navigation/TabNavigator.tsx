@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type Role, useGetSessionQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import type { TabRoutes } from '@/shared/navigation/types';
-import { useNotificationPresses } from '@/shared/notifications/useOpenNotification';
+import { useNotificationPresses } from '@/shared/notifications/useNotificationPresses';
 
 import { TAB_COMPONENTS } from './featureRoutes';
 import { TabBar } from './TabBar';
