@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type Control,
   type DefaultValues,
@@ -14,6 +14,7 @@ import type { z } from 'zod';
 import { i18n } from '@/i18n';
 import { isApiError } from '@/services/api/errors';
 import { getErrorMessage, getFieldErrorMessage } from '@/shared/format/errors';
+import { useToast } from '@/shared/overlay/ToastProvider';
 
 const SHORT_FORM_FIELD_COUNT = 4;
 
@@ -63,6 +64,14 @@ export function useAppForm<Values extends FieldValues, Output extends FieldValue
   const [idempotencyKey, setIdempotencyKey] = useState(() => nanoid());
   const [submissionError, setSubmissionError] = useState<unknown>();
   const isRunningRef = useRef(false);
+  const isMountedRef = useRef(false);
+  const toast = useToast();
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function showError(error: unknown) {
     const fieldErrors = Object.entries(isApiError(error) ? error.fieldErrors : {});
@@ -82,7 +91,9 @@ export function useAppForm<Values extends FieldValues, Output extends FieldValue
       setIdempotencyKey(nanoid());
       form.reset(form.getValues());
     } catch (error) {
-      showError(error);
+      // The user can close the form while its request is running.
+      if (isMountedRef.current) showError(error);
+      else toast.showError(error);
     }
   }
 

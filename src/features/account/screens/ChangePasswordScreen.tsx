@@ -6,7 +6,7 @@ import { useChangePasswordMutation } from '@/services/api';
 import { TextField } from '@/shared/form/fields';
 import { FormScreen } from '@/shared/form/FormScreen';
 import { useAppForm } from '@/shared/form/useAppForm';
-import type { StackScreenProps } from '@/shared/navigation/types';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { useToast } from '@/shared/overlay/ToastProvider';
 import { Banner } from '@/shared/ui/Banner';
 
@@ -23,8 +23,9 @@ const schema = z
     error: () => i18n.t('account.changePassword.mismatch'),
   });
 
-export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePassword'>) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const toast = useToast();
   const [changePassword] = useChangePasswordMutation();
   const form = useAppForm({

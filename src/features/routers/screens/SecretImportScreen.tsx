@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SecretImportResponse } from '@/services/api';
 import { joinDetails } from '@/shared/format/text';
 import type { StackScreenProps } from '@/shared/navigation/types';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
@@ -20,8 +21,9 @@ import { SecretImportSheet } from '../components/SecretImportSheet';
 import { useSecretSelection } from '../hooks/useSecretSelection';
 import type { UnlinkedSecret } from '../secretImport';
 
-export function SecretImportScreen({ navigation, route }: StackScreenProps<'SecretImport'>) {
+export function SecretImportScreen({ route }: StackScreenProps<'SecretImport'>) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { routerId } = route.params;
   const secrets = useSecretSelection(routerId);
   const { query, secretCount, selection, selectedUsernames, setSelected } = secrets;

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTicket } from '../../../../test/buildTicket';
-import { createPage } from '../../../../test/fakeApi';
+import { createErrorResponse, createPage } from '../../../../test/fakeApi';
 import { fill, press, renderApp } from '../../../../test/renderApp';
 
 async function openForm() {
@@ -89,4 +89,36 @@ it("opens a technician's new ticket once the server has it", async () => {
   await press('Create ticket');
 
   expect(await screen.findByRole('heading', { name: 'Ticket #1042' })).toBeOnTheScreen();
+});
+
+describe('closing the form while its request is running', () => {
+  async function submitAndClose() {
+    const { fakeApi } = await openForm();
+    let respond: (response: object) => void = () => {};
+    const response = new Promise<object>(resolve => (respond = resolve));
+    fakeApi.handlers['POST /tickets'] = () => response;
+    await chooseSubscriber();
+    await fill('Description', 'No internet');
+    fireEvent.press(screen.getByRole('button', { name: 'Create ticket' }));
+    await waitFor(() => expect(fakeApi.listRequests('POST /tickets')).toHaveLength(1));
+    await press('Close');
+    return respond;
+  }
+
+  it('keeps the tabs when the ticket is created', async () => {
+    const respond = await submitAndClose();
+
+    respond(buildTicket());
+
+    await screen.findByText('Ticket #1042 created');
+    expect(screen.getByRole('tab', { name: 'Tickets' })).toBeOnTheScreen();
+  });
+
+  it('shows a refusal as a toast', async () => {
+    const respond = await submitAndClose();
+
+    respond(createErrorResponse(422, 'invalid_assignee'));
+
+    expect(await screen.findByText(/no longer an active technician/)).toBeOnTheScreen();
+  });
 });
