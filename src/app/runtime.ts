@@ -1,5 +1,6 @@
 import { setLanguage } from '@/i18n';
 import { api } from '@/services/api';
+import { watchCompanyDate } from '@/services/calendar/watchCompanyDate';
 import type { DeviceServices } from '@/services/device/types';
 import { startNotifications } from '@/services/notifications/startNotifications';
 import { startOfflineCache } from '@/services/offline/startOfflineCache';
@@ -58,6 +59,7 @@ export async function startRuntime(device: DeviceServices): Promise<Runtime> {
     watchState(store, selectLanguage, setLanguage),
     watchConnectivity(store, device),
     watchForeground(store, device),
+    watchCompanyDate(store),
     device.lifecycle.onBackgroundFetch(() => store.dispatch(synchronize())),
     startQueue(store),
     startOfflineCache(store),

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const deviceStatusSlice = createSlice({
   name: 'deviceStatus',
-  initialState: { isOnline: true, isForeground: true },
+  initialState: { isOnline: true, isForeground: true, companyDate: '' },
   reducers: {
     connectivityChanged(state, action: PayloadAction<boolean>) {
       state.isOnline = action.payload;
@@ -10,12 +10,18 @@ export const deviceStatusSlice = createSlice({
     foregroundChanged(state, action: PayloadAction<boolean>) {
       state.isForeground = action.payload;
     },
+    companyDateChanged(state, action: PayloadAction<string>) {
+      state.companyDate = action.payload;
+    },
   },
   selectors: {
+    selectCompanyDate: state => state.companyDate,
     selectIsOnline: state => state.isOnline,
     selectIsForeground: state => state.isForeground,
   },
 });
 
-export const { connectivityChanged, foregroundChanged } = deviceStatusSlice.actions;
-export const { selectIsOnline, selectIsForeground } = deviceStatusSlice.selectors;
+export const { companyDateChanged, connectivityChanged, foregroundChanged } =
+  deviceStatusSlice.actions;
+export const { selectCompanyDate, selectIsOnline, selectIsForeground } =
+  deviceStatusSlice.selectors;

@@ -1,12 +1,12 @@
-import { getOfflineData } from '@/services/offline/useOfflineData';
+import { selectCompanyTimeZone } from '@/services/calendar/watchCompanyDate';
+import { selectCompanyDate } from '@/services/store/deviceStatusSlice';
 import { useAppSelector } from '@/services/store/hooks';
-import { toCompanyDate } from '@/shared/format/companyDate';
 
 export function useCompanyTimeZone(): string | undefined {
-  return useAppSelector(state => getOfflineData(state, 'companySettings')?.timeZone);
+  return useAppSelector(selectCompanyTimeZone);
 }
 
-/** Today as `YYYY-MM-DD` in the company's time zone, as of this render. */
+/** Today as `YYYY-MM-DD` in the company's time zone. The component renders again at midnight. */
 export function useCompanyDate(): string {
-  return toCompanyDate(undefined, useCompanyTimeZone());
+  return useAppSelector(selectCompanyDate);
 }

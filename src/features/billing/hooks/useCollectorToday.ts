@@ -2,14 +2,10 @@ import { useMemo, useState } from 'react';
 
 import { advanceSummary } from '@/services/offline/sources/billingUpdates';
 import { useOfflineData } from '@/services/offline/useOfflineData';
-import { toCompanyDate } from '@/shared/format/companyDate';
-import { useCompanyTimeZone } from '@/shared/hooks/useCompanyDate';
-import { useNow } from '@/shared/hooks/useNow';
+import { useCompanyDate, useCompanyTimeZone } from '@/shared/hooks/useCompanyDate';
 import { useCurrentPosition } from '@/shared/location/useCurrentPosition';
 
 import { countVisitsByArea, planVisits, sortVisits, type VisitOrder } from '../visitList';
-
-const DATE_CHECK_INTERVAL_MS = 60_000;
 
 export type VisitFilter = 'all' | 'deferred' | `area:${string}`;
 
@@ -18,7 +14,7 @@ export function useCollectorToday() {
   const summary = useOfflineData('collectionSummary');
   const position = useCurrentPosition();
   const timeZone = useCompanyTimeZone();
-  const today = toCompanyDate(useNow(DATE_CHECK_INTERVAL_MS), timeZone);
+  const today = useCompanyDate();
   const [preferredOrder, setOrder] = useState<VisitOrder>('distance');
   const [selectedFilter, setFilter] = useState<VisitFilter>('all');
   const order = position ? preferredOrder : 'overdue';

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toPeriod } from '@/shared/format/dates';
+import { useNow } from '@/shared/hooks/useNow';
 import type { TabRoutes } from '@/shared/navigation/types';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { ActionMenu } from '@/shared/overlay/ActionMenu';
@@ -15,12 +16,15 @@ import { ActiveTasks } from '../components/ActiveTasks';
 import { TaskHistory } from '../components/TaskHistory';
 
 const SEGMENTS = ['active', 'history'] as const;
+const CLOCK_INTERVAL_MS = 60_000;
 
 export function TasksScreen() {
   const { t } = useTranslation();
   const tabNavigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Tasks'>>();
   const segment = useRoute<RouteProp<TabRoutes, 'Tasks'>>().params?.segment ?? 'active';
-  const [period, setPeriod] = useState(toPeriod);
+  const [selectedPeriod, setPeriod] = useState<string>();
+  const currentPeriod = toPeriod(useNow(CLOCK_INTERVAL_MS));
+  const period = selectedPeriod ?? currentPeriod;
   return (
     <Screen
       title={t('common.tabs.Tasks')}
