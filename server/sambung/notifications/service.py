@@ -76,3 +76,22 @@ def mark_notifications_read(
     if ticket_id is not None:
         statement = statement.where(Notification.content["ticket_id"].as_string() == ticket_id)
     session.execute(statement.values(read_at=now))
+
+
+def mark_ticket_notifications_read(
+    session: Session, *, user_id: str, ticket_ids: list[str], kind: NotificationKind, now: datetime
+) -> None:
+    """Mark as read the notifications of `kind` about `ticket_ids`, on which the user has acted."""
+    marked_ids = session.scalars(
+        update(Notification)
+        .where(
+            Notification.user_id == user_id,
+            Notification.read_at.is_(None),
+            Notification.kind == kind,
+            Notification.content["ticket_id"].as_string().in_(ticket_ids),
+        )
+        .values(read_at=now)
+        .returning(Notification.id)
+    ).all()
+    if marked_ids:
+        publish_invalidation(session, user_ids=[user_id], tags=["notifications"])

@@ -5,8 +5,10 @@ from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
 from sambung.errors import ForbiddenError, ValidationFailedError
+from sambung.models.notification import NotificationKind
 from sambung.models.ticket import Ticket, TicketStatus
 from sambung.models.user import Role
+from sambung.notifications.service import mark_ticket_notifications_read
 from sambung.tickets.access import check_not_reassigned
 from sambung.tickets.assignment import is_active_technician, release_ticket, start_assignment
 from sambung.tickets.errors import ResolutionNoteTooShortError
@@ -77,6 +79,14 @@ def change_status(
         resolve_ticket(ticket, text, change)
     if values.status is TicketStatus.IN_PROGRESS and ticket.time_to_arrive_sec is None:
         ticket.time_to_arrive_sec = measure_duration_sec(ticket, change.occurred_at)
+    if values.status is TicketStatus.ON_THE_WAY:
+        mark_ticket_notifications_read(
+            session,
+            user_id=change.actor.id,
+            ticket_ids=[ticket.id],
+            kind=NotificationKind.TICKET_ASSIGNED,
+            now=change.received_at,
+        )
     set_status(ticket, values.status, change)
     record_change(session, ticket, change, transition.event_kind, status=ticket.status, text=text)
 
@@ -93,6 +103,13 @@ def close_tickets(
         for ticket in resolved_tickets:
             change_status(session, ticket=ticket, values=values, change=change)
     closed_ids = {ticket.id for ticket in resolved_tickets}
+    mark_ticket_notifications_read(
+        session,
+        user_id=change.actor.id,
+        ticket_ids=sorted(closed_ids),
+        kind=NotificationKind.TICKET_STATUS_CHANGED,
+        now=change.received_at,
+    )
     return TicketBulkCloseResponse(
         closed_ids=sorted(closed_ids), skipped_ids=sorted(set(ticket_ids) - closed_ids)
     )
