@@ -1,5 +1,6 @@
 import { expect, logins, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
+import { submitPlan, submitStaffAccount } from '../support/setup';
 
 const USERNAME = 'agus';
 const RESOLUTION_NOTE = 'Replaced the drop cable';
@@ -8,12 +9,8 @@ const RESOLUTION_NOTE = 'Replaced the drop cable';
 async function issueTechnicianAccount(phone: Phone): Promise<string> {
   await phone.openFromMore('Staff');
   await phone.tap('Add');
-  await phone.fill('Name', 'Agus Pratama');
-  await phone.fill('Username', USERNAME);
-  await phone.tap('Create account');
-  const passwordLabel = phone.page.getByRole('dialog').getByText('Password', { exact: true });
-  const password = await passwordLabel.locator('+ *').innerText();
-  await phone.tap('Done');
+  const account = { name: 'Agus Pratama', username: USERNAME, role: 'Technician' } as const;
+  const password = await submitStaffAccount(phone, account);
   await phone.tap('Back');
   return password;
 }
@@ -21,10 +18,7 @@ async function issueTechnicianAccount(phone: Phone): Promise<string> {
 async function addPlan(phone: Phone) {
   await phone.openFromMore('Plans');
   await phone.tap('Add');
-  await phone.fill('Name', 'Home 20');
-  await phone.fill('Speed (Mbps)', '20');
-  await phone.fill('Monthly price', '200000');
-  await phone.tap('Save');
+  await submitPlan(phone);
   await phone.tap('Back');
 }
 

@@ -218,7 +218,7 @@ test('several resolved tickets are closed at once', async ({ phone, createTicket
   await phone.tap('Select all');
   await phone.page.getByRole('checkbox', { name: /Second job/ }).click();
   await phone.tap('Close 2 tickets');
-  await phone.tap('Close');
+  await phone.confirm('Close 2 tickets');
 
   await expect(phone.getButton(/Siti Rahayu/)).toHaveText([/Second job/]);
   expect((await adminApi('GET', '/tickets?status=closed')).items).toHaveLength(2);

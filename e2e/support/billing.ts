@@ -1,4 +1,4 @@
-import { logins } from './fixtures';
+import { expect, logins } from './fixtures';
 import type { Phone } from './phone';
 import type { ApiCall, Server } from './server';
 
@@ -63,4 +63,10 @@ export async function openToday(phone: Phone) {
 
 export function getOpenedUrls(phone: Phone) {
   return phone.page.evaluate(() => window.fakeDevice.links.openedUrls.map(decodeURIComponent));
+}
+
+/** Checks the figures at the top of the collector's Today. */
+export async function expectTotals(phone: Phone, totals: { collected: string; cash: string }) {
+  await expect(phone.getButton(/^Collected today/)).toContainText(totals.collected);
+  await expect(phone.getButton(`${totals.cash} Cash with you`)).toBeVisible();
 }

@@ -50,6 +50,11 @@ export class Phone {
     await this.getButton(name).first().click();
   }
 
+  /** Taps a button of the open dialog or sheet. */
+  async confirm(name: Name) {
+    await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  }
+
   /** Selects a chip or a segment. */
   async choose(name: Name) {
     await this.page.getByRole('radio', { name, exact: true }).first().click();

@@ -1,14 +1,16 @@
 """What the administrator should act on."""
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from sambung.billing.queries import totals
 from sambung.dashboard.schemas import Alert, AlertKind
 from sambung.models.attendance import AttendanceRecord
+from sambung.models.billing import OUTSTANDING_STATUSES, Invoice
 from sambung.models.router import Router, RouterStatus
 from sambung.models.subscriber import Subscriber, SubscriberStatus
 from sambung.models.ticket import Ticket, TicketStatus
+from sambung.models.user import Role, User
 from sambung.routers.queries import select_router_rows
 
 
@@ -44,6 +46,17 @@ def count_unbilled_subscribers(session: Session, period: str) -> int:
     ).scalar_one()
 
 
+def count_unassigned_invoices(session: Session) -> int:
+    """`GET /invoices?status=outstanding&unassigned=true`, or 0 if no collector could take them."""
+    if not session.scalar(select(exists().where(User.role == Role.COLLECTOR, User.active))):
+        return 0
+    return session.execute(
+        select(func.count()).where(
+            Invoice.collector_id.is_(None), Invoice.status.in_(OUTSTANDING_STATUSES)
+        )
+    ).scalar_one()
+
+
 def list_alerts(session: Session, *, period: str) -> list[Alert]:
     held_run = totals.find_held_run(session)
     unapplied = totals.get_open_unapplied_total(session)
@@ -54,6 +67,7 @@ def list_alerts(session: Session, *, period: str) -> list[Alert]:
         Alert(kind=AlertKind.ISOLATION_RUN_HELD, count=held_run.due_count if held_run else 0),
         get_ticket_alert(session, AlertKind.UNASSIGNED_TICKETS, TicketStatus.OPEN),
         Alert(kind=AlertKind.PERIOD_NOT_BILLED, count=count_unbilled_subscribers(session, period)),
+        Alert(kind=AlertKind.UNASSIGNED_INVOICES, count=count_unassigned_invoices(session)),
         Alert(kind=AlertKind.UNAPPLIED_PAYMENTS, count=unapplied.count, amount=unapplied.total),
         get_ticket_alert(session, AlertKind.RESOLVED_TICKETS, TicketStatus.RESOLVED),
         Alert(kind=AlertKind.CASH_TO_REMIT, count=cash.count, amount=cash.total),

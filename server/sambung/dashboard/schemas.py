@@ -11,6 +11,7 @@ class AlertKind(StrEnum):
     ISOLATION_RUN_HELD = "isolation_run_held"
     UNASSIGNED_TICKETS = "unassigned_tickets"
     PERIOD_NOT_BILLED = "period_not_billed"
+    UNASSIGNED_INVOICES = "unassigned_invoices"
     UNAPPLIED_PAYMENTS = "unapplied_payments"
     RESOLVED_TICKETS = "resolved_tickets"
     CASH_TO_REMIT = "cash_to_remit"
@@ -19,7 +20,7 @@ class AlertKind(StrEnum):
 
 class Alert(ResponseModel):
     kind: AlertKind
-    # Of tickets, payments, collectors or records; of subscribers for every other kind.
+    # Of tickets, invoices, payments, collectors or records; of subscribers for every other kind.
     count: int
     amount: int | None = None
     since: datetime | None = None

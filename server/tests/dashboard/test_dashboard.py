@@ -121,3 +121,17 @@ def test_held_isolation_run_is_reported_with_its_size(admin, factory, clock):
     )
 
     assert find_alert(admin, "isolation_run_held")["count"] == 40
+
+
+def test_outstanding_invoices_without_a_collector_are_reported(admin, factory, collector):
+    factory.create_invoice()
+    factory.create_invoice(paid_total=200_000, status="paid")
+    factory.create_invoice(collector_id=collector.id)
+
+    assert find_alert(admin, "unassigned_invoices")["count"] == 1
+
+
+def test_unassigned_invoices_are_not_reported_without_an_active_collector(admin, factory):
+    factory.create_invoice()
+
+    assert find_alert(admin, "unassigned_invoices") is None

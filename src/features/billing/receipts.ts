@@ -5,6 +5,9 @@ import { getActionError, type QueuedAction } from '@/services/sync';
 import { getBalance } from '@/shared/billing/invoices';
 import type { PaymentEntry } from '@/shared/billing/payments';
 
+/** The server corrects each payment's time separately, so those of one submission differ. */
+const MAX_SUBMISSION_SPREAD_MS = 30_000;
+
 export type PaymentAction = Extract<QueuedAction, { kind: 'payment' | 'unappliedPayment' }>;
 
 export interface ReceiptEntry
@@ -110,6 +113,34 @@ export function mergePayments(
   );
 }
 
-export function getReceiptParams({ id, queueStatus }: PaymentEntry) {
-  return queueStatus ? { actionIds: [id] } : { paymentId: id };
+/** Payments that one receipt shows together, oldest first. They share their `queueStatus`. */
+export type PaymentGroup = [PaymentEntry, ...PaymentEntry[]];
+
+function isSameSubmission(first: PaymentEntry, second: PaymentEntry): boolean {
+  const intervalMs = Math.abs(Date.parse(first.collectedAt) - Date.parse(second.collectedAt));
+  return (
+    intervalMs <= MAX_SUBMISSION_SPREAD_MS &&
+    first.subscriberId === second.subscriberId &&
+    first.invoiceId !== second.invoiceId &&
+    first.method === second.method &&
+    first.queueStatus === second.queueStatus &&
+    !first.reversedAt &&
+    !second.reversedAt
+  );
+}
+
+/** Joins the parts of each "Pay all" among one collector's `payments`, which are newest first. */
+export function groupPayments(payments: PaymentEntry[]): PaymentGroup[] {
+  const groups: PaymentGroup[] = [];
+  for (const payment of payments) {
+    const group = groups.at(-1);
+    if (group?.every(member => isSameSubmission(member, payment))) group.unshift(payment);
+    else groups.push([payment]);
+  }
+  return groups;
+}
+
+export function getReceiptParams(group: PaymentGroup) {
+  const ids = group.map(payment => payment.id);
+  return group[0].queueStatus ? { actionIds: ids } : { paymentIds: ids };
 }

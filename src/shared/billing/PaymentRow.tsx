@@ -32,13 +32,15 @@ interface PaymentRowProps {
   payment: PaymentEntry;
   /** Defaults to the subscriber's name, above the invoice's period. */
   title?: string;
+  /** Above 1, `payment.amount` is a total, and the count replaces the invoice's period. */
+  invoiceCount?: number;
   /** Replaces the status badge below the amount. */
   badge?: ReactNode;
   onPress?: () => void;
 }
 
 /** One payment, for a `ListGroup`. */
-export function PaymentRow({ payment, title, badge, onPress }: PaymentRowProps) {
+export function PaymentRow({ payment, title, invoiceCount = 1, badge, onPress }: PaymentRowProps) {
   const { t } = useTranslation();
   const { method, reversedAt, invoiceKind: kind, period } = payment;
   return (
@@ -48,7 +50,11 @@ export function PaymentRow({ payment, title, badge, onPress }: PaymentRowProps) 
       subtitle={
         <>
           {title === undefined && (
-            <Text variant="caption">{formatInvoiceTitle({ kind, period })}</Text>
+            <Text variant="caption">
+              {invoiceCount > 1
+                ? t('billing.invoiceCount', { count: invoiceCount })
+                : formatInvoiceTitle({ kind, period })}
+            </Text>
           )}
           <Text variant="caption">
             {joinDetails(t(`billing.methods.${method}`), formatDateTime(payment.collectedAt))}

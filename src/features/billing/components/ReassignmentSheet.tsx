@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,6 +12,7 @@ import { useAppForm } from '@/shared/form/useAppForm';
 import { SelectSheet } from '@/shared/overlay/SelectSheet';
 import { CollectorPicker } from '@/shared/pickers/StaffPicker';
 import { AreaPicker } from '@/shared/subscribers/AreaPicker';
+import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Avatar } from '@/shared/ui/IconSquare';
 
@@ -48,12 +50,20 @@ function FormerCollectorPicker(props: PickerProps) {
   );
 }
 
-export function ReassignmentSheet({ onClose }: { onClose: () => void }) {
+interface ReassignmentSheetProps {
+  initialSource?: (typeof SOURCES)[number];
+  onClose: () => void;
+}
+
+export function ReassignmentSheet({
+  initialSource = 'collector',
+  onClose,
+}: ReassignmentSheetProps) {
   const { t } = useTranslation();
   const reassign = useReassignment();
   const form = useAppForm({
     schema,
-    defaultValues: { source: 'collector', fromCollectorId: null, area: null, collectorId: null },
+    defaultValues: { source: initialSource, fromCollectorId: null, area: null, collectorId: null },
     async onSubmit({ source, fromCollectorId, area, collectorId }) {
       const filters = {
         collector: { fromCollectorId },
@@ -104,5 +114,21 @@ export function ReassignmentSheet({ onClose }: { onClose: () => void }) {
         Picker={CollectorPicker}
       />
     </FormSheet>
+  );
+}
+
+/** Opens the sheet for the invoices that have no collector. */
+export function AssignCollectorButton() {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        icon="account-switch-outline"
+        label={t('billing.reassign.assign')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ReassignmentSheet initialSource="unassigned" onClose={() => setIsOpen(false)} />}
+    </>
   );
 }

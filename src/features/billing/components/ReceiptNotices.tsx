@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RestoreStatus } from '@/services/api';
-import { formatInvoiceTitle } from '@/shared/billing/invoices';
 import { formatDateTime } from '@/shared/format/dates';
-import { getErrorMessage } from '@/shared/format/errors';
-import { formatRupiah } from '@/shared/format/money';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';
 
+import { UnappliedNotice } from './UnappliedNotice';
 import type { ReceiptEntries } from '../describeReceipt';
 
 const RESTORE_APPEARANCES = {
@@ -40,17 +38,8 @@ export function ReceiptNotices({ entries }: { entries: ReceiptEntries }) {
       )}
       {entries
         .filter(entry => entry.queueStatus === 'unapplied')
-        .map(({ id, amount, invoiceKind: kind, period, refusal }) => (
-          <Banner
-            key={id}
-            tone="danger"
-            icon="cash-clock"
-            message={t('billing.receipt.unapplied', {
-              amount: formatRupiah(amount),
-              invoice: formatInvoiceTitle({ kind, period }),
-              reason: getErrorMessage(refusal),
-            })}
-          />
+        .map(entry => (
+          <UnappliedNotice key={entry.id} entry={entry} />
         ))}
       {entries.some(entry => entry.queueStatus === 'pending') && (
         <Banner tone="warning" icon="cloud-upload-outline" message={t('billing.receipt.pending')} />

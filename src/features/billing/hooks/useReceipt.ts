@@ -1,44 +1,51 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { api, useGetReceiptQuery } from '@/services/api';
 import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
 import type { BillingRoutes } from '@/shared/navigation/routes/billing';
 import type { DataQuery } from '@/shared/ui/QueryContent';
 
 import { useQueuedReceipts } from './usePayments';
 import type { ReceiptEntries } from '../describeReceipt';
+import { receiptApi } from '../receiptApi';
 import type { ReceiptEntry } from '../receipts';
 
 const RESTORE_POLLING_INTERVAL_MS = 3000;
 
+/** A receipt is either reversed or not, so a reversed payment leaves those that still count. */
+function omitPartialReversals(entries: ReceiptEntry[]): ReceiptEntry[] {
+  const validEntries = entries.filter(entry => !entry.reversedAt);
+  return validEntries.length > 0 ? validEntries : entries;
+}
+
 /** Follows queued payments until they have their numbers, and a restore until it is settled. */
 export function useReceipt(params: BillingRoutes['Receipt']): DataQuery<ReceiptEntries> {
   const isActive = useIsScreenActive();
-  const receipts = useQueuedReceipts();
-  const queuedEntries: ReceiptEntry[] =
-    'paymentId' in params
-      ? receipts.filter(receipt => receipt.id === params.paymentId)
-      : params.actionIds.flatMap(id => receipts.filter(receipt => receipt.actionId === id));
+  const queuedReceipts = useQueuedReceipts();
+  const entryIds =
+    'paymentIds' in params
+      ? params.paymentIds
+      : params.actionIds.flatMap(
+          actionId => queuedReceipts.find(receipt => receipt.actionId === actionId)?.id ?? [],
+        );
 
-  // The queue keeps the first response, so the entry that can still change is fetched again.
-  const changeableEntry =
-    queuedEntries.length === 1
-      ? queuedEntries.find(entry => entry.receiptNo)
-      : queuedEntries.find(entry => entry.restoreStatus);
-  const paymentId = 'paymentId' in params ? params.paymentId : changeableEntry?.id;
-  const args = paymentId ? { paymentId } : skipToken;
-  const serverEntry = api.endpoints.getReceipt.useQueryState(args).currentData;
-  const shouldPoll = isActive && serverEntry?.restoreStatus === 'pending';
-  const query = useGetReceiptQuery(args, {
-    pollingInterval: shouldPoll ? RESTORE_POLLING_INTERVAL_MS : 0,
+  // The queue keeps the first response, so a recorded payment is fetched again.
+  const paymentIds = entryIds.filter(
+    id => !queuedReceipts.some(receipt => receipt.id === id && receipt.queueStatus),
+  );
+  const args = paymentIds.length > 0 ? paymentIds : skipToken;
+  const serverReceipts = receiptApi.endpoints.listReceipts.useQueryState(args).currentData ?? [];
+  const isRestoring = serverReceipts.some(receipt => receipt.restoreStatus === 'pending');
+  const query = receiptApi.useListReceiptsQuery(args, {
+    pollingInterval: isActive && isRestoring ? RESTORE_POLLING_INTERVAL_MS : 0,
   });
 
-  const [first = serverEntry, ...others] = queuedEntries.map(entry =>
-    entry.id === serverEntry?.id ? serverEntry : entry,
-  );
+  const knownReceipts: ReceiptEntry[] = [...serverReceipts, ...queuedReceipts];
+  const entries = entryIds.flatMap(id => knownReceipts.find(receipt => receipt.id === id) ?? []);
+  const [first, ...others] =
+    entries.length === entryIds.length ? omitPartialReversals(entries) : [];
   return {
     data: first && [first, ...others],
     error: first ? undefined : query.error,
-    refetch: () => paymentId && query.refetch(),
+    refetch: () => paymentIds.length > 0 && query.refetch(),
   };
 }

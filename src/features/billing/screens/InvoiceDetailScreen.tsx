@@ -70,7 +70,7 @@ export function InvoiceDetailScreen({ route, navigation }: StackScreenProps<'Inv
                   key={payment.id}
                   payment={payment}
                   title={payment.receiptNo ?? t('billing.receipt.provisional')}
-                  onPress={() => navigation.push('Receipt', getReceiptParams(payment))}
+                  onPress={() => navigation.push('Receipt', getReceiptParams([payment]))}
                 />
               ))}
             </ListGroup>

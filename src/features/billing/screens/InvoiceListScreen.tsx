@@ -17,6 +17,7 @@ import { InvoiceListEmpty } from '../components/InvoiceListEmpty';
 import { InvoiceListHeader } from '../components/InvoiceListHeader';
 import { InvoiceListMenu } from '../components/InvoiceListMenu';
 import { InvoiceFilterButton, InvoiceToolbar } from '../components/InvoiceToolbar';
+import { AssignCollectorButton } from '../components/ReassignmentSheet';
 import { SelectionFooter } from '../components/SelectionFooter';
 import { useInvoiceFilters } from '../hooks/useInvoiceFilters';
 import { useInvoiceList } from '../hooks/useInvoiceList';
@@ -63,6 +64,15 @@ function InvoiceList({ title, filters = DEFAULT_FILTERS }: InvoiceListProps) {
     );
   }
 
+  function renderFooter() {
+    if (selectedIds) return <SelectionFooter invoiceIds={selectedIds} onEnd={endSelection} />;
+    // The button assigns every unassigned invoice, so the list must show all of them.
+    const { unassigned, status, ...otherFilters } = state.filters;
+    const isNarrowed = status !== 'outstanding' || Object.values(otherFilters).some(Boolean);
+    const hasInvoices = Boolean(query.items?.length);
+    return unassigned && !isNarrowed && hasInvoices && <AssignCollectorButton />;
+  }
+
   return (
     <Screen
       title={
@@ -79,7 +89,7 @@ function InvoiceList({ title, filters = DEFAULT_FILTERS }: InvoiceListProps) {
         </>
       }
       toolbar={<InvoiceToolbar state={state} />}
-      footer={selectedIds && <SelectionFooter invoiceIds={selectedIds} onEnd={endSelection} />}
+      footer={renderFooter()}
     >
       <PagedList
         query={query}

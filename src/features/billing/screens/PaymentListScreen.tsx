@@ -12,13 +12,18 @@ import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
 
 import { useMergedPayments } from '../hooks/usePayments';
-import { getReceiptParams } from '../receipts';
+import { getReceiptParams, groupPayments } from '../receipts';
 
 export function PaymentListScreen({ navigation }: StackScreenProps<'PaymentList'>) {
   const { t } = useTranslation();
   const query = usePagedQuery('listPayments', { collectedBy: useCurrentUser().id });
   const payments = useMergedPayments(query.items);
-  const items = query.items || payments.length > 0 ? payments : undefined;
+  const rows = groupPayments(payments).map(group => ({
+    ...group[0],
+    amount: group.reduce((total, payment) => total + payment.amount, 0),
+    group,
+  }));
+  const items = query.items || rows.length > 0 ? rows : undefined;
 
   return (
     <Screen title={t('billing.payment.listTitle')}>
@@ -35,11 +40,12 @@ export function PaymentListScreen({ navigation }: StackScreenProps<'PaymentList'
             <SyncBanner query={query} />
           )
         }
-        renderItem={payment => (
+        renderItem={({ group, ...payment }) => (
           <ListGroup>
             <PaymentRow
               payment={payment}
-              onPress={() => navigation.navigate('Receipt', getReceiptParams(payment))}
+              invoiceCount={group.length}
+              onPress={() => navigation.navigate('Receipt', getReceiptParams(group))}
             />
           </ListGroup>
         )}

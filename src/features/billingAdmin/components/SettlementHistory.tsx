@@ -29,7 +29,7 @@ export function SettlementHistory({ payment }: { payment: UnappliedPaymentDetail
               application.subscriberId !== payment.subscriberId && application.subscriberName,
               formatInvoiceTitle({ kind: application.invoiceKind, period: application.period }),
             )}
-            onPress={() => navigation.navigate('Receipt', { paymentId: application.id })}
+            onPress={() => navigation.navigate('Receipt', { paymentIds: [application.id] })}
           />
         ))}
         {refunds.map(refund => (

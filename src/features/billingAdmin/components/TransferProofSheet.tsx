@@ -36,7 +36,7 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
 
   function openReceipt() {
     onClose();
-    navigation.navigate('Receipt', { paymentId: transfer.id });
+    navigation.navigate('Receipt', { paymentIds: [transfer.id] });
   }
 
   function toggleAndClose() {

@@ -10,7 +10,6 @@ import {
 } from '@/services/api';
 import { hasErrorCode } from '@/services/api/errors';
 import { usePollingInterval } from '@/shared/hooks/usePollingInterval';
-import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
@@ -21,7 +20,6 @@ export type RunOutcome = IsolationRunResult | { status: 'timeout' };
 
 export function useAutomaticIsolation() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const toast = useToast();
   const [updateSettings] = useUpdateSettingsMutation();
@@ -38,7 +36,10 @@ export function useAutomaticIsolation() {
     setRunOutcome(undefined);
   }
 
-  function confirmEnabling({ dueCount, requiresConfirmation }: IsolationSummary) {
+  function confirmEnabling(
+    { dueCount, requiresConfirmation }: IsolationSummary,
+    onEnabled?: () => void,
+  ) {
     const messageKey = requiresConfirmation ? 'enableHeldMessage' : 'enableMessage';
     confirm({
       icon: 'shield-alert-outline',
@@ -49,7 +50,7 @@ export function useAutomaticIsolation() {
       async onConfirm() {
         await saveEnabled(true);
         toast.showSuccess(t('billingAdmin.isolation.enabled'));
-        navigation.goBack();
+        onEnabled?.();
       },
     });
   }

@@ -19,7 +19,7 @@ const RECENT_RUN_COUNT = 3;
 
 export function AutomaticIsolationScreen({ navigation }: StackScreenProps<'AutomaticIsolation'>) {
   const { t } = useTranslation();
-  const { query, pollingInterval, runOutcome, confirmDisabling, confirmRun } =
+  const { query, pollingInterval, runOutcome, confirmEnabling, confirmDisabling, confirmRun } =
     useAutomaticIsolation();
   const runsQuery = useListIsolationRunsQuery({ limit: RECENT_RUN_COUNT }, { pollingInterval });
   const refetch = () => Promise.all([query.refetch(), runsQuery.refetch()]);
@@ -41,9 +41,21 @@ export function AutomaticIsolationScreen({ navigation }: StackScreenProps<'Autom
     },
   ] as const;
 
+  /** Subscribers who would lose their connection are listed first. */
+  function startEnabling(summary: IsolationSummary) {
+    if (summary.dueCount > 0) openDueList();
+    else confirmEnabling(summary);
+  }
+
   function renderFooter(summary: IsolationSummary) {
     if (!summary.automaticIsolationEnabled) {
-      return <Button label={t('billingAdmin.isolation.reviewToEnable')} onPress={openDueList} />;
+      const labelKey = summary.dueCount > 0 ? 'reviewToEnable' : 'enableAfterReview';
+      return (
+        <Button
+          label={t(`billingAdmin.isolation.${labelKey}`)}
+          onPress={() => startEnabling(summary)}
+        />
+      );
     }
     if (summary.requiresConfirmation) {
       return <Button label={t('billingAdmin.isolation.reviewToConfirm')} onPress={openDueList} />;
@@ -76,8 +88,7 @@ export function AutomaticIsolationScreen({ navigation }: StackScreenProps<'Autom
                     : 'billingAdmin.isolation.disabledHint',
                 )}
                 value={summary.automaticIsolationEnabled}
-                // Only the list of due subscribers can turn the setting on.
-                onChange={isEnabled => (isEnabled ? openDueList() : confirmDisabling())}
+                onChange={isEnabled => (isEnabled ? startEnabling(summary) : confirmDisabling())}
               />
             </ListGroup>
             <ListGroup>

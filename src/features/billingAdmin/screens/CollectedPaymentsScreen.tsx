@@ -52,7 +52,7 @@ export function CollectedPaymentsScreen({
           <ListGroup>
             <PaymentRow
               payment={payment}
-              onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
+              onPress={() => navigation.navigate('Receipt', { paymentIds: [payment.id] })}
             />
           </ListGroup>
         )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import type { StackScreenProps } from '@/shared/navigation/types';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
@@ -15,6 +16,7 @@ import { useAutomaticIsolation } from '../hooks/useAutomaticIsolation';
 /** Lists whom a run would isolate or skip. Enabling and confirming are offered below that list. */
 export function IsolationCandidatesScreen(props: StackScreenProps<'IsolationCandidates'>) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { skipped } = props.route.params;
   const { query, pollingInterval, runOutcome, confirmEnabling, confirmRun } =
     useAutomaticIsolation();
@@ -28,7 +30,7 @@ export function IsolationCandidatesScreen(props: StackScreenProps<'IsolationCand
       return (
         <OnlineButton
           label={t('billingAdmin.isolation.enableAfterReview')}
-          onPress={() => confirmEnabling(summary)}
+          onPress={() => confirmEnabling(summary, navigation.goBack)}
         />
       );
     }

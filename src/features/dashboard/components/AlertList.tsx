@@ -16,6 +16,7 @@ const ALERT_ICONS: Record<AlertKind, { icon: IconName; tone: Tone }> = {
   isolation_run_held: { icon: 'lan-disconnect', tone: 'danger' },
   unassigned_tickets: { icon: 'account-question-outline', tone: 'warning' },
   period_not_billed: { icon: 'receipt-text-plus-outline', tone: 'brand' },
+  unassigned_invoices: { icon: 'account-cash-outline', tone: 'warning' },
   unapplied_payments: { icon: 'cash-clock', tone: 'warning' },
   resolved_tickets: { icon: 'check-all', tone: 'success' },
   cash_to_remit: { icon: 'cash-multiple', tone: 'info' },
@@ -42,6 +43,11 @@ export function AlertList({ alerts, period }: { alerts: Alert[]; period: string 
       }
       case 'period_not_billed':
         return navigate('GenerateInvoices');
+      case 'unassigned_invoices':
+        return navigate('InvoiceList', {
+          title: t('billing.noCollector'),
+          filters: { status: 'outstanding', unassigned: true },
+        });
       case 'unapplied_payments':
         return navigate('UnappliedPayments');
       case 'cash_to_remit':

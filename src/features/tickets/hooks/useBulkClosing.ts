@@ -42,7 +42,7 @@ export function useBulkClosing(closableTickets: TicketSummary[]) {
       tone: 'success',
       title: t('tickets.bulkClose.title', { count: selectedIds.length }),
       message: t('tickets.bulkClose.message'),
-      confirmLabel: t('common.close'),
+      confirmLabel: t('tickets.bulkClose.action', { count: selectedIds.length }),
       async onConfirm() {
         const { closedIds, skippedIds } = await closeTickets({
           'Idempotency-Key': idempotencyKey,

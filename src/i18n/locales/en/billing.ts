@@ -142,8 +142,11 @@ export const billing = {
     collectedBy: 'Collected by',
     thanks: 'Thank you',
     pending: 'Saved on this phone. The receipt gets its number once it is sent.',
-    unapplied:
-      '{{amount}} could not go on its invoice ({{invoice}}). {{reason}} The money still counts as received, and the office will apply or refund it.',
+    unapplied: '{{amount}} could not go on its invoice ({{invoice}}). {{reason}} {{instruction}}',
+    unappliedInstructions: {
+      cash: 'Keep it with your cash, and do not enter it again. The office will put it on another invoice or refund it.',
+      transfer: 'Do not enter it again. The office will put it on another invoice or refund it.',
+    },
     rejected: 'The office does not know about this payment yet.',
     restore: {
       pending: 'The connection will be restored as soon as the router answers.',

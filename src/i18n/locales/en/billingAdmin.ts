@@ -11,7 +11,7 @@ export const billingAdmin = {
       unbillableCount: 'Not billed',
     },
     countHints: {
-      invoiceCount: 'One for each active subscriber',
+      invoiceCount: 'One for each active subscriber. An isolated one is billed when restored',
       skippedCount: 'Skipped, so nobody is billed twice',
       unbillableCount: 'Free, or their billing starts later',
     },

@@ -37,6 +37,12 @@ export const dashboard = {
       detail: '{{count}} active subscribers',
       detail_one: '{{count}} active subscriber',
     },
+    unassigned_invoices: {
+      title: '{{count}} invoices have no collector',
+      title_one: '{{count}} invoice has no collector',
+      detail: 'They are on nobody’s round',
+      detail_one: 'It is on nobody’s round',
+    },
     unapplied_payments: {
       title: '{{amount}} is unapplied',
       detail: '{{count}} payments to apply or refund',

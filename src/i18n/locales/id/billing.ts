@@ -142,7 +142,11 @@ export const billing: Translation<typeof english> = {
     thanks: 'Terima kasih',
     pending: 'Tersimpan di HP ini. Nomor kuitansi keluar setelah terkirim.',
     unapplied:
-      '{{amount}} tidak bisa masuk ke tagihannya ({{invoice}}). {{reason}} Uangnya tetap tercatat diterima, dan kantor akan mengalokasikan atau mengembalikannya.',
+      '{{amount}} tidak bisa masuk ke tagihannya ({{invoice}}). {{reason}} {{instruction}}',
+    unappliedInstructions: {
+      cash: 'Simpan uangnya untuk disetor, dan jangan dicatat lagi. Kantor akan mengalokasikan atau mengembalikannya.',
+      transfer: 'Jangan dicatat lagi. Kantor akan mengalokasikan atau mengembalikannya.',
+    },
     rejected: 'Kantor belum tahu tentang pembayaran ini.',
     restore: {
       pending: 'Isolir dibuka begitu router menjawab.',

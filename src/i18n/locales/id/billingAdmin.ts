@@ -14,7 +14,7 @@ export const billingAdmin: Translation<typeof english> = {
       unbillableCount: 'Tidak ditagih',
     },
     countHints: {
-      invoiceCount: 'Satu untuk tiap pelanggan aktif',
+      invoiceCount: 'Satu untuk tiap pelanggan aktif. Yang diisolir ditagih saat isolirnya dibuka',
       skippedCount: 'Dilewati agar tidak dobel',
       unbillableCount: 'Gratis, atau belum mulai ditagih',
     },

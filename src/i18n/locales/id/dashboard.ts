@@ -33,6 +33,10 @@ export const dashboard: Translation<typeof english> = {
       title: 'Tagihan {{month}} belum dibuat',
       detail: '{{count}} pelanggan aktif',
     },
+    unassigned_invoices: {
+      title: '{{count}} tagihan belum ada kolektor',
+      detail: 'Belum masuk daftar kunjungan siapa pun',
+    },
     unapplied_payments: {
       title: '{{amount}} uang titipan',
       detail: '{{count}} pembayaran perlu diproses',

@@ -1,0 +1,35 @@
+import type { PaymentEntry } from '@/shared/billing/payments';
+
+import { groupPayments } from './receipts';
+
+const DECEMBER_PAYMENT = {
+  id: 'p1',
+  invoiceId: 'december',
+  subscriberId: 's1',
+  method: 'cash',
+  collectedAt: '2027-01-12T05:00:00Z',
+  reversedAt: null,
+} as PaymentEntry;
+const JANUARY_PAYMENT = {
+  ...DECEMBER_PAYMENT,
+  id: 'p2',
+  invoiceId: 'january',
+  collectedAt: '2027-01-12T05:00:02Z',
+};
+
+it('joins the parts of one submission, oldest first', () => {
+  expect(groupPayments([JANUARY_PAYMENT, DECEMBER_PAYMENT])).toEqual([
+    [DECEMBER_PAYMENT, JANUARY_PAYMENT],
+  ]);
+});
+
+it.each<[string, Partial<PaymentEntry>]>([
+  ['of another subscriber', { subscriberId: 's2' }],
+  ['on the same invoice', { invoiceId: 'december' }],
+  ['by another method', { method: 'transfer' }],
+  ['from a later visit', { collectedAt: '2027-01-12T05:10:00Z' }],
+  ['that was reversed', { reversedAt: '2027-01-12T06:00:00Z' }],
+  ['that is unapplied', { queueStatus: 'unapplied' }],
+])('keeps a payment %s separate', (_description, fields) => {
+  expect(groupPayments([{ ...JANUARY_PAYMENT, ...fields }, DECEMBER_PAYMENT])).toHaveLength(2);
+});
