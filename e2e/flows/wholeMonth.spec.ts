@@ -258,6 +258,9 @@ async function recordAttendance(company: Company) {
   await administrator.tap('Save');
   await administrator.tap('Back');
 
+  await advanceTo(company, '2027-03-01T21:30:00');
+  await technician.expectText('Closed automatically 21:00');
+
   await advanceTo(company, '2027-03-02T08:40:00');
   await expectTotals(collector, { collected: 'Rp0', cash: 'Rp50.000' });
   await expectButton(collector, /Eko Saputra.*Promised 2 Mar/);
@@ -297,6 +300,7 @@ async function repairOutage(company: Company) {
 async function passDueDateInForeground(company: Company) {
   const { administrator, technician } = company;
   await advanceTo(company, '2027-03-10T23:30:00');
+  await technician.expectText('Shift ended without a check-in');
   await technician.openTab('Tasks');
   await technician.choose('History');
   await administrator.openFromMore('Invoices');

@@ -19,7 +19,7 @@ Labels = dict[str, str]
 
 
 def convert_to_minutes(duration_sec: int | None) -> int | None:
-    return None if duration_sec is None else round(duration_sec / 60)
+    return None if duration_sec is None else duration_sec // 60
 
 
 def format_local_time(time: datetime | None, time_zone: ZoneInfo) -> str | None:

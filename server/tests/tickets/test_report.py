@@ -103,5 +103,11 @@ def test_export_keeps_a_title_that_looks_like_a_formula_as_text(admin, subscribe
     assert (cell.value, cell.data_type) == ("=1+1", "s")
 
 
+def test_export_counts_whole_minutes_as_the_screen_does(admin, factory, clock):
+    factory.create_ticket(status="resolved", resolved_at=clock.now(), time_to_resolve_sec=179)
+
+    assert export_report(admin, "en")["Tickets"]["J2"].value == 2
+
+
 def test_technician_cannot_read_the_report(technician):
     assert technician.get("/reports/tickets", params={"month": "2027-01"}).status_code == 403

@@ -18,12 +18,15 @@ function useStatusLine(): string {
   const sharingStatus = useSharingStatus();
   if (!attendance) return t(`common.roles.${role}`);
 
-  const { phase, record, workDay } = attendance;
+  const { phase, record, workDay, now } = attendance;
   if (phase === 'notCheckedIn') {
-    return workDay.dayOff ? describeDayOff(workDay.dayOff) : t('attendance.notCheckedIn');
+    if (workDay.dayOff) return describeDayOff(workDay.dayOff);
+    const hasShiftEnded = now >= Date.parse(workDay.shiftEndAt);
+    return t(hasShiftEnded ? 'attendance.missedShift' : 'attendance.notCheckedIn');
   }
   if (phase === 'checkedOut') {
-    return t('attendance.checkedOutAt', { time: formatTime(record?.checkOutAt) });
+    const key = record?.checkOutSource === 'automatic' ? 'closedAutomaticallyAt' : 'checkedOutAt';
+    return t(`attendance.${key}`, { time: formatTime(record?.checkOutAt) });
   }
   return joinDetails(
     t('attendance.checkedInAt', { time: formatTime(record?.checkInAt) }),

@@ -4,6 +4,8 @@ export const attendance = {
   notCheckedIn: 'Not checked in yet',
   checkedInAt: 'Checked in {{time}}',
   checkedOutAt: 'Checked out {{time}}',
+  closedAutomaticallyAt: 'Closed automatically {{time}}',
+  missedShift: 'Shift ended without a check-in',
   shift: 'Shift {{start}}–{{end}}',
   lateBy: '{{duration}} late',
   onTimeUntil: 'on time until {{time}}',

@@ -7,6 +7,8 @@ export const attendance: Translation<typeof english> = {
   notCheckedIn: 'Belum absen masuk',
   checkedInAt: 'Masuk {{time}}',
   checkedOutAt: 'Pulang {{time}}',
+  closedAutomaticallyAt: 'Ditutup otomatis {{time}}',
+  missedShift: 'Shift selesai tanpa absen masuk',
   shift: 'Shift {{start}}–{{end}}',
   lateBy: 'Telat {{duration}}',
   onTimeUntil: 'tepat waktu sampai {{time}}',
