@@ -7,7 +7,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import NamedTuple, Protocol
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from sambung.attendance.schedule_schemas import DayOff, DayOffReason, WorkDay
@@ -17,6 +17,20 @@ from sambung.periods import get_day_bounds
 from sambung.settings.queries import get_time_zone
 
 FIELD_ROLES = (Role.COLLECTOR, Role.TECHNICIAN)
+
+# Built once, because every read and write of attendance loads a calendar.
+SELECT_SCHEDULES = select(WorkSchedule).order_by(WorkSchedule.id)
+SELECT_HOLIDAYS = select(Holiday).where(
+    Holiday.date.between(bindparam("first_date"), bindparam("last_date"))
+)
+SELECT_LEAVES = select(Leave).where(
+    Leave.start_date <= bindparam("last_date"), Leave.end_date >= bindparam("first_date")
+)
+SELECT_LEAVES_OF_USERS = SELECT_LEAVES.where(Leave.user_id.in_(bindparam("user_ids")))
+SELECT_INTERVALS = select(InactiveInterval)
+SELECT_INTERVALS_OF_USERS = SELECT_INTERVALS.where(
+    InactiveInterval.user_id.in_(bindparam("user_ids"))
+)
 
 
 class Employee(Protocol):
@@ -129,26 +143,24 @@ def load_work_calendar(
     session: Session, *, first_date: date, last_date: date, user_ids: Sequence[str] | None = None
 ) -> WorkCalendar:
     """Load the calendar from `first_date` to `last_date`, of `user_ids` or else of everyone."""
-    holidays = select(Holiday).where(Holiday.date.between(first_date, last_date))
-    leaves = select(Leave).where(Leave.start_date <= last_date, Leave.end_date >= first_date)
-    intervals = select(InactiveInterval)
-    if user_ids is not None:
-        leaves = leaves.where(Leave.user_id.in_(user_ids))
-        intervals = intervals.where(InactiveInterval.user_id.in_(user_ids))
+    parameters = {"first_date": first_date, "last_date": last_date, "user_ids": user_ids}
+    holidays = session.scalars(SELECT_HOLIDAYS, parameters).all()
+    leaves = SELECT_LEAVES if user_ids is None else SELECT_LEAVES_OF_USERS
+    intervals = SELECT_INTERVALS if user_ids is None else SELECT_INTERVALS_OF_USERS
 
     schedules_by_role = {role: [build_default_schedule(role)] for role in Role}
-    for schedule in session.scalars(select(WorkSchedule).order_by(WorkSchedule.id)):
+    for schedule in session.scalars(SELECT_SCHEDULES):
         schedules_by_role[schedule.role].insert(0, schedule)
     calendar = WorkCalendar(
         time_zone=get_time_zone(session),
         schedules_by_role=schedules_by_role,
-        holiday_names_by_date={holiday.date: holiday.name for holiday in session.scalars(holidays)},
+        holiday_names_by_date={holiday.date: holiday.name for holiday in holidays},
         leaves_by_user_id=defaultdict(list),
         inactive_intervals_by_user_id=defaultdict(list),
     )
-    for leave in session.scalars(leaves):
+    for leave in session.scalars(leaves, parameters):
         calendar.leaves_by_user_id[leave.user_id].append(leave)
-    for interval in session.scalars(intervals):
+    for interval in session.scalars(intervals, parameters):
         calendar.inactive_intervals_by_user_id[interval.user_id].append(interval)
     return calendar
 

@@ -1,16 +1,17 @@
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from sambung.models.notification import Notification
 from sambung.notifications.schemas import NotificationPage, NotificationQuery
 from sambung.pagination import fetch_page
 
+COUNT_UNREAD_NOTIFICATIONS = select(func.count()).where(
+    Notification.user_id == bindparam("user_id"), Notification.read_at.is_(None)
+)
+
 
 def count_unread_notifications(session: Session, user_id: str) -> int:
-    statement = select(func.count()).where(
-        Notification.user_id == user_id, Notification.read_at.is_(None)
-    )
-    return session.execute(statement).scalar_one()
+    return session.scalars(COUNT_UNREAD_NOTIFICATIONS, {"user_id": user_id}).one()
 
 
 def list_notifications(

@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sambung.config import Config
@@ -9,13 +10,16 @@ from sambung.models.user import Role
 from sambung.periods import get_local_date
 from sambung.settings.schemas import SettingsResponse
 
+# Built once, because most requests run it.
+SELECT_TIME_ZONE = select(CompanySettings.time_zone).where(CompanySettings.id == SETTINGS_ROW_ID)
+
 
 def get_company_settings(session: Session) -> CompanySettings:
     return session.get_one(CompanySettings, SETTINGS_ROW_ID)
 
 
 def get_time_zone(session: Session) -> ZoneInfo:
-    return ZoneInfo(get_company_settings(session).time_zone)
+    return ZoneInfo(session.scalars(SELECT_TIME_ZONE).one())
 
 
 def get_settings_response(session: Session, *, config: Config, role: Role) -> SettingsResponse:
