@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { AttendanceBoard, AttendanceBoardCounts, AttendanceBoardFilter } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
-import { useIsScreenActive } from '@/shared/hooks/useIsScreenActive';
+import { usePollingInterval } from '@/shared/hooks/usePollingInterval';
 
 /** "Not yet" becomes "absent" with time alone, and the date changes at midnight. */
 const POLLING_INTERVAL_MS = 60_000;
@@ -27,7 +27,7 @@ function listFilterCounts(counts: AttendanceBoardCounts): { value: BoardFilter; 
 
 export function useAttendanceBoard(initialFilter: BoardFilter = 'all') {
   const [filter, setFilter] = useState(initialFilter);
-  const pollingInterval = useIsScreenActive() ? POLLING_INTERVAL_MS : 0;
+  const pollingInterval = usePollingInterval(POLLING_INTERVAL_MS);
   const query = usePagedQuery(
     'getAttendanceBoard',
     { state: filter === 'all' ? null : filter },

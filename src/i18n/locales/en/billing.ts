@@ -8,7 +8,7 @@ export const billing = {
   invoiceCount: '{{count}} invoices',
   invoiceCount_one: '1 invoice',
   statuses: { unpaid: 'Unpaid', partial: 'Partial', paid: 'Paid', void: 'Void' },
-  kinds: { monthly: 'Monthly', installation: 'Installation', arrears: 'Arrears', other: 'Other' },
+  kinds: { installation: 'Installation', arrears: 'Arrears', other: 'Other' },
   methods: { cash: 'Cash', transfer: 'Transfer' },
   invoice: {
     title: 'Invoice',

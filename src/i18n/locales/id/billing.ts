@@ -10,7 +10,7 @@ export const billing: Translation<typeof english> = {
   noCollector: 'Tanpa kolektor',
   invoiceCount: '{{count}} tagihan',
   statuses: { unpaid: 'Belum bayar', partial: 'Sebagian', paid: 'Lunas', void: 'Batal' },
-  kinds: { monthly: 'Bulanan', installation: 'Pemasangan', arrears: 'Tunggakan', other: 'Lainnya' },
+  kinds: { installation: 'Pemasangan', arrears: 'Tunggakan', other: 'Lainnya' },
   methods: { cash: 'Tunai', transfer: 'Transfer' },
   invoice: {
     title: 'Tagihan',
