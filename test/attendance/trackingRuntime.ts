@@ -10,7 +10,7 @@ import { createFakeDevice, type FakeDevice } from '../../dev/fakes/createFakeDev
 import { DEFAULT_FIX } from '../../dev/fakes/location';
 import { createFakeApi, createPage } from '../fakeApi';
 import { buildUser } from '../renderApp';
-import { settle } from '../sync/testRuntime';
+import { waitUntilIdle } from '../sync/testRuntime';
 
 const MINUTE_MS = 60_000;
 export const PING_ROUTE = 'POST /location-pings';
@@ -54,18 +54,18 @@ export async function startApp({ isCheckedIn = true } = {}) {
   await device.secureStore.setToken('token');
   const store = await launchRuntime(device);
   store.dispatch(sessionStarted(buildUser('technician')));
-  await settle();
+  await waitUntilIdle();
   const listBatches = () => fakeApi.listRequests(PING_ROUTE).map(({ body }) => body.pings);
   return { server, fakeApi, device, store, listBatches };
 }
 
 export async function advanceMinutes(minuteCount: number) {
   await jest.advanceTimersByTimeAsync(minuteCount * MINUTE_MS);
-  await settle();
+  await waitUntilIdle();
 }
 
-export async function capture(kind: 'checkIn' | 'checkOut') {
-  await Promise.all([runtime.store.dispatch(captureAttendance(kind)), settle()]);
+export async function submitAttendance(kind: 'checkIn' | 'checkOut') {
+  await Promise.all([runtime.store.dispatch(captureAttendance(kind)), waitUntilIdle()]);
 }
 
 export function getBufferedPings() {

@@ -16,7 +16,7 @@ const SETTLE_STEP_MS = 1;
 const SETTLE_STEP_COUNT = 20;
 
 /** Lets all work finish that does not wait for a retry timer. Requires Jest's fake timers. */
-export async function settle(): Promise<void> {
+export async function waitUntilIdle(): Promise<void> {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) {
     await jest.advanceTimersByTimeAsync(SETTLE_STEP_MS);
   }
@@ -25,7 +25,7 @@ export async function settle(): Promise<void> {
 /** Lets the longest retry delay pass. */
 export async function waitForRetry(): Promise<void> {
   await jest.advanceTimersByTimeAsync(60_000);
-  await settle();
+  await waitUntilIdle();
 }
 
 /** After `kill`, the app neither writes nor sends, as when the system has ended its process. */
@@ -65,19 +65,19 @@ export async function startTestRuntime(username = 'agus') {
     getRejectedActions: () => selectRejectedActions(runtime.store.getState()),
     async signIn(name: string) {
       await runtime.store.dispatch(signIn({ username: name, password: 'password' }));
-      await settle();
+      await waitUntilIdle();
     },
     async signOut() {
       await runtime.store.dispatch(signOut());
-      await settle();
+      await waitUntilIdle();
     },
     async setOnline(isOnline: boolean) {
       device.connectivity.setOnline(isOnline);
-      await settle();
+      await waitUntilIdle();
     },
     async enqueue(action: NewAction) {
       const id = await runtime.store.dispatch(enqueueAction(action));
-      await settle();
+      await waitUntilIdle();
       return id;
     },
     createPhoto: () => device.files.writeTemporaryFile('photo.jpg', new Uint8Array([1, 2, 3])),
@@ -89,7 +89,7 @@ export async function startTestRuntime(username = 'agus') {
     async launch() {
       process = createKillableDevice(device);
       runtime = await startRuntime(process.device);
-      await settle();
+      await waitUntilIdle();
     },
     async restart() {
       app.kill();

@@ -1,6 +1,6 @@
 import { selectCompanyDate } from '@/services/store/deviceStatusSlice';
 
-import { settle, startTestRuntime, type TestRuntime } from '../../../test/sync/testRuntime';
+import { startTestRuntime, type TestRuntime, waitUntilIdle } from '../../../test/sync/testRuntime';
 
 const MINUTE_MS = 60_000;
 
@@ -50,7 +50,7 @@ it('changes the date on the return to the foreground', async () => {
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   app.device.lifecycle.setForeground(true);
-  await settle();
+  await waitUntilIdle();
 
   expect(selectCompanyDate(app.store.getState())).toBe('2027-04-01');
 });

@@ -7,9 +7,9 @@ import { getOfflineData } from './useOfflineData';
 import {
   createPayment,
   createStatusChange,
-  settle,
   startTestRuntime,
   waitForRetry,
+  waitUntilIdle,
 } from '../../../test/sync/testRuntime';
 
 const CACHE_KEY = 'persist:offlineCache';
@@ -52,7 +52,7 @@ describe('storage', () => {
     app.server.setTicketStatus('t1', 'x'.repeat(2_000_000));
 
     await app.store.dispatch(refreshOfflineCache());
-    await settle();
+    await waitUntilIdle();
 
     expect(await app.device.storage.getItem(CACHE_KEY)).toBeNull();
     consoleError.mockRestore();
@@ -72,7 +72,7 @@ describe('refreshing', () => {
     app.server.setTicketStatus('t1', 'in_progress');
 
     await trigger(app);
-    await settle();
+    await waitUntilIdle();
 
     expect(getStatus(app)).toBe('in_progress');
   });
@@ -91,11 +91,11 @@ describe('refreshing', () => {
     const statuses = recordValues(app, getStatus);
     const releaseResponse = app.server.delayNextResponse('/tickets/active');
     void app.store.dispatch(refreshOfflineCache());
-    await settle();
+    await waitUntilIdle();
     await app.enqueue(createStatusChange('on_the_way'));
 
     releaseResponse();
-    await settle();
+    await waitUntilIdle();
 
     expect(statuses).toEqual(['assigned', 'on_the_way']);
   });
@@ -136,7 +136,7 @@ describe('actions', () => {
     const balances = recordValues(app, getCashBalance);
 
     await app.store.dispatch(retryAction(id));
-    await settle();
+    await waitUntilIdle();
 
     expect(balances).toEqual([50_000]);
   });

@@ -1,14 +1,14 @@
 import { languageChanged } from '@/services/store/preferencesSlice';
 
 import { buildNotification } from '../../../test/sync/buildNotification';
-import { settle, startTestRuntime, type TestRuntime } from '../../../test/sync/testRuntime';
+import { startTestRuntime, type TestRuntime, waitUntilIdle } from '../../../test/sync/testRuntime';
 
 beforeEach(() => jest.useFakeTimers());
 
 async function pushNotification(app: TestRuntime, notification = buildNotification(1)) {
   app.server.notifications.push(notification);
   app.device.push.emitMessage({ type: 'notification', notification });
-  await settle();
+  await waitUntilIdle();
 }
 
 const listShownIds = app => app.device.notifications.getShown().map(({ id }) => id);
@@ -30,7 +30,7 @@ describe('the connection', () => {
     app.server.disableUser('agus');
 
     app.device.push.emitMessage({ type: 'sessionEnded' });
-    await settle();
+    await waitUntilIdle();
 
     expect(app.store.getState().session.endReason).toBe('account_disabled');
   });
@@ -93,7 +93,7 @@ describe('notifications', () => {
     app.server.notifications.push(buildNotification(1));
 
     await trigger(app);
-    await settle();
+    await waitUntilIdle();
 
     expect(listShownIds(app)).toEqual(['n001']);
   });

@@ -7,10 +7,10 @@ import {
   createPayment,
   createStatusChange,
   createTicketPhoto,
-  settle,
   startTestRuntime,
   type TestRuntime,
   waitForRetry,
+  waitUntilIdle,
 } from '../../../test/sync/testRuntime';
 
 const SEED = 20_270_112;
@@ -97,7 +97,7 @@ async function runStep(app: TestRuntime, history: History, step) {
     },
   };
   await handlers[step.type]();
-  await settle();
+  await waitUntilIdle();
 }
 
 async function drainQueue(app: TestRuntime) {

@@ -5,8 +5,8 @@ import {
   createNote,
   createPayment,
   createTicketPhoto,
-  settle,
   startTestRuntime,
+  waitUntilIdle,
 } from '../../../test/sync/testRuntime';
 
 const STORAGE_KEY = 'persist:queue';
@@ -34,7 +34,7 @@ describe('enqueueing', () => {
     jest.spyOn(app.device.storage, 'setItem').mockReturnValue(new Promise(() => {}));
 
     void app.store.dispatch(enqueueAction(createNote('note')));
-    await settle();
+    await waitUntilIdle();
 
     expect(app.getPendingActions()).toEqual([]);
   });

@@ -4,8 +4,8 @@ import {
   createPayment,
   createStatusChange,
   createTicketPhoto,
-  settle,
   startTestRuntime,
+  waitUntilIdle,
 } from '../../../test/sync/testRuntime';
 
 beforeEach(() => jest.useFakeTimers());
@@ -78,7 +78,7 @@ describe('retrying', () => {
     const { app, secondId } = await stopTwoStatuses();
 
     await app.store.dispatch(retryAction(secondId));
-    await settle();
+    await waitUntilIdle();
 
     expect(app.server.writes.map(write => write.body.status)).toEqual([
       'on_the_way',
@@ -91,7 +91,7 @@ describe('retrying', () => {
     await app.enqueue(createStatusChange('resolved'));
 
     await app.store.dispatch(retryAction(firstId));
-    await settle();
+    await waitUntilIdle();
 
     expect(app.server.writes.map(write => write.body.status)).toEqual(['resolved']);
   });
@@ -103,7 +103,7 @@ describe('retrying', () => {
     await app.store.dispatch(stopAction(id));
 
     await app.store.dispatch(retryAction(id));
-    await settle();
+    await waitUntilIdle();
 
     expect(app.server.writes).toHaveLength(1);
     expect(app.getRejectedActions()).toEqual([]);
@@ -147,7 +147,7 @@ describe('a refused payment', () => {
     app.server.invoice.paidTotal = 0;
 
     await app.store.dispatch(retryAction(id));
-    await settle();
+    await waitUntilIdle();
 
     expect(app.server.writes).toMatchObject([{ path: '/unapplied-payments' }]);
   });
@@ -156,7 +156,7 @@ describe('a refused payment', () => {
     const app = await startWithPaidInvoice();
 
     const result = app.store.dispatch(submitAction(createPayment(150_000))).catch(error => error);
-    await settle();
+    await waitUntilIdle();
 
     expect(await result).toMatchObject({ code: 'amount_exceeds_balance' });
     expect(app.store.getState().queue.stored?.actions).toEqual([]);
@@ -170,7 +170,7 @@ describe('a refused payment', () => {
     await result;
 
     releaseResponse();
-    await settle();
+    await waitUntilIdle();
 
     expect(app.server.writes).toMatchObject([{ path: '/unapplied-payments' }]);
   });

@@ -4,9 +4,9 @@ import {
   createNote,
   createStatusChange,
   createTicketPhoto,
-  settle,
   startTestRuntime,
   waitForRetry,
+  waitUntilIdle,
 } from '../../../test/sync/testRuntime';
 
 beforeEach(() => jest.useFakeTimers());
@@ -92,7 +92,7 @@ describe('replay', () => {
 
     app.device.lifecycle.setForeground(false);
     app.device.lifecycle.setForeground(true);
-    await settle();
+    await waitUntilIdle();
 
     expect(app.server.writes).toHaveLength(1);
   });
@@ -104,7 +104,7 @@ describe('replay', () => {
     await app.store.dispatch(stopAction(id));
 
     releaseResponse();
-    await settle();
+    await waitUntilIdle();
 
     expect(selectActionById(app.store.getState(), id)?.status).toBe('delivered');
   });
@@ -170,7 +170,7 @@ describe('sessions', () => {
     await app.signIn('budi');
 
     releaseResponse();
-    await settle();
+    await waitUntilIdle();
 
     expect(app.server.writes).toMatchObject([{ userId: 'agus', path: '/uploads' }]);
   });
@@ -226,7 +226,7 @@ describe('photos', () => {
     await app.store.dispatch(discardAction(id));
 
     releaseResponse();
-    await settle();
+    await waitUntilIdle();
 
     expect(app.server.writes.map(write => write.path)).toEqual(['/uploads']);
   });

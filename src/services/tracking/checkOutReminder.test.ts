@@ -1,5 +1,5 @@
 import { toInstant } from '../../../test/attendance/buildAttendance';
-import { capture, startApp } from '../../../test/attendance/trackingRuntime';
+import { startApp, submitAttendance } from '../../../test/attendance/trackingRuntime';
 
 describe('the check-out reminder', () => {
   it('is scheduled for the end of the shift', async () => {
@@ -13,7 +13,7 @@ describe('the check-out reminder', () => {
   it('is cancelled by a check-out', async () => {
     const { device } = await startApp();
 
-    await capture('checkOut');
+    await submitAttendance('checkOut');
 
     expect(device.notifications.getScheduled()).toEqual([]);
   });

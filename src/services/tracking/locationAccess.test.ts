@@ -2,7 +2,7 @@ import { flushPersistedState } from '@/services/store/persistence';
 
 import { refreshLocationAccess, resolveAccessProblem } from './locationAccess';
 import { launchRuntime, startApp, stopRuntime } from '../../../test/attendance/trackingRuntime';
-import { settle } from '../../../test/sync/testRuntime';
+import { waitUntilIdle } from '../../../test/sync/testRuntime';
 
 it('opens the settings for a refused background permission that iOS reports as undetermined', async () => {
   const { device, store } = await startApp();
@@ -12,7 +12,7 @@ it('opens the settings for a refused background permission that iOS reports as u
   stopRuntime();
   device.location.setAccess({ background: 'undetermined' });
   const relaunchedStore = await launchRuntime(device);
-  await settle();
+  await waitUntilIdle();
 
   await relaunchedStore.dispatch(resolveAccessProblem('backgroundDenied'));
 

@@ -3,15 +3,15 @@ import { sessionEnded, sessionStarted } from '@/services/session/sessionSlice';
 import { PING_BATCH_SIZE } from './pingUploader';
 import {
   advanceMinutes,
-  capture,
   createPositions,
   getBufferedPings,
   PING_ROUTE,
   startApp,
+  submitAttendance,
 } from '../../../test/attendance/trackingRuntime';
 import { createErrorResponse } from '../../../test/fakeApi';
 import { buildUser } from '../../../test/renderApp';
-import { settle } from '../../../test/sync/testRuntime';
+import { waitUntilIdle } from '../../../test/sync/testRuntime';
 
 it('sends one ping per interval', async () => {
   const { listBatches } = await startApp();
@@ -24,7 +24,7 @@ it('sends one ping per interval', async () => {
 it('holds pings until their check-in is acknowledged', async () => {
   const { fakeApi, listBatches } = await startApp({ isCheckedIn: false });
   fakeApi.handlers['POST /attendance/check-in'] = () => createErrorResponse(503, 'server_busy');
-  await capture('checkIn');
+  await submitAttendance('checkIn');
 
   await advanceMinutes(2);
 
@@ -37,11 +37,11 @@ it('sends an offline backlog in batches', async () => {
   device.connectivity.setOnline(false);
   await Promise.all([
     device.location.emitPositions(createPositions(PING_BATCH_SIZE + 5)),
-    settle(),
+    waitUntilIdle(),
   ]);
 
   device.connectivity.setOnline(true);
-  await settle();
+  await waitUntilIdle();
 
   expect(listBatches().map(pings => pings.length)).toEqual([PING_BATCH_SIZE, 5]);
 });
@@ -63,7 +63,7 @@ it('sends a queued action while a batch of pings hangs', async () => {
   fakeApi.handlers[PING_ROUTE] = () => new Promise(() => {});
   await advanceMinutes(1);
 
-  await capture('checkOut');
+  await submitAttendance('checkOut');
 
   expect(fakeApi.listRequests('POST /attendance/check-out')).not.toEqual([]);
 });
@@ -76,7 +76,7 @@ it("never sends one user's pings as another's", async () => {
   store.dispatch(sessionEnded('signed_out'));
   store.dispatch(sessionStarted(buildUser('collector')));
   device.connectivity.setOnline(true);
-  await settle();
+  await waitUntilIdle();
 
   expect(listBatches()).toEqual([]);
 });

@@ -7,13 +7,13 @@ import {
   getBufferedPings,
   startApp,
 } from '../../../test/attendance/trackingRuntime';
-import { settle } from '../../../test/sync/testRuntime';
+import { waitUntilIdle } from '../../../test/sync/testRuntime';
 
 it('drops a position from before the check-in', async () => {
   const { device, listBatches } = await startApp();
   const cachedPosition = { ...DEFAULT_FIX, at: toInstant('07:51') };
 
-  await Promise.all([device.location.emitPositions([cachedPosition]), settle()]);
+  await Promise.all([device.location.emitPositions([cachedPosition]), waitUntilIdle()]);
 
   expect(listBatches()).toEqual([]);
 });
@@ -23,7 +23,7 @@ it('drops the oldest pings when the buffer is full', async () => {
   const positions = createPositions(MAX_BUFFERED_PING_COUNT + 1);
   device.connectivity.setOnline(false);
 
-  await Promise.all([device.location.emitPositions(positions), settle()]);
+  await Promise.all([device.location.emitPositions(positions), waitUntilIdle()]);
 
   expect(getBufferedPings().map(ping => ping.at)).toEqual(positions.slice(1).map(({ at }) => at));
 });

@@ -1,12 +1,12 @@
 import {
   advanceMinutes,
-  capture,
   getBufferedPings,
   launchRuntime,
   startApp,
   stopRuntime,
+  submitAttendance,
 } from '../../../test/attendance/trackingRuntime';
-import { settle } from '../../../test/sync/testRuntime';
+import { waitUntilIdle } from '../../../test/sync/testRuntime';
 
 it('follows the interval of a receipt', async () => {
   const { server, device } = await startApp();
@@ -23,7 +23,7 @@ it('tracks only in the foreground without the background permission', async () =
   device.lifecycle.setForeground(false);
   device.location.setAccess({ background: 'denied' });
   device.lifecycle.setForeground(true);
-  await settle();
+  await waitUntilIdle();
 
   expect(device.location.getTrackingOptions()?.mode).toBe('foreground');
 });
@@ -44,12 +44,12 @@ it('resumes after an offline relaunch, with its buffer', async () => {
 it('keeps tracking after a start in the background', async () => {
   const { device } = await startApp();
   device.lifecycle.setForeground(false);
-  await settle();
+  await waitUntilIdle();
   stopRuntime();
   const stopTracking = jest.spyOn(device.location, 'stopTracking');
 
   await launchRuntime(device);
-  await settle();
+  await waitUntilIdle();
 
   expect(stopTracking).not.toHaveBeenCalled();
 });
@@ -57,7 +57,7 @@ it('keeps tracking after a start in the background', async () => {
 it('retries a failed start', async () => {
   const { device } = await startApp({ isCheckedIn: false });
   jest.spyOn(device.location, 'startTracking').mockRejectedValueOnce(new Error('Not allowed'));
-  await capture('checkIn');
+  await submitAttendance('checkIn');
 
   await advanceMinutes(1);
 

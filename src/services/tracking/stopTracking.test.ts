@@ -4,23 +4,23 @@ import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { buildRecord, toInstant } from '../../../test/attendance/buildAttendance';
 import {
   advanceMinutes,
-  capture,
   createPositions,
   getBufferedPings,
   launchRuntime,
   PING_ROUTE,
   startApp,
+  submitAttendance,
 } from '../../../test/attendance/trackingRuntime';
 import { createErrorResponse } from '../../../test/fakeApi';
 import { buildUser } from '../../../test/renderApp';
-import { settle } from '../../../test/sync/testRuntime';
+import { waitUntilIdle } from '../../../test/sync/testRuntime';
 
 describe('stops', () => {
   it('at an offline check-out', async () => {
     const { device } = await startApp();
     device.connectivity.setOnline(false);
 
-    await capture('checkOut');
+    await submitAttendance('checkOut');
 
     expect(device.location.getTrackingOptions()).toBeNull();
   });
@@ -30,7 +30,7 @@ describe('stops', () => {
     device.connectivity.setOnline(false);
     device.location.setPosition(null);
 
-    await capture('checkOut');
+    await submitAttendance('checkOut');
 
     expect(device.location.getTrackingOptions()).toBeNull();
   });
@@ -40,7 +40,7 @@ describe('stops', () => {
     device.connectivity.setOnline(false);
     jest.setSystemTime(Date.parse(toInstant('07:00')));
 
-    await capture('checkOut');
+    await submitAttendance('checkOut');
 
     expect(device.location.getTrackingOptions()).toBeNull();
   });
@@ -59,7 +59,7 @@ describe('stops', () => {
     device.connectivity.setOnline(false);
     jest.setSystemTime(Date.parse(toInstant('21:01')));
 
-    await Promise.all([device.lifecycle.triggerBackgroundFetch(), settle()]);
+    await Promise.all([device.lifecycle.triggerBackgroundFetch(), waitUntilIdle()]);
 
     expect(device.location.getTrackingOptions()).toBeNull();
   });
