@@ -93,11 +93,13 @@ export function ReceiptScreen({ route }: StackScreenProps<'Receipt'>) {
   if (!query.data && 'actionIds' in route.params) {
     return (
       <Screen title={title}>
-        <EmptyState
-          icon="receipt-text-outline"
-          title={t('billing.receipt.missingTitle')}
-          message={t('billing.receipt.missingMessage')}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="receipt-text-outline"
+            title={t('billing.receipt.missingTitle')}
+            message={t('billing.receipt.missingMessage')}
+          />
+        </ScrollContent>
       </Screen>
     );
   }
