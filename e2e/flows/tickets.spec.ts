@@ -266,3 +266,16 @@ test('a double tap takes one step', async ({ phone, createTicket }) => {
   await expect(phone.getButton('Next: In progress')).toBeEnabled();
   await phone.expectText('You are offline. 1 change will be sent later.');
 });
+
+test('the age of a ticket advances while its list is open', async ({ phone, createTicket }) => {
+  await createTicket('assigned');
+  await phone.signIn(logins.admin);
+  await phone.openTab('Tickets');
+  await phone.getButton(/No internet/).waitFor();
+  // A refetch must not be what renders the list again.
+  await phone.page.route('**/tickets?*', () => {});
+
+  await phone.page.clock.fastForward('02:30:00');
+
+  await expect(phone.getButton(/No internet.*2 h ago/)).toBeVisible();
+});

@@ -153,7 +153,7 @@ async function billMarch({ administrator, collector }: Company) {
   await administrator.tap('Assign collector');
   await administrator.select('To collector', /Rina Wulandari/);
   await administrator.confirm('Reassign');
-  await administrator.expectText('5 invoices reassigned');
+  await administrator.expectText('Every unpaid invoice has a collector');
   await administrator.tap('Back');
   await expectButton(collector, /Bambang Wijaya.*Rp300\.000/);
 

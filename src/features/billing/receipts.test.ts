@@ -5,6 +5,7 @@ import { groupPayments } from './receipts';
 const DECEMBER_PAYMENT = {
   id: 'p1',
   invoiceId: 'december',
+  period: '2026-12',
   subscriberId: 's1',
   method: 'cash',
   collectedAt: '2027-01-12T05:00:00Z',
@@ -14,11 +15,12 @@ const JANUARY_PAYMENT = {
   ...DECEMBER_PAYMENT,
   id: 'p2',
   invoiceId: 'january',
+  period: '2027-01',
   collectedAt: '2027-01-12T05:00:02Z',
 };
 
-it('joins the parts of one submission, oldest first', () => {
-  expect(groupPayments([JANUARY_PAYMENT, DECEMBER_PAYMENT])).toEqual([
+it('joins the parts of one submission, oldest period first', () => {
+  expect(groupPayments([DECEMBER_PAYMENT, JANUARY_PAYMENT])).toEqual([
     [DECEMBER_PAYMENT, JANUARY_PAYMENT],
   ]);
 });

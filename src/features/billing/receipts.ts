@@ -4,6 +4,7 @@ import type { PaymentResponse, Receipt } from '@/services/api';
 import { getActionError, type QueuedAction } from '@/services/sync';
 import { getBalance } from '@/shared/billing/invoices';
 import type { PaymentEntry } from '@/shared/billing/payments';
+import { compareText } from '@/shared/format/compareText';
 
 /** The server corrects each payment's time separately, so those of one submission differ. */
 const MAX_SUBMISSION_SPREAD_MS = 30_000;
@@ -113,7 +114,7 @@ export function mergePayments(
   );
 }
 
-/** Payments that one receipt shows together, oldest first. They share their `queueStatus`. */
+/** Payments that one receipt shows together, oldest period first. They share their `queueStatus`. */
 export type PaymentGroup = [PaymentEntry, ...PaymentEntry[]];
 
 function isSameSubmission(first: PaymentEntry, second: PaymentEntry): boolean {
@@ -137,7 +138,9 @@ export function groupPayments(payments: PaymentEntry[]): PaymentGroup[] {
     if (group?.every(member => isSameSubmission(member, payment))) group.unshift(payment);
     else groups.push([payment]);
   }
-  return groups;
+  return groups.map(group =>
+    group.sort((first, second) => compareText(first.period, second.period)),
+  );
 }
 
 export function getReceiptParams(group: PaymentGroup) {

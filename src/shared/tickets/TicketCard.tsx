@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TicketSummary } from '@/services/api';
 import { formatRelativeTime } from '@/shared/format/dates';
+import { useNow } from '@/shared/hooks/useNow';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Button, type ButtonProps } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
@@ -14,6 +15,8 @@ import { spacing } from '@/theme';
 
 import { describeTicket, getTicketSubjectName } from './describeTicket';
 import { TicketBadges } from './TicketBadges';
+
+const AGE_INTERVAL_MS = 60_000;
 
 interface TicketCardProps {
   ticket: TicketSummary;
@@ -35,7 +38,8 @@ interface TicketCardProps {
 export function TicketCard({ ticket, caption, action, isSelected, ...props }: TicketCardProps) {
   const navigation = useAppNavigation();
   const openTicket = () => navigation.navigate('TicketDetail', { ticketId: ticket.id });
-  const age = caption === undefined && formatRelativeTime(ticket.createdAt);
+  const now = useNow(AGE_INTERVAL_MS);
+  const age = caption === undefined && formatRelativeTime(ticket.createdAt, now);
   const footnote = caption ?? ticket.assigneeName;
   return (
     <Card

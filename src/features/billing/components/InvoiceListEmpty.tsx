@@ -13,6 +13,16 @@ export function InvoiceListEmpty({ state }: { state: InvoiceFilters }) {
   const navigation = useAppNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
   const hasNoInvoices = useListInvoicesQuery({ limit: 1 }).data?.items.length === 0;
+  if (state.isUnassignedView) {
+    return (
+      <EmptyState
+        icon="check-all"
+        tone="success"
+        title={t('billing.list.allAssignedTitle')}
+        message={t('billing.list.allAssignedMessage')}
+      />
+    );
+  }
   if (state.isNarrowed) return <NoResults onClear={state.clear} />;
 
   if (hasNoInvoices || state.view === 'all') {

@@ -51,6 +51,7 @@ export function useInvoiceFilters(initialFilters: ListInvoicesApiArg) {
     collectorId: refinements.collector?.id ?? initialFilters.collectorId,
     unassigned: refinements.unassigned || undefined,
   };
+  const { unassigned, status, ...otherFilters } = filters;
   const refinementCount = Object.values(refinements).filter(Boolean).length;
 
   return {
@@ -62,6 +63,9 @@ export function useInvoiceFilters(initialFilters: ListInvoicesApiArg) {
     setRefinements,
     refinementCount,
     isNarrowed: search !== '' || refinementCount > 0,
+    /** The list is of every outstanding invoice that has no collector. */
+    isUnassignedView:
+      Boolean(unassigned) && status === 'outstanding' && !Object.values(otherFilters).some(Boolean),
     clear() {
       clearSearch();
       setRefinements(NO_REFINEMENTS);

@@ -66,11 +66,7 @@ function InvoiceList({ title, filters = DEFAULT_FILTERS }: InvoiceListProps) {
 
   function renderFooter() {
     if (selectedIds) return <SelectionFooter invoiceIds={selectedIds} onEnd={endSelection} />;
-    // The button assigns every unassigned invoice, so the list must show all of them.
-    const { unassigned, status, ...otherFilters } = state.filters;
-    const isNarrowed = status !== 'outstanding' || Object.values(otherFilters).some(Boolean);
-    const hasInvoices = Boolean(query.items?.length);
-    return unassigned && !isNarrowed && hasInvoices && <AssignCollectorButton />;
+    return state.isUnassignedView && Boolean(query.items?.length) && <AssignCollectorButton />;
   }
 
   return (

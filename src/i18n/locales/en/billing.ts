@@ -66,6 +66,9 @@ export const billing = {
     emptyTitle: 'No invoices yet',
     emptyAdmin: 'Generate this month’s invoices for all active subscribers in one step.',
     emptyCollector: 'Invoices appear here when your administrator assigns them to you.',
+    allAssignedTitle: 'Every unpaid invoice has a collector',
+    allAssignedMessage:
+      'New invoices go to their subscriber’s collector. Set one under Subscribers, Select several.',
     settledTitle: 'Nothing to collect',
     settledMessage: 'No invoice is waiting for payment.',
     noneWithStatus: 'No invoice has this status',

@@ -65,6 +65,9 @@ export const billing: Translation<typeof english> = {
     emptyTitle: 'Belum ada tagihan',
     emptyAdmin: 'Terbitkan tagihan bulan ini untuk semua pelanggan aktif sekaligus.',
     emptyCollector: 'Tagihan muncul di sini setelah admin menugaskannya kepada Anda.',
+    allAssignedTitle: 'Semua tagihan sudah punya kolektor',
+    allAssignedMessage:
+      'Tagihan baru masuk ke kolektor pelanggannya. Atur di Pelanggan, Pilih beberapa.',
     settledTitle: 'Tidak ada yang perlu ditagih',
     settledMessage: 'Tidak ada tagihan yang menunggu pembayaran.',
     noneWithStatus: 'Tidak ada tagihan dengan status ini',
