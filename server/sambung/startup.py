@@ -9,6 +9,7 @@ from sambung.app import create_app
 from sambung.backups.automatic import BackupKind, create_automatic_backup
 from sambung.context import AppContext
 from sambung.migrations.runner import get_current_revision, is_migration_pending, migrate_database
+from sambung.models.subscriber_trigrams import repair_trigram_index
 from sambung.process_lock import lock_data_directory
 from sambung.request_log import RequestLogMiddleware
 
@@ -40,9 +41,16 @@ def ensure_database_is_current(context: AppContext) -> None:
             upgrade_database(context)
 
 
+def prepare_database(context: AppContext) -> None:
+    """Make the schema and the search index current. The caller holds the data directory's lock."""
+    upgrade_database(context)
+    with context.database.write() as session:
+        repair_trigram_index(session.connection())
+
+
 def run_server(context: AppContext, *, host: str, port: int) -> None:
     with lock_data_directory(context.config):
-        upgrade_database(context)
+        prepare_database(context)
         logger.info(
             "Starting on %s port %d with data in %s",
             host,

@@ -1,8 +1,8 @@
 """SQLite's FTS5 trigram index of the subscribers' searched columns. PostgreSQL has none.
 
-An entry has the `rowid` of its subscriber, which is stable because no subscriber row is deleted.
-ORM writes update the index by themselves; a bulk statement must call `index_subscribers`. Triggers
-would make FTS5 write a segment for each row, which takes ten times as long.
+An entry has the `rowid` of its subscriber. ORM writes update the index by themselves; a bulk
+statement must call `index_subscribers`. Triggers would make FTS5 write a segment for each row,
+which takes ten times as long.
 """
 
 from sqlalchemy import (
@@ -10,6 +10,7 @@ from sqlalchemy import (
     Connection,
     column,
     event,
+    exists,
     insert,
     literal_column,
     select,
@@ -44,6 +45,19 @@ def index_subscribers(connection: Connection, condition: ColumnElement[bool]) ->
     )
     statement = insert(SUBSCRIBER_TRIGRAMS).prefix_with("OR REPLACE")
     connection.execute(statement.from_select(SUBSCRIBER_TRIGRAMS.columns.keys(), entries))
+
+
+def repair_trigram_index(connection: Connection) -> None:
+    """Reindex the subscribers whose entry is missing or differs.
+
+    A batch migration, a dump or VACUUM may renumber `rowid`, and a migration may change the text.
+    An entry without a subscriber can stay, because lookups join the two tables.
+    """
+    has_current_entry = exists().where(
+        SUBSCRIBER_TRIGRAMS.c.rowid == SUBSCRIBER_ROWID,
+        SUBSCRIBER_TRIGRAMS.c.search_text == Subscriber.search_text,
+    )
+    index_subscribers(connection, ~has_current_entry)
 
 
 @event.listens_for(Subscriber, "after_insert")
