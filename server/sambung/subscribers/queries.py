@@ -128,9 +128,10 @@ def list_areas(session: Session, query: SubscriberAreaQuery) -> SubscriberAreaPa
         .group_by(Subscriber.area)
     )
     if query.search:
-        statement = statement.where(
-            Subscriber.area.icontains(normalize_name(query.search), autoescape=True)
-        )
+        # SQL cannot apply `normalize_name`: SQLite's `lower` changes only ASCII letters.
+        term = normalize_name(query.search)
+        areas = [area for area in session.scalars(statement) if term in normalize_name(area)]
+        statement = statement.where(Subscriber.area.in_(areas))
     rows, next_cursor = fetch_page(session, statement, query, sort_key=[Subscriber.area])
     return SubscriberAreaPage(items=rows, next_cursor=next_cursor)
 

@@ -88,10 +88,22 @@ def test_search_treats_sql_characters_as_text(add_subscriber, list_names, charac
     assert list_names(search=f"o {character} j") == [f"Toko {character} Jaya"]
 
 
-def test_search_ignores_case_beyond_ascii(add_subscriber, list_names):
-    add_subscriber(name="ANDRÉ")
+@pytest.mark.usefixtures("search_strategy")
+@pytest.mark.parametrize(
+    ("name", "search"),
+    [("ANDRÉ", "andré"), ("André", "RÉ"), ("Straße", "STRASSE"), ("Toko 林明发", "林明发")],
+)
+def test_search_ignores_case_beyond_ascii(add_subscriber, list_names, name, search):
+    add_subscriber(name=name)
 
-    assert list_names(search="andré") == ["ANDRÉ"]
+    assert list_names(search=search) == [name]
+
+
+@pytest.mark.usefixtures("search_strategy")
+def test_search_distinguishes_accents(add_subscriber, list_names):
+    add_subscriber(name="André")
+
+    assert list_names(search="andre") == []
 
 
 @pytest.mark.parametrize("parameter", ["status", "planId", "routerId", "area", "collectorId"])
@@ -138,13 +150,17 @@ def test_areas_are_listed_with_their_counts(admin, factory):
     ]
 
 
-def test_areas_can_be_searched(admin, factory):
-    for area in ("Cibiru", "Babakan"):
+@pytest.mark.parametrize(
+    ("expected_area", "search"),
+    [("Cibiru", "CIB"), ("CIBÉBÉR", "bébér"), ("Al-Ma\u2019soem", "ma\u2019s"), ("RW_5", "_")],
+)
+def test_areas_can_be_searched(admin, factory, expected_area, search):
+    for area in (expected_area, "Babakan"):
         factory.create_subscriber(area=area)
 
-    items = admin.get("/subscribers/areas", params={"search": "CIB"}).json()["items"]
+    items = admin.get("/subscribers/areas", params={"search": search}).json()["items"]
 
-    assert [item["area"] for item in items] == ["Cibiru"]
+    assert [item["area"] for item in items] == [expected_area]
 
 
 @pytest.mark.parametrize(("name", "search"), [("Ma'ruf", "ma\u2019r"), ("Ma\u2019ruf", "ma'r")])
