@@ -41,7 +41,8 @@ class SubstringSearch:
 
     def find_ids(self, session: Session, *, max_count: int) -> list[str] | None:
         """Return the IDs of all matches, or None if there are more than `max_count`."""
-        ids = list(session.scalars(self.select_ids(session).limit(max_count + 1)))
+        statement = self.select_ids(session).limit(max_count + 1)
+        ids = list(session.connection().scalars(statement).all())
         return ids if len(ids) <= max_count else None
 
     def count_matches(self, session: Session, *, max_count: int) -> int:

@@ -164,9 +164,38 @@ def test_list_filter(admin, factory, collector, clock, params, expected_amounts)
     assert list_values(admin, "/invoices", "amount", **params) == expected_amounts
 
 
-@pytest.mark.parametrize("max_id_count", [0, 100])
-def test_search_matches_the_subscriber_name(admin, factory, monkeypatch, max_id_count):
-    monkeypatch.setattr(invoice_list, "MAX_SEARCH_ID_COUNT", max_id_count)
+@pytest.fixture(params=["rare", "common_lookup", "common_scan"])
+def search_strategy(request, monkeypatch):
+    """Make a few invoices take each query form that a large database would."""
+    if request.param != "rare":
+        monkeypatch.setattr(invoice_list, "MAX_SEARCH_ID_COUNT", 0)
+    if request.param == "common_lookup":
+        monkeypatch.setattr(invoice_list, "SAMPLE_SIZE", 0)
+
+
+@pytest.mark.usefixtures("search_strategy")
+def test_search_stays_within_the_own_invoices(factory, collector):
+    for amount, collector_id in ((10, collector.id), (20, None)):
+        subscriber = factory.create_subscriber(name="Siti Rahayu")
+        factory.create_invoice(
+            subscriber_id=subscriber.id, amount=amount, collector_id=collector_id
+        )
+
+    assert list_values(collector, "/invoices", "amount", search="siti") == [10]
+
+
+@pytest.mark.usefixtures("search_strategy")
+def test_search_combines_with_the_status(admin, factory):
+    subscriber = factory.create_subscriber(name="Siti Rahayu")
+    factory.create_invoice(subscriber_id=subscriber.id, amount=20)
+    paid_invoice = factory.create_invoice(subscriber_id=subscriber.id, amount=10, period="2026-12")
+    post_payment(admin, paid_invoice, 10)
+
+    assert list_values(admin, "/invoices", "amount", search="siti", status="paid") == [10]
+
+
+@pytest.mark.usefixtures("search_strategy")
+def test_search_matches_the_subscriber_name(admin, factory):
     for name in ("Siti Rahayu", "Bambang Wijaya"):
         factory.create_invoice(subscriber_id=factory.create_subscriber(name=name).id)
 
