@@ -7,10 +7,14 @@ from sambung.error_handlers import create_error_response
 from sambung.errors import ApiError, ImportTooLargeError, PhotoTooLargeError, RequestTooLargeError
 
 MEGABYTE = 1024 * 1024
+MAX_PHOTO_SIZE = 10 * MEGABYTE
+MAX_IMPORT_SIZE = 20 * MEGABYTE
+# A multipart body also holds boundaries, headers and other fields. Its endpoint checks the file.
+MAX_FORM_OVERHEAD = 64 * 1024
 DEFAULT_LIMIT: tuple[int, type[ApiError]] = (MEGABYTE, RequestTooLargeError)
 LIMIT_BY_PATH: dict[str, tuple[int, type[ApiError]]] = {
-    "/uploads": (10 * MEGABYTE, PhotoTooLargeError),
-    "/subscribers/import": (20 * MEGABYTE, ImportTooLargeError),
+    "/uploads": (MAX_PHOTO_SIZE + MAX_FORM_OVERHEAD, PhotoTooLargeError),
+    "/subscribers/import": (MAX_IMPORT_SIZE + MAX_FORM_OVERHEAD, ImportTooLargeError),
 }
 
 

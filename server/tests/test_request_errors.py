@@ -2,7 +2,7 @@ from base64 import urlsafe_b64encode
 
 import pytest
 
-from sambung.body_limit import MEGABYTE
+from sambung.body_limit import MAX_FORM_OVERHEAD, MEGABYTE
 from tests.api_client import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -12,8 +12,8 @@ JSON_HEADERS = {"Content-Type": "application/json"}
     ("path", "size", "code"),
     [
         ("/auth/login", MEGABYTE, "request_too_large"),
-        ("/uploads", 10 * MEGABYTE, "photo_too_large"),
-        ("/subscribers/import", 20 * MEGABYTE, "import_too_large"),
+        ("/uploads", 10 * MEGABYTE + MAX_FORM_OVERHEAD, "photo_too_large"),
+        ("/subscribers/import", 20 * MEGABYTE + MAX_FORM_OVERHEAD, "import_too_large"),
     ],
 )
 def test_body_past_its_limit_is_refused_before_authentication(client, path, size, code):

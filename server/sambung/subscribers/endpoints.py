@@ -4,8 +4,10 @@ from fastapi import APIRouter, File, Query
 from sqlalchemy.orm import Session
 
 from sambung.auth.dependencies import Admin, AdminOrTechnician, AnyStaff
+from sambung.body_limit import MAX_IMPORT_SIZE
 from sambung.capture_time import Timing
 from sambung.context import Context
+from sambung.errors import ImportTooLargeError
 from sambung.idempotency import Idempotent
 from sambung.pagination import PageQuery
 from sambung.routers.threads import run_outside_request_pool
@@ -90,6 +92,8 @@ def import_subscribers(
     idempotent: Idempotent,
 ) -> SubscriberImportResult:
     content = form.file.file.read()
+    if len(content) > MAX_IMPORT_SIZE:
+        raise ImportTooLargeError(f"The file exceeds {MAX_IMPORT_SIZE} bytes")
     prepared = subscriber_import.prepare_import(context, content=content, options=form)
     if form.dry_run:
         return prepared.result

@@ -5,7 +5,9 @@ from fastapi import APIRouter, Depends, Request, Response, UploadFile
 from sqlalchemy.orm import Session
 
 from sambung.auth.dependencies import AnyStaff
+from sambung.body_limit import MAX_PHOTO_SIZE
 from sambung.context import Context
+from sambung.errors import PhotoTooLargeError
 from sambung.idempotency import Idempotent
 from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier
@@ -22,6 +24,8 @@ def create_upload(
     file: UploadFile, actor: AnyStaff, context: Context, idempotent: Idempotent
 ) -> UploadResponse:
     content = file.file.read()
+    if len(content) > MAX_PHOTO_SIZE:
+        raise PhotoTooLargeError(f"The file exceeds {MAX_PHOTO_SIZE} bytes")
     # The file is on disk before its row is committed, so a stored URL always has its file.
     path = write_file(context.config.uploads_directory, content, validate_image(content))
     url = URL_PREFIX + path.name

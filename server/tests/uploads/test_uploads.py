@@ -62,6 +62,12 @@ def test_image_with_too_many_pixels_is_refused(technician, side_length):
     assert get_error(response) == (422, "too_many_pixels")
 
 
+def test_file_of_exactly_10_mb_is_accepted(technician):
+    response = post_upload(technician, create_image().ljust(10 * 1024 * 1024, b"\0"))
+
+    assert response.status_code == 201
+
+
 def test_file_over_10_mb_is_refused(technician):
     response = post_upload(technician, bytes(10 * 1024 * 1024 + 1))
 

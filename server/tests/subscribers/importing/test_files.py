@@ -165,6 +165,14 @@ def test_overlong_line_is_refused(post_import):
     assert get_error(post_import("Nama\nSiti" + "," * 100_000)) == (413, "import_too_large")
 
 
+def test_exactly_twenty_megabytes_are_read(post_import):
+    blank_lines = (b" " * 1023 + b"\n") * 20 * 1024
+
+    response = post_import((b"Nama\nSiti\n" + blank_lines)[: 20 * 1024 * 1024])
+
+    assert response.status_code == 200
+
+
 def test_more_than_twenty_megabytes_are_refused(post_import):
     assert get_error(post_import(bytes(20 * 1024 * 1024 + 1))) == (413, "import_too_large")
 
