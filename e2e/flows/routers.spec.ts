@@ -165,6 +165,24 @@ test('each mismatch is fixed from its row', async ({ phone, network, adminApi })
   expect(await network.readSecret('dian')).toMatchObject({ disabled: false, profile: '10M' });
 });
 
+test('a corrected mismatch cannot be pressed while the new comparison runs', async ({
+  phone,
+  network,
+  adminApi,
+}) => {
+  const { routerId, planId } = network;
+  await adminApi('POST', '/subscribers', { name: 'Wati', planId, routerId, pppUsername: 'wati' });
+  await openMismatches(phone);
+  await phone.tap(/^Wati.*Active here, blocked on the router/);
+  await phone.tap(/^Unblock on the router/);
+  await phone.page.route(/\/mismatches/, () => {});
+
+  await confirm(phone, 'Unblock');
+
+  await phone.expectText('Comparing with the router…');
+  await expect(phone.getButton(/^Wati/)).toHaveCount(0);
+});
+
 test('the check reads the router again when it is reopened', async ({ phone, network }) => {
   await openMismatches(phone);
   await phone.expectText(/Compared with 3 PPP secrets on the router at \d\d:\d\d\./);

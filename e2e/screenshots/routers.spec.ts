@@ -10,6 +10,8 @@ test('routers on a new server', async ({ phone, server }) => {
   await capture(phone, 'routers-list-empty');
   await phone.tap('Add');
   await capture(phone, 'routers-form');
+  await phone.tap('Save');
+  await capture(phone, 'routers-form-invalid');
   await phone.fill('Name', 'Menara Kampung Babakan Sari belakang Masjid Al-Ikhlas RW 012');
   await phone.fill('Host', access.host);
   await phone.fill('Port', String(access.port));
@@ -30,10 +32,20 @@ test('routers on a new server', async ({ phone, server }) => {
   await phone.tap('Save');
   await phone.getText('Router saved').waitFor();
   await phone.getText('Router saved').waitFor({ state: 'hidden' });
-  await phone.tap(/^Menara.*Online/);
+  await captureLoadingAndError(phone, 'routers-detail', /\/routers\/[^/?]+$/, () =>
+    phone.tap(/^Menara.*Online/),
+  );
   await capture(phone, 'routers-detail-new');
   await phone.tap('Check against router');
   await capture(phone, 'routers-mismatches-empty');
+  await server.call('PUT', `/dev/routers/${access.port}/mode`, { mode: 'down' });
+  await phone.tap('Check again');
+  await phone.expectText(/Router unreachable/);
+  await capture(phone, 'routers-mismatches-unreachable');
+  await phone.tap('Back');
+  await phone.tap('Edit');
+  await phone.tap('Delete router');
+  await capture(phone, 'routers-delete');
 });
 
 test.describe('with demo data', () => {
@@ -76,6 +88,20 @@ test.describe('with demo data', () => {
     await capture(phone, 'routers-import');
     await phone.tap('Import 1 secret');
     await capture(phone, 'routers-import-sheet');
+  });
+
+  test('a corrected mismatch', async ({ phone }) => {
+    await phone.signIn(logins.admin);
+    await phone.openFromMore('Routers');
+    await phone.tap(/^Cipadung/);
+    await phone.tap('Check against router');
+    await phone.tap(/Active here, blocked on the router/);
+    await phone.tap(/^Unblock on the router/);
+    await capture(phone, 'routers-mismatches-unblock');
+    await phone.page.route(/\/mismatches/, () => {});
+    await phone.confirm('Unblock');
+    await phone.expectText('Comparing with the router…');
+    await capture(phone, 'routers-mismatches-comparing', { isLoading: true });
   });
 });
 

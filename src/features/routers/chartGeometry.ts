@@ -39,9 +39,3 @@ export function buildChartPaths(values: ChartValue[], plot: Plot) {
   }
   return { line, area };
 }
-
-/** Rounds `value` up to an axis maximum whose half is a round integer too. */
-export function getAxisMaximum(value: number): number {
-  const step = 2 * 10 ** Math.max(0, String(Math.ceil(value)).length - 2);
-  return Math.max(step, Math.ceil(value / step) * step);
-}

@@ -1,4 +1,5 @@
 import type { RouterStatus } from '@/services/api';
+import { joinDetails, preventLineBreaks } from '@/shared/format/text';
 import type { Tone } from '@/theme';
 
 const HIGH_CPU_LOAD = 80;
@@ -17,5 +18,5 @@ export function isCpuLoadHigh(cpuLoad: number | null): boolean {
 
 /** `RB4011iGS+ · RouterOS 6.49.17`, without the release channel that follows the version. */
 export function formatHardware(boardName: string, version: string): string {
-  return `${boardName} · RouterOS ${version.split(' ')[0]}`;
+  return joinDetails(boardName, preventLineBreaks(`RouterOS ${version.split(' ')[0]}`));
 }

@@ -21,7 +21,7 @@ export function useSecretCorrection() {
       confirmLabel: t(`routers.correction.${direction}.action`),
       async onConfirm() {
         await correctSecret({ subscriberId: id }).unwrap();
-        toast.showSuccess(t('routers.correction.done'));
+        toast.showSuccess(t(`routers.correction.${direction}.done`, { name }));
       },
     });
   };

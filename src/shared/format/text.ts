@@ -11,6 +11,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Replaces spaces with no-break spaces, so that `text` moves to the next line as a whole. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Shows an Indonesian E.164 number in its local form: `0812-3456-7890`. */
 export function formatPhone(phone: string): string {
   if (!phone.startsWith('+62')) return phone;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFailureReason } from '@/shared/connection/failureReason';
 import { getErrorMessage } from '@/shared/format/errors';
-import { joinDetails } from '@/shared/format/text';
+import { joinDetails, preventLineBreaks } from '@/shared/format/text';
 import { Banner } from '@/shared/ui/Banner';
 import { Card } from '@/shared/ui/Card';
 import { Column } from '@/shared/ui/Layout';
@@ -27,7 +27,7 @@ export function ConnectionTestOutcome({ response, error, inputMessage }: Connect
         title={t('routers.test.success')}
         subtitle={joinDetails(
           formatHardware(response.boardName, response.version),
-          t('routers.test.sessionCount', { count: response.activeSessions }),
+          preventLineBreaks(t('routers.test.sessionCount', { count: response.activeSessions })),
         )}
       />
       {response.certificateFingerprint && (

@@ -7,15 +7,16 @@ import type { RouterHistoryPoint, RouterHistoryRange } from '@/services/api';
 import { formatDateTime } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { Card } from '@/shared/ui/Card';
+import { getAxisStep } from '@/shared/ui/chartAxis';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
 import { spacing } from '@/theme';
 
 import { AreaChart } from './AreaChart';
-import { getAxisMaximum } from '../chartGeometry';
 import { MAX_CPU_LOAD } from '../routerAppearance';
 
 const PLOT_HEIGHT = 112;
+const AXIS_STEP_COUNT = 2;
 const TIME_LABEL_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 const TIME_LABEL_FORMATS = { day: 'HH:mm', week: 'D MMM' };
 
@@ -36,7 +37,7 @@ export function HistoryChart({ metric, range, points }: HistoryChartProps) {
   const measuredValues = values.filter(value => value !== null);
   const average = measuredValues.reduce((sum, value) => sum + value, 0) / measuredValues.length;
   const peak = Math.max(...points.map(point => point[isCpuLoad ? 'maxCpuLoad' : metric] ?? 0));
-  const maxValue = isCpuLoad ? MAX_CPU_LOAD : getAxisMaximum(peak);
+  const maxValue = isCpuLoad ? MAX_CPU_LOAD : AXIS_STEP_COUNT * getAxisStep(peak, AXIS_STEP_COUNT);
   const formatValue = (value: number) => `${Math.round(value)}${isCpuLoad ? '%' : ''}`;
   const getIndex = (fraction: number) => Math.round(fraction * (points.length - 1));
 
@@ -47,7 +48,8 @@ export function HistoryChart({ metric, range, points }: HistoryChartProps) {
   function getCaption(): string {
     const point = selectedIndex === undefined ? undefined : points[selectedIndex];
     if (!point) {
-      return t('routers.history.summary', {
+      // A point has no maximum of sessions, so their `peak` is the highest interval average.
+      return t(`routers.history.summaries.${metric}`, {
         average: formatValue(average),
         peak: formatValue(peak),
       });
@@ -67,7 +69,7 @@ export function HistoryChart({ metric, range, points }: HistoryChartProps) {
       </View>
       <Row aria-hidden gap="xs" align="flex-start">
         <Column justify="space-between" align="flex-end" style={styles.valueAxis}>
-          {[maxValue, maxValue / 2, 0].map(value => (
+          {[maxValue, maxValue / AXIS_STEP_COUNT, 0].map(value => (
             <AxisLabel key={value} text={formatValue(value)} />
           ))}
         </Column>

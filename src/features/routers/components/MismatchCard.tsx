@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { RouterMismatch } from '@/services/api';
 import { Card } from '@/shared/ui/Card';
@@ -9,14 +10,16 @@ import { describeMismatch, getMismatchProblem } from '../describeMismatch';
 
 interface MismatchCardProps {
   mismatch: RouterMismatch;
+  /** A new comparison is running. It may no longer list this mismatch, so no fix is offered. */
+  isOutdated: boolean;
   onPress: () => void;
 }
 
-export function MismatchCard({ mismatch, onPress }: MismatchCardProps) {
+export function MismatchCard({ mismatch, isOutdated, onPress }: MismatchCardProps) {
   const { t } = useTranslation();
   const { subtitle, ...summary } = describeMismatch(mismatch);
   return (
-    <Card onPress={onPress}>
+    <Card onPress={isOutdated ? undefined : onPress} style={isOutdated && styles.outdated}>
       <Summary
         {...summary}
         subtitle={
@@ -30,7 +33,7 @@ export function MismatchCard({ mismatch, onPress }: MismatchCardProps) {
           </>
         }
         trailing={
-          <Text variant="action" color="link">
+          <Text variant="action" color={isOutdated ? 'secondaryText' : 'link'}>
             {t('routers.mismatches.fix')}
           </Text>
         }
@@ -38,3 +41,5 @@ export function MismatchCard({ mismatch, onPress }: MismatchCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ outdated: { opacity: 0.45 } });

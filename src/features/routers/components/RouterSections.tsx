@@ -24,7 +24,8 @@ export function OutageSection({ router, query }: SectionProps<RouterOutagePage>)
   const page = getQueryData(query);
   const seeAll = {
     label: t('common.seeAll'),
-    onPress: () => navigation.navigate('RouterOutages', { routerId: router.id }),
+    onPress: () =>
+      navigation.navigate('RouterOutages', { routerId: router.id, routerName: router.name }),
   };
   return (
     <Section title={t('routers.outages.title')} action={page?.nextCursor ? seeAll : undefined}>

@@ -36,6 +36,7 @@ export function RouterMismatchesScreen(props: StackScreenProps<'RouterMismatches
   const mismatches = useRouterComparison({ routerId, search, kind });
   const refresh = useAction(mismatches.refetch);
   const { showFixes, overlay } = useMismatchFixes(routerId);
+  const isComparing = refresh.isRunning || (Boolean(mismatches.isOutdated) && !mismatches.error);
   const page = mismatches.firstPage;
   const kindCounts = page ? listKindCounts(page.counts) : [];
   const mismatchCount = kindCounts.reduce((sum, [, count]) => sum + count, 0);
@@ -81,7 +82,7 @@ export function RouterMismatchesScreen(props: StackScreenProps<'RouterMismatches
   return (
     <Screen
       title={t('routers.mismatches.title')}
-      actions={<RefreshButton isRefreshing={refresh.isRunning} onPress={refresh.run} />}
+      actions={<RefreshButton isRefreshing={isComparing} onPress={refresh.run} />}
       toolbar={toolbar}
       footer={importButton}
     >
@@ -91,11 +92,13 @@ export function RouterMismatchesScreen(props: StackScreenProps<'RouterMismatches
         header={
           mismatchCount > 0 && (
             <Text variant="caption">
-              {mismatches.isOutdated ? t('routers.mismatches.comparing') : comparison}
+              {isComparing ? t('routers.mismatches.comparing') : comparison}
             </Text>
           )
         }
-        renderItem={item => <MismatchCard mismatch={item} onPress={() => showFixes(item)} />}
+        renderItem={item => (
+          <MismatchCard mismatch={item} isOutdated={isComparing} onPress={() => showFixes(item)} />
+        )}
         empty={
           mismatchCount > 0 ? (
             <NoResults onClear={clearFilters} />

@@ -6,15 +6,18 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListGroup } from '@/shared/ui/ListRow';
 import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
+import { SectionHeader } from '@/shared/ui/Section';
 
 import { OutageRow } from '../components/OutageRow';
 
 export function RouterOutagesScreen({ route }: StackScreenProps<'RouterOutages'>) {
   const { t } = useTranslation();
+  const { routerId, routerName } = route.params;
   return (
     <Screen title={t('routers.outages.title')}>
       <PagedList
-        query={usePagedQuery('listRouterOutages', route.params)}
+        query={usePagedQuery('listRouterOutages', { routerId })}
+        header={<SectionHeader title={routerName} />}
         renderItem={outage => (
           <ListGroup>
             <OutageRow outage={outage} />

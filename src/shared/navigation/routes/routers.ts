@@ -4,7 +4,7 @@ export type RouterRoutes = {
   RouterList: { status: RouterStatus } | undefined;
   RouterDetail: { routerId: string };
   RouterForm: { routerId: string } | undefined;
-  RouterOutages: { routerId: string };
+  RouterOutages: { routerId: string; routerName: string };
   RouterMismatches: { routerId: string };
   SecretImport: { routerId: string };
   PppSecretForm: { subscriberId: string };
