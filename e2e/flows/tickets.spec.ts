@@ -224,6 +224,33 @@ test('several resolved tickets are closed at once', async ({ phone, createTicket
   expect((await adminApi('GET', '/tickets?status=closed')).items).toHaveLength(2);
 });
 
+test('a full selection is cleared at once', async ({ phone, createTicket }) => {
+  await createTicket('resolved');
+  await phone.signIn(logins.admin);
+  await phone.openTab('Tickets');
+  await phone.choose('Resolved 1');
+  await phone.tap('Close several');
+  await phone.tap('Select all');
+
+  await phone.tap('Select none');
+
+  await phone.expectText('0 selected');
+});
+
+test('a banner does not move the next step on a small phone', async ({ phone, createTicket }) => {
+  await createTicket('in_progress');
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  await phone.signIn(logins.technician);
+  await phone.openTab('Today');
+  const button = phone.getButton('Next: Resolved');
+  const expectedBox = await button.boundingBox();
+
+  await phone.setOffline(true);
+
+  await phone.expectText(/^You are offline/);
+  expect(await button.boundingBox()).toEqual(expectedBox);
+});
+
 test('a technician opens a ticket while offline', async ({ phone, createTicket, adminApi }) => {
   await createTicket('in_progress');
   await openTask(phone);

@@ -32,6 +32,28 @@ test('tasks of a new technician', async ({ phone, adminApi }) => {
   await capture(phone, 'tickets-history-empty');
 });
 
+test('a ticket with long names', async ({ phone, adminApi }) => {
+  const { id: assigneeId } = await adminApi('POST', '/users', {
+    username: logins.technician,
+    displayName: 'Raden Mas Muhammad Agus Pratama Wirakusumah Natadiningrat II',
+    role: 'technician',
+    password: logins.password,
+  });
+  const plan = { name: 'Home 20', speedMbps: 20, monthlyPrice: 200_000 };
+  const { id: planId } = await adminApi('POST', '/plans', plan);
+  const name = 'Yayasan Pendidikan Islam Terpadu Nurul Hidayah Sukamaju Raya';
+  const { id: subscriberId } = await adminApi('POST', '/subscribers', { name, planId });
+  const description = 'Internet mati di ruang guru dan laboratorium sejak hujan deras';
+  await adminApi('POST', '/tickets', { subscriberId, assigneeId, type: 'complaint', description });
+  await phone.signIn(logins.admin);
+  await phone.openTab('Tickets');
+  await capture(phone, 'tickets-list-long-names');
+  await captureLoadingAndError(phone, 'tickets-detail', /\/tickets\/[^/?]+$/, () =>
+    phone.tap(/^Internet mati/),
+  );
+  await capture(phone, 'tickets-detail-long-names');
+});
+
 test.describe('with demo data', () => {
   test.use({ demo: true });
 
@@ -94,6 +116,9 @@ test.describe('with demo data', () => {
     await phone.tap('Close');
     await phone.tap('Reopen');
     await capture(phone, 'tickets-reopen');
+    await phone.confirm('Cancel');
+    await phone.tap('Close ticket');
+    await capture(phone, 'tickets-close');
   });
 
   test("a technician's tasks", async ({ phone }) => {
@@ -109,6 +134,19 @@ test.describe('with demo data', () => {
     await capture(phone, 'tickets-task');
     await scrollDown(phone);
     await capture(phone, 'tickets-task-site');
+  });
+
+  test('an offline step on Today', async ({ phone }) => {
+    await phone.signIn(logins.technician);
+    await phone.openTab('Today');
+    await phone.getButton('Next: In progress').waitFor();
+    await phone.setOffline(true);
+    await phone.tap('Next: In progress');
+    await phone.expectText(/1 change will be sent later/);
+    await capture(phone, 'tickets-today-offline');
+    await phone.tap('Next: Resolved');
+    await phone.tap('Mark as resolved');
+    await capture(phone, 'tickets-resolve-invalid');
   });
 
   test('a reassigned task', async ({ phone, adminApi, server }) => {

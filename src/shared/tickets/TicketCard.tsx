@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TicketSummary } from '@/services/api';
 import { formatRelativeTime } from '@/shared/format/dates';
+import { preventLineBreaks } from '@/shared/format/text';
 import { useNow } from '@/shared/hooks/useNow';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Button, type ButtonProps } from '@/shared/ui/Button';
@@ -39,7 +40,7 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
   const navigation = useAppNavigation();
   const openTicket = () => navigation.navigate('TicketDetail', { ticketId: ticket.id });
   const now = useNow(AGE_INTERVAL_MS);
-  const age = caption === undefined && formatRelativeTime(ticket.createdAt, now);
+  const age = caption === undefined && preventLineBreaks(formatRelativeTime(ticket.createdAt, now));
   const footnote = caption ?? ticket.assigneeName;
   return (
     <Card

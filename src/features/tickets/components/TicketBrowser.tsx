@@ -72,7 +72,11 @@ function ClosingHeader({ closing }: { closing: BulkClosing }) {
   return closing.isSelecting ? (
     <SectionHeader
       title={t('tickets.bulkClose.selectedCount', { count: closing.selectedIds.length })}
-      action={{ label: t('tickets.bulkClose.selectAll'), onPress: closing.selectAll }}
+      action={
+        closing.isAllSelected
+          ? { label: t('tickets.bulkClose.selectNone'), onPress: closing.selectNone }
+          : { label: t('tickets.bulkClose.selectAll'), onPress: closing.selectAll }
+      }
     />
   ) : (
     <SectionHeader

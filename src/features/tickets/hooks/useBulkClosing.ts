@@ -30,6 +30,10 @@ export function useBulkClosing(closableTickets: TicketSummary[]) {
     setCheckedIds(ticketIds.slice(0, MAX_TICKET_COUNT));
   }
 
+  function selectNone() {
+    selectTickets([]);
+  }
+
   function toggleTicket(ticketId: string) {
     const otherIds = selectedIds.filter(id => id !== ticketId);
     selectTickets(selectedIds.includes(ticketId) ? otherIds : [...otherIds, ticketId]);
@@ -60,10 +64,12 @@ export function useBulkClosing(closableTickets: TicketSummary[]) {
     isAvailable,
     isSelecting,
     selectedIds,
+    isAllSelected: selectedIds.length === Math.min(closableIds.length, MAX_TICKET_COUNT),
     toggleTicket,
     confirmClosing,
     selectAll: () => selectTickets(closableIds),
-    startSelecting: () => selectTickets([]),
+    selectNone,
+    startSelecting: selectNone,
     stopSelecting,
   };
 }

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import type { ListTicketsApiArg } from '@/services/api';
 import { CheckInCard } from '@/shared/attendance/CheckInCard';
 import { TodayHero } from '@/shared/attendance/TodayHero';
+import { useAttendance } from '@/shared/attendance/useAttendance';
 import { toPeriod } from '@/shared/format/dates';
 import { EMPTY_VALUE } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
@@ -25,7 +26,7 @@ import { useActiveTasks } from '../hooks/useActiveTasks';
 import { findCurrentJob, isStarted } from '../ticketRules';
 
 const MAX_OTHER_TASK_COUNT = 10;
-/** Up to this height, divided by the font scale, the counts follow the current job to keep its button in view. */
+/** Up to this height, divided by the font scale, the current job moves up to keep its button in view. */
 const MAX_SHORT_WINDOW_HEIGHT = 640;
 
 export function TechnicianTodayScreen() {
@@ -35,6 +36,9 @@ export function TechnicianTodayScreen() {
   const { height, fontScale } = useWindowDimensions();
   const isShortWindow = height / fontScale <= MAX_SHORT_WINDOW_HEIGHT;
   const currentJob = findCurrentJob(unfinishedTickets, now);
+  const isCheckedIn = useAttendance().data?.phase === 'checkedIn';
+  // Until the technician checks in or sets out, checking in is the next step and stays on top.
+  const isJobFirst = isShortWindow && currentJob && (isCheckedIn || isStarted(currentJob.status));
   const otherTickets = unfinishedTickets.filter(ticket => ticket !== currentJob);
 
   function openTasks() {
@@ -66,6 +70,12 @@ export function TechnicianTodayScreen() {
         openResolvedTickets(t('tickets.today.resolvedThisMonth'), { month: toPeriod(now) }),
     },
   ];
+  const notices = (
+    <>
+      <SyncBanner query={query} />
+      <CheckInCard />
+    </>
+  );
 
   return (
     <Screen>
@@ -73,9 +83,8 @@ export function TechnicianTodayScreen() {
         onRefresh={query.refetch}
         hero={<TodayHero>{!isShortWindow && <HeroTiles items={counts} />}</TodayHero>}
       >
-        <SyncBanner query={query} />
-        <CheckInCard />
-        {!query.data && <QueryFallback query={query} />}
+        {!isJobFirst && notices}
+        {!query.data && <QueryFallback compact={isShortWindow} query={query} />}
         {query.data && unfinishedTickets.length === 0 && <NoTasks />}
         {currentJob && (
           <Section
@@ -86,6 +95,7 @@ export function TechnicianTodayScreen() {
             <CurrentJobCard key={currentJob.id} ticket={currentJob} position={position} />
           </Section>
         )}
+        {isJobFirst && notices}
         {isShortWindow && (
           <Card>
             <Stats items={counts} />

@@ -15,18 +15,14 @@ export function TicketListScreen({ route }: StackScreenProps<'TicketList'>) {
   const navigation = useAppNavigation();
   const { title, filters } = route.params;
   const { search, inputProps, clearSearch } = useSearch();
+  const openForm = () => navigation.navigate('TicketForm');
   return (
     <TicketBrowser
       title={title}
       filters={search ? { ...filters, search } : filters}
       actions={
         filters.openedByMe && (
-          <Button
-            variant="pill"
-            icon="plus"
-            label={t('tickets.list.new')}
-            onPress={() => navigation.navigate('TicketForm')}
-          />
+          <Button variant="pill" icon="plus" label={t('tickets.list.new')} onPress={openForm} />
         )
       }
       toolbar={<SearchBar placeholder={t('tickets.list.search')} {...inputProps} />}
@@ -38,7 +34,11 @@ export function TicketListScreen({ route }: StackScreenProps<'TicketList'>) {
             icon="ticket-outline"
             title={t('tickets.list.noneHere')}
             message={filters.openedByMe ? t('tickets.list.noneOpenedMessage') : undefined}
-          />
+          >
+            {filters.openedByMe && (
+              <Button icon="plus" label={t('tickets.form.create')} onPress={openForm} />
+            )}
+          </EmptyState>
         )
       }
     />

@@ -5,7 +5,7 @@ export const ticketReport: Translation<typeof english> = {
   title: 'Laporan tiket',
   fileName: 'laporan-tiket-{{month}}',
   emptyTitle: 'Tidak ada tiket di bulan ini',
-  emptyMessage: 'Tidak ada tiket yang masuk atau selesai. Pilih bulan lain.',
+  emptyMessage: 'Pilih bulan lain untuk melihat tiket yang masuk dan selesai.',
   counts: {
     opened: 'Masuk',
     resolved: 'Selesai',
@@ -14,9 +14,10 @@ export const ticketReport: Translation<typeof english> = {
     maintenance: 'Perawatan',
   },
   medians: {
-    arrive: 'Waktu tiba',
-    resolve: 'Waktu selesai',
-    explanation: 'Waktu adalah median, dihitung sejak penugasan atau jadwal kunjungan.',
+    arrive: 'Respons',
+    resolve: 'Penanganan',
+    explanation:
+      'Median durasi sampai teknisi tiba dan sampai selesai, sejak penugasan atau jadwal kunjungan.',
   },
   daily: {
     title: 'Per hari',
@@ -25,7 +26,7 @@ export const ticketReport: Translation<typeof english> = {
   },
   byType: 'Per jenis',
   byTechnician: 'Per teknisi',
-  unfinishedCount: '{{count}} belum selesai',
+  unfinishedCount: 'Saat ini {{count}} belum selesai',
   byAge: 'Umur tiket berjalan',
   asOfNow: 'Saat ini',
   allTypes: 'Semua jenis',
