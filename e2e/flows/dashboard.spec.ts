@@ -27,7 +27,7 @@ test.describe('with demo data', () => {
   test('the count of offline routers opens only those', async ({ phone }) => {
     await phone.signIn(logins.admin);
 
-    await phone.tap('1 Routers offline');
+    await phone.tap('1 Router offline');
 
     await phone.expectText('Cibiru tower');
     await expect(phone.getText('Online')).toHaveCount(0);

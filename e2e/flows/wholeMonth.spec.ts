@@ -286,7 +286,7 @@ async function repairOutage(company: Company) {
   await resolveCurrentJob(technician, 'Power restored');
   await setMode('ok');
   await advanceTo(company, '2027-03-02T09:30:00');
-  await expectButton(administrator, '1 Routers online');
+  await expectButton(administrator, '1 Router online');
 
   await administrator.tap(/^2 resolved tickets to close/);
   await administrator.tap('Close several');

@@ -1,3 +1,4 @@
+import { createDebtor } from '../support/billing';
 import { capture, captureLoadingAndError, scrollDown } from '../support/capture';
 import { logins, test } from '../support/fixtures';
 
@@ -5,6 +6,13 @@ test('dashboard on a new server', async ({ phone, adminApi }) => {
   await adminApi('PATCH', '/settings', { companyName: 'Sukamaju Net' });
   await captureLoadingAndError(phone, 'dashboard', /\/dashboard/, () => phone.signIn(logins.admin));
   await capture(phone, 'dashboard-setup');
+});
+
+test('dashboard without alerts', async ({ phone, adminApi }) => {
+  await adminApi('PATCH', '/settings', { companyName: 'Sukamaju Net' });
+  await createDebtor(adminApi);
+  await phone.signIn(logins.admin);
+  await capture(phone, 'dashboard-no-alerts');
 });
 
 test.describe('with demo data', () => {

@@ -3,7 +3,7 @@ import { capture, scrollDown } from '../support/capture';
 import { logins, test } from '../support/fixtures';
 import { seedQueue } from '../support/queue';
 
-const TICKET = { ticketId: 't1', ticketNumber: 1042, ticketTitle: 'No internet, red LOS light' };
+const TICKET = { ticketId: 't1', ticketNumber: 1042, ticketTitle: 'Internet mati, LOS merah' };
 const PAYMENT = buildPaymentPayload(
   1_200_000,
   buildAccount({ name: 'Raden Mas Bambang Sutrisno Hadiwijaya Kusumaningrat Prawiro' }),
@@ -11,7 +11,7 @@ const PAYMENT = buildPaymentPayload(
 );
 const NOTE = {
   ...TICKET,
-  text: 'Drop cable was cut at pole 14. Spliced it, signal is now -19 dBm.',
+  text: 'Kabel dropcore putus di tiang 14. Sudah disambung, redaman -19 dBm.',
 };
 
 test.use({ demo: true });
@@ -57,11 +57,22 @@ test('the queue', async ({ phone }) => {
   await capture(phone, 'sync-banner-not-sent');
   await phone.openFromMore('Pending sync');
   await capture(phone, 'sync-queue-not-sent');
-  await phone.tap('Dismiss');
-  await capture(phone, 'sync-queue-dismiss');
+  await phone.tap('Discard');
+  await capture(phone, 'sync-queue-discard');
   await phone.tap('Cancel');
   await scrollDown(phone);
   await capture(phone, 'sync-queue-not-sent-end');
+
+  await seedQueue(phone, [
+    {
+      kind: 'payment',
+      payload: PAYMENT,
+      fields: { status: 'rejected', errorCode: 'stopped_by_user', replacedBy: null },
+    },
+  ]);
+  await phone.openFromMore('Pending sync');
+  await phone.tap('Discard');
+  await capture(phone, 'sync-queue-discard-payment');
 
   await phone.page.evaluate(() => window.fakeDevice.storage.setItem('persist:queue', '{'));
   await phone.launch();

@@ -1,4 +1,4 @@
-import { createTechnician, OFFICE_POSITION } from '../support/attendance';
+import { createTechnician, LONG_STAFF_NAME, OFFICE_POSITION } from '../support/attendance';
 import { capture, captureLoadingAndError } from '../support/capture';
 import { logins, test } from '../support/fixtures';
 
@@ -8,14 +8,15 @@ test('the staff map on a new server', async ({ adminApi, server, phone }) => {
     phone.openTab('Staff map'),
   );
   await capture(phone, 'tracking-map-empty');
-  await createTechnician(adminApi, {
-    displayName: 'Raden Mas Muhammad Abdurrahman Wiryodiningrat Kusumawardhana',
-  });
+  await createTechnician(adminApi, { displayName: LONG_STAFF_NAME });
   const technicianApi = await server.signIn(logins.technician);
   await technicianApi('POST', '/attendance/check-in', OFFICE_POSITION);
+  await phone.choose('Live 0');
+  await capture(phone, 'tracking-list-no-result');
+  await phone.tap('Show everyone');
   await phone.tap(/Raden Mas/);
   await capture(phone, 'tracking-no-position');
-  await phone.tap('Trail');
+  await captureLoadingAndError(phone, 'tracking-trail', /\/history/, () => phone.tap('Trail'));
   await capture(phone, 'tracking-trail-empty');
 });
 
@@ -26,6 +27,9 @@ test.describe('with demo data', () => {
     await phone.signIn(logins.admin);
     await phone.openTab('Staff map');
     await capture(phone, 'tracking-map');
+    await phone.setOffline(true);
+    await capture(phone, 'tracking-map-offline');
+    await phone.setOffline(false);
     await phone.tap(/: Live, /);
     await capture(phone, 'tracking-map-cluster');
     await phone.tap('Close');

@@ -4,6 +4,7 @@ import type { ApiCall, Server } from './server';
 import type { LocationAccess } from '../../src/services/device/location';
 
 export const OFFICE_POSITION = { lat: -6.9312, lng: 107.7178, accuracyM: 8 };
+export const LONG_STAFF_NAME = 'Raden Mas Muhammad Abdurrahman Wiryodiningrat Kusumawardhana';
 
 export function createTechnician(adminApi: ApiCall, fields = {}) {
   return adminApi('POST', '/users', {

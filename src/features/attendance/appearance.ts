@@ -1,7 +1,9 @@
+import moment from 'moment';
+
 import { i18n } from '@/i18n';
 import type { AttendanceBoardState, DayOff } from '@/services/api';
 import type { LocalRecord } from '@/services/tracking/attendanceState';
-import { formatDuration, formatTime } from '@/shared/format/dates';
+import { formatDate, formatDuration, formatTime } from '@/shared/format/dates';
 import type { IconName } from '@/shared/ui/Icon';
 import type { Tone } from '@/theme';
 
@@ -37,6 +39,14 @@ export function describeTimes(record: LocalRecord | null): string | null {
   return record.checkOutAt
     ? `${time}–${formatTime(record.checkOutAt)}`
     : i18n.t('attendance.checkedInAt', { time });
+}
+
+/** `12 Jan`, `12–14 Jan` within one month, or `30 Jan – 2 Feb`. */
+export function formatDateRange(startDate: string, endDate: string): string {
+  if (startDate === endDate) return formatDate(endDate);
+  return moment(startDate).isSame(endDate, 'month')
+    ? `${moment(startDate).date()}–${formatDate(endDate)}`
+    : `${formatDate(startDate)} – ${formatDate(endDate)}`;
 }
 
 export function describeLateness(record: LocalRecord | null): string | null {

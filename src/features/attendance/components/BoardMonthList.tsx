@@ -10,7 +10,6 @@ import { Avatar } from '@/shared/ui/IconSquare';
 import { Summary } from '@/shared/ui/ListRow';
 import { PagedList } from '@/shared/ui/PagedList';
 
-import { ExportButton } from './ExportButton';
 import { MonthTotals } from './MonthTotals';
 import { formatWorkedHours } from '../appearance';
 
@@ -23,7 +22,6 @@ export function BoardMonthList({ month }: { month: string }) {
     <PagedList
       query={{ ...query, items }}
       scrollResetKey={month}
-      header={items?.length ? <ExportButton month={month} /> : null}
       renderItem={({ user, counts }) => (
         <Card onPress={() => navigation.navigate('StaffAttendance', { userId: user.id, month })}>
           <Summary

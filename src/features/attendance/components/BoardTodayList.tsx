@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { AttendanceBoard } from '@/services/api';
 import { describeDayOff } from '@/shared/attendance/describeAttendance';
+import { NobodyInFilter } from '@/shared/attendance/NobodyInFilter';
 import { formatLongDate } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { Card } from '@/shared/ui/Card';
-import { EmptyState } from '@/shared/ui/EmptyState';
 import { Avatar } from '@/shared/ui/IconSquare';
 import { PagedList } from '@/shared/ui/PagedList';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
@@ -34,7 +34,7 @@ function PresenceCard({ board: { date, counts } }: { board: AttendanceBoard }) {
 
 export function BoardTodayList({ model }: { model: AttendanceBoardModel }) {
   const { t } = useTranslation();
-  const { query, board, hasStaff, filter } = model;
+  const { query, board, hasStaff, filter, setFilter } = model;
   return (
     <PagedList
       query={query}
@@ -56,11 +56,7 @@ export function BoardTodayList({ model }: { model: AttendanceBoardModel }) {
         />
       )}
       empty={
-        hasStaff ? (
-          <EmptyState icon="account-search-outline" title={t('attendance.board.nobodyInFilter')} />
-        ) : (
-          <NoFieldStaff />
-        )
+        hasStaff ? <NobodyInFilter onClearFilter={() => setFilter('all')} /> : <NoFieldStaff />
       }
     />
   );

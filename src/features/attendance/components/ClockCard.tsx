@@ -67,7 +67,7 @@ export function ClockCard({ attendance }: { attendance: AttendanceState }) {
         <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.clock}>
           {formatTime(now)}
         </Text>
-        <Row wrap justify="center" style={styles.date}>
+        <Row wrap align="baseline" justify="center" style={styles.date}>
           <Text variant="label">{formatLongDate(workDay.date)}</Text>
           <Text variant="caption" align="center">
             {describeShift(workDay)}

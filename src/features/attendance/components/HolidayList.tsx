@@ -11,6 +11,7 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { Summary } from '@/shared/ui/ListRow';
 import { PagedList } from '@/shared/ui/PagedList';
 
+import { DateTile } from './DateTile';
 import { DeleteDayOffButton } from './DeleteDayOffButton';
 
 /** Given `holidays` latest first, returns the upcoming ones soonest first, then the past ones. */
@@ -31,8 +32,7 @@ export function HolidayList({ onAdd }: { onAdd: () => void }) {
       renderItem={({ id, name, date }) => (
         <Card>
           <Summary
-            icon="calendar-star-outline"
-            tone={date < toLocalDate() ? 'neutral' : 'accent'}
+            leading={<DateTile date={date} tone={date < toLocalDate() ? 'neutral' : 'accent'} />}
             title={name}
             subtitle={moment(date).format('dddd, D MMMM YYYY')}
             trailing={

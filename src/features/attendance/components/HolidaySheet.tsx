@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { i18n } from '@/i18n';
 import { fieldLimits, useCreateHolidayMutation } from '@/services/api';
 import { DateField, TextField } from '@/shared/form/fields';
 import { FormSheet } from '@/shared/form/FormSheet';
-import { choiceRule, textRule } from '@/shared/form/rules';
+import { textRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
 const schema = z.object({
-  date: choiceRule,
+  date: z.string().min(1, { error: () => i18n.t('attendance.holidays.dateRequired') }),
   name: textRule(fieldLimits.HolidayCreate.name),
 });
 

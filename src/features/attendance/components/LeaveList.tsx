@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type LeaveResponse, useDeleteLeaveMutation } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
-import { formatDate, toLocalDate } from '@/shared/format/dates';
+import { toLocalDate } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
@@ -15,6 +15,7 @@ import { PagedList } from '@/shared/ui/PagedList';
 import { Text } from '@/shared/ui/Text';
 
 import { DeleteDayOffButton } from './DeleteDayOffButton';
+import { formatDateRange } from '../appearance';
 import { countLeaveDays } from '../hooks/useLeaveForm';
 
 function LeaveCard({ leave }: { leave: LeaveResponse }) {
@@ -28,7 +29,7 @@ function LeaveCard({ leave }: { leave: LeaveResponse }) {
       <Summary
         leading={<Avatar name={displayName} tone={tone} />}
         title={displayName}
-        subtitle={[...new Set([startDate, endDate])].map(formatDate).join(' – ')}
+        subtitle={formatDateRange(startDate, endDate)}
         trailing={
           <DeleteDayOffButton
             name={t('attendance.leave.ofPerson', { name: displayName })}

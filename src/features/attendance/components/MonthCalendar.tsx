@@ -10,7 +10,7 @@ import { Icon } from '@/shared/ui/Icon';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { createStyleHook, radius, TOUCH_TARGET_SIZE, useTheme } from '@/theme';
+import { createStyleHook, radius, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/theme';
 
 import { getDayState, STATE_APPEARANCE } from '../appearance';
 import { formatWeekday, groupByWeek, ISO_WEEKDAYS } from '../weekdays';
@@ -49,7 +49,7 @@ function DayCell({ day, isToday, onPress }: DayCellProps) {
       >
         {moment(day.date).date()}
       </Text>
-      <Row gap="none">
+      <Row gap="none" style={styles.marks}>
         {mark && <Icon name={mark} size={MARK_SIZE} tone={tone} />}
         {day.record?.needsReview && <Icon name="flag-outline" size={MARK_SIZE} tone="danger" />}
       </Row>
@@ -106,11 +106,14 @@ const useStyles = createStyleHook(({ colors }) => ({
   cell: {
     flex: 1,
     minHeight: TOUCH_TARGET_SIZE,
+    paddingBottom: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.input,
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  // Absolute, so that the numbers of a week share one baseline with or without a mark.
+  marks: { position: 'absolute', bottom: 2 },
   today: { borderColor: colors.link },
 }));

@@ -16,18 +16,18 @@ const STATES_BY_COUNT = [
 /** A month's counts, which are also the calendar's legend. */
 export function MonthTotals({ counts }: { counts: AttendanceCounts }) {
   const { t } = useTranslation();
+  const presentStates = STATES_BY_COUNT.filter(([name]) => counts[name] > 0);
+  if (presentStates.length === 0 && counts.needsReviewCount === 0) return null;
   return (
     <Row wrap>
-      {STATES_BY_COUNT.filter(([name]) => name === 'onTimeCount' || counts[name] > 0).map(
-        ([name, state]) => (
-          <Badge
-            key={name}
-            tone={STATE_APPEARANCE[state].tone}
-            icon={STATE_APPEARANCE[state].mark}
-            label={t(`attendance.counts.${name}`, { count: counts[name] })}
-          />
-        ),
-      )}
+      {presentStates.map(([name, state]) => (
+        <Badge
+          key={name}
+          tone={STATE_APPEARANCE[state].tone}
+          icon={STATE_APPEARANCE[state].mark}
+          label={t(`attendance.counts.${name}`, { count: counts[name] })}
+        />
+      ))}
       {counts.needsReviewCount > 0 && (
         <Badge
           tone="danger"

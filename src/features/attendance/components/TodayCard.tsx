@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import type { AttendanceState } from '@/services/tracking/attendanceState';
-import { useSharingStatus } from '@/shared/attendance/useLocationAccess';
+import { useAccessProblem, useSharingStatus } from '@/shared/attendance/useLocationAccess';
 import { formatLongDate, formatTime } from '@/shared/format/dates';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
@@ -34,13 +34,18 @@ function SharingRow({ attendance: { phase, record } }: TodayCardProps) {
   const { id: userId, gpsIntervalSec } = useCurrentUser();
   const sharingStatus = useSharingStatus();
   const status = phase === 'checkedIn' ? sharingStatus : 'notSharing';
+  const problem = useAccessProblem();
+
+  function describeStatus(): string {
+    if (phase !== 'checkedIn') return t('tracking.sharing.onlyAtWork');
+    if (status !== 'notSharing') return t('tracking.sharing.interval', { count: gpsIntervalSec });
+    return t(problem ? `tracking.access.${problem}.title` : 'tracking.startFailed');
+  }
+
   const summary = {
     ...SHARING_APPEARANCE[status],
     title: t(`tracking.sharing.${status}`),
-    subtitle:
-      status === 'notSharing'
-        ? t('tracking.sharing.onlyAtWork')
-        : t('tracking.sharing.interval', { count: gpsIntervalSec }),
+    subtitle: describeStatus(),
   };
   if (!record?.checkInAt) return <Summary {...summary} />;
   return (

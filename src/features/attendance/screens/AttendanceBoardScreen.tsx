@@ -12,6 +12,7 @@ import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 import { BoardMonthList } from '../components/BoardMonthList';
 import { BoardReviewList } from '../components/BoardReviewList';
 import { BoardTodayList } from '../components/BoardTodayList';
+import { ExportButton } from '../components/ExportButton';
 import { useAttendanceBoard } from '../hooks/useAttendanceBoard';
 
 type Segment = 'today' | 'month' | 'review';
@@ -59,11 +60,14 @@ export function AttendanceBoardScreen({ navigation, route }: StackScreenProps<'A
       title={t('attendance.title')}
       toolbar={toolbar}
       actions={
-        <IconButton
-          icon="calendar-clock-outline"
-          label={t('attendance.schedules.title')}
-          onPress={() => navigation.navigate('Schedules')}
-        />
+        <>
+          {segment === 'month' && <ExportButton month={month} />}
+          <IconButton
+            icon="calendar-clock-outline"
+            label={t('attendance.schedules.title')}
+            onPress={() => navigation.navigate('Schedules')}
+          />
+        </>
       }
     >
       {segment === 'today' && <BoardTodayList model={model} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type AttendanceDay, useGetAttendanceDayQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { describeShift } from '@/shared/attendance/describeAttendance';
+import { StatusSummary } from '@/shared/attendance/StatusSummary';
 import { ContactActions } from '@/shared/contact/ContactActions';
 import { formatLongDate, toPeriod } from '@/shared/format/dates';
 import { useNow } from '@/shared/hooks/useNow';
@@ -11,7 +12,7 @@ import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Avatar } from '@/shared/ui/IconSquare';
-import { ListGroup, ListRow, Summary } from '@/shared/ui/ListRow';
+import { ListGroup, ListRow } from '@/shared/ui/ListRow';
 import { QueryContent } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
 import { Section } from '@/shared/ui/Section';
@@ -83,11 +84,11 @@ function DayDetails({ day, isAdmin, now }: DayProps & { now: number }) {
   return (
     <>
       <Card>
-        <Summary
+        <StatusSummary
           leading={<Avatar name={user.displayName} />}
           title={user.displayName}
           subtitle={describeShift(day)}
-          trailing={<StateBadge state={getDayState(day)} />}
+          badge={<StateBadge state={getDayState(day)} />}
         />
         <RecordStats record={record} now={now} />
         {lateness && (

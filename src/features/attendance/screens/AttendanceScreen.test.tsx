@@ -45,6 +45,12 @@ it('warns that tracking needs the open app without the background permission', a
   expect(await screen.findByText(/Tracking runs only while the app is open/)).toBeOnTheScreen();
 });
 
+it('says why the location is not shared while checked in', async () => {
+  await openAttendance({ isServiceEnabled: false }, { isCheckedIn: true });
+
+  expect(await screen.findByText('Location is switched off')).toBeOnTheScreen();
+});
+
 it('queues no check-in without a position', async () => {
   const { device, fakeApi } = await openAttendance({ foreground: 'undetermined' });
   device.location.setPosition(null);

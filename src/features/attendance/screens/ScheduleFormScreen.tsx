@@ -7,26 +7,17 @@ import { DateField, TextField } from '@/shared/form/fields';
 import { FormScreen } from '@/shared/form/FormScreen';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Banner } from '@/shared/ui/Banner';
-import { Chip } from '@/shared/ui/Chips';
 import { Column, Row } from '@/shared/ui/Layout';
 import { QueryGate } from '@/shared/ui/QueryContent';
 
+import { WeekdayPicker } from '../components/WeekdayPicker';
 import { useScheduleForm } from '../hooks/useScheduleForm';
-import { formatWeekday, ISO_WEEKDAYS } from '../weekdays';
 
 function ScheduleForm({ title, schedule }: { title: string; schedule: ScheduleResponse }) {
   const { t } = useTranslation();
   const form = useScheduleForm(schedule);
   const { control } = form;
   const { field: workDays } = useController({ control, name: 'workDays' });
-
-  function toggleWeekday(toggledWeekday: number) {
-    workDays.onChange(
-      ISO_WEEKDAYS.filter(
-        weekday => workDays.value.includes(weekday) !== (weekday === toggledWeekday),
-      ),
-    );
-  }
 
   return (
     <FormScreen title={title} form={form}>
@@ -50,17 +41,7 @@ function ScheduleForm({ title, schedule }: { title: string; schedule: ScheduleRe
         hint={t('attendance.schedules.graceHint')}
       />
       <FieldFrame label={t('attendance.schedules.workDays')}>
-        <Row wrap style={{ rowGap: 0 }}>
-          {ISO_WEEKDAYS.map(weekday => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={formatWeekday(weekday)}
-              isSelected={workDays.value.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
-            />
-          ))}
-        </Row>
+        <WeekdayPicker value={workDays.value} onChange={workDays.onChange} />
       </FieldFrame>
       <Banner tone="info" icon="information-outline" message={t('attendance.schedules.effect')} />
     </FormScreen>

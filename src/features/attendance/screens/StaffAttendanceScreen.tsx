@@ -49,22 +49,19 @@ function MonthDetails({ month }: { month: AttendanceMonth }) {
         <MonthTotals counts={counts} />
       </Card>
       {records.length > 0 && (
-        <>
-          <ExportButton month={month.month} user={user} />
-          <Section title={t('attendance.month.records')}>
-            {records.map(record => (
-              <RecordCard
-                key={record.id}
-                userId={user.id}
-                date={record.date}
-                state={record.status}
-                record={record}
-                title={formatLongDate(record.date)}
-                subtitle={joinDetails(describeTimes(record), describeLateness(record))}
-              />
-            ))}
-          </Section>
-        </>
+        <Section title={t('attendance.month.records')}>
+          {records.map(record => (
+            <RecordCard
+              key={record.id}
+              userId={user.id}
+              date={record.date}
+              state={record.status}
+              record={record}
+              title={formatLongDate(record.date)}
+              subtitle={joinDetails(describeTimes(record), describeLateness(record))}
+            />
+          ))}
+        </Section>
       )}
     </>
   );
@@ -75,7 +72,7 @@ export function StaffAttendanceScreen({ navigation, route }: StackScreenProps<'S
   const { userId } = route.params;
   const [month, setMonth] = useState(route.params.month ?? toPeriod());
   const query = useGetAttendanceMonthQuery({ userId, month });
-  const name = query.data?.user.displayName;
+  const user = query.data?.user;
   return (
     <Screen
       title={t('attendance.title')}
@@ -83,12 +80,17 @@ export function StaffAttendanceScreen({ navigation, route }: StackScreenProps<'S
         <MonthPicker value={month} maxPeriod={toPeriod(query.data?.today)} onChange={setMonth} />
       }
       actions={
-        name && (
-          <IconButton
-            icon="calendar-plus-outline"
-            label={t('attendance.leave.add')}
-            onPress={() => navigation.navigate('LeaveForm', { user: { id: userId, name } })}
-          />
+        user && (
+          <>
+            <ExportButton month={month} user={user} />
+            <IconButton
+              icon="calendar-plus-outline"
+              label={t('attendance.leave.add')}
+              onPress={() =>
+                navigation.navigate('LeaveForm', { user: { id: userId, name: user.displayName } })
+              }
+            />
+          </>
         )
       }
     >

@@ -14,15 +14,23 @@ import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
+import { HeroSkeleton } from './HeroSkeleton';
+
 const DATE_UPDATE_INTERVAL_MS = 60_000;
 
-export function DashboardHero({ dashboard }: { dashboard?: Dashboard }) {
+interface DashboardHeroProps {
+  dashboard?: Dashboard;
+  isLoading: boolean;
+}
+
+export function DashboardHero({ dashboard, isLoading }: DashboardHeroProps) {
   // Renders the date again when the language changes.
   useTranslation();
   const { displayName } = useCurrentUser();
   const now = useNow(DATE_UPDATE_INTERVAL_MS);
   return (
     <Hero name={displayName} subtitle={formatLongDate(now)} action={<NotificationBell />}>
+      {isLoading && <HeroSkeleton />}
       {dashboard?.setup.subscribers && (
         <>
           <UnpaidSummary dashboard={dashboard} />
@@ -80,12 +88,12 @@ function StatusTiles({ dashboard }: { dashboard: Dashboard }) {
           onPress: () => navigation.navigate('AttendanceBoard', { filter: 'checked_in' }),
         },
         {
-          label: t('dashboard.routersOnline'),
+          label: t('dashboard.routersOnline', { count: dashboard.routersOnlineCount }),
           value: dashboard.routersOnlineCount,
           onPress: () => navigation.navigate('RouterList', { status: 'online' }),
         },
         {
-          label: t('dashboard.routersOffline'),
+          label: t('dashboard.routersOffline', { count: dashboard.routersOfflineCount }),
           value: dashboard.routersOfflineCount,
           onPress: () => navigation.navigate('RouterList', { status: 'offline' }),
         },

@@ -11,7 +11,10 @@ export function DashboardScreen() {
   const query = useDashboard();
   return (
     <Screen>
-      <QueryContent query={query} hero={<DashboardHero dashboard={query.data} />}>
+      <QueryContent
+        query={query}
+        hero={<DashboardHero dashboard={query.data} isLoading={!query.data && !query.error} />}
+      >
         {dashboard => (
           <>
             {!isSetupComplete(dashboard) && <SetupGuide progress={dashboard.setup} />}

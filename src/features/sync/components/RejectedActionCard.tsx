@@ -25,18 +25,19 @@ export function RejectedActionCard({ action }: RejectedActionCardProps) {
   const toast = useToast();
   const { replacedBy } = action;
   const isMoney = action.kind === 'payment' || action.kind === 'unappliedPayment';
+  // The follow-up holds everything that this action did, so a dismissal loses nothing.
+  const hasFollowUp = replacedBy?.relation === 'followUp';
   const dismiss = () => dispatch(dismissAction(action.id));
 
   function handleDismiss() {
-    // The follow-up holds everything that this action did, so nothing is lost.
-    if (replacedBy?.relation === 'followUp') return void dismiss().catch(toast.showError);
+    if (hasFollowUp) return void dismiss().catch(toast.showError);
     const { title } = getActionDefinition(action.kind).describe(action.payload);
     confirm({
       icon: 'trash-can-outline',
       tone: 'danger',
-      title: t('sync.queue.dismissTitle', { title }),
-      message: t(isMoney ? 'sync.queue.dismissMoneyMessage' : 'sync.queue.dismissMessage'),
-      confirmLabel: t('sync.queue.dismiss'),
+      title: t('sync.queue.discardTitle', { title }),
+      message: t(isMoney ? 'sync.queue.discardMoneyMessage' : 'sync.queue.discardMessage'),
+      confirmLabel: t('sync.queue.discard'),
       onConfirm: dismiss,
     });
   }
@@ -53,7 +54,7 @@ export function RejectedActionCard({ action }: RejectedActionCardProps) {
           grow
           compact
           variant="neutral"
-          label={t('sync.queue.dismiss')}
+          label={t(hasFollowUp ? 'sync.queue.acknowledge' : 'sync.queue.discard')}
           onPress={handleDismiss}
         />
         {!replacedBy && (

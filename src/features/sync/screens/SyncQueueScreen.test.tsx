@@ -34,16 +34,16 @@ it('shows the content and the reason of a refused action', async () => {
 it('asks before it deletes an action that was not sent', async () => {
   await openQueueWithNote(() => createErrorResponse(404, 'not_found'));
 
-  await press('Dismiss');
-  await screen.findByText('Dismiss “Note”?');
-  await press('Dismiss');
+  await press('Discard');
+  await screen.findByText('Discard “Note”?');
+  await press('Discard');
 
   expect(await screen.findByText('Everything is sent')).toBeVisible();
 });
 
 it('sends a failing action that was moved to "Not sent" and retried', async () => {
   const { fakeApi } = await openQueueWithNote(() => createErrorResponse(500, 'internal_error'));
-  await press('Move to Not sent');
+  await press('Stop sending');
   await screen.findByText('You stopped this from being sent.');
   fakeApi.handlers[NOTES_ROUTE] = { id: 't1' };
 

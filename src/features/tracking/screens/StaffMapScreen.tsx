@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/services/device/DeviceContext';
+import { NobodyInFilter } from '@/shared/attendance/NobodyInFilter';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
@@ -98,10 +99,7 @@ export function StaffMapScreen() {
           )}
           empty={
             people.length > 0 ? (
-              <EmptyState
-                icon="account-search-outline"
-                title={t('attendance.board.nobodyInFilter')}
-              />
+              <NobodyInFilter onClearFilter={() => setFilter('all')} />
             ) : (
               <NobodyCheckedIn />
             )

@@ -86,7 +86,9 @@ function Trail({ history, query }: { history: LocationHistory; query: QueryStatu
                 icon={entry.icon}
                 tone={entry.tone}
                 title={entry.title}
-                subtitle={joinDetails(entry.time, !hasMap && formatCoordinates(entry.coordinates))}
+                subtitle={
+                  hasMap ? entry.time : `${entry.time}\n${formatCoordinates(entry.coordinates)}`
+                }
                 trailing={
                   <Icon
                     name={entry.id === selectedId ? 'map-marker' : 'map-marker-outline'}

@@ -98,6 +98,7 @@ export const attendance = {
     presence: '{{count}} of {{total}} in',
     nobodyExpected: 'Day off',
     nobodyInFilter: 'Nobody is in this group',
+    showEveryone: 'Show everyone',
     noStaffTitle: 'No field staff yet',
     noStaffMessage: 'Add a collector or a technician, and their check-ins appear here.',
     addStaff: 'Add staff',
@@ -162,8 +163,9 @@ export const attendance = {
   holidays: {
     add: 'Add a holiday',
     date: 'Date',
+    dateRequired: 'Choose a date',
     name: 'Name',
-    namePlaceholder: 'Idul Fitri',
+    namePlaceholder: 'For example, Idul Fitri',
     saved: 'Holiday added',
     emptyTitle: 'No holidays yet',
     emptyMessage: 'On a holiday, nobody is marked absent or late.',

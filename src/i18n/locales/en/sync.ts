@@ -19,8 +19,9 @@ export const sync = {
     sendNow: 'Send now',
     changeCount: '{{count}} changes',
     changeCount_one: '1 change',
-    stop: 'Move to Not sent',
-    dismiss: 'Dismiss',
+    stop: 'Stop sending',
+    discard: 'Discard',
+    acknowledge: 'Got it',
     failedAttempts: 'Tried {{count}} times. Sambung keeps trying by itself.',
     failedAttempts_one: 'Tried once. Sambung keeps trying by itself.',
     emptyTitle: 'Everything is sent',
@@ -29,10 +30,10 @@ export const sync = {
       followUp: 'The money still counts: it is reported to the office separately.',
       newerAction: 'A newer change has replaced this one.',
     },
-    dismissTitle: 'Dismiss “{{title}}”?',
-    dismissMessage: 'It is deleted from this phone and will never be sent.',
-    dismissMoneyMessage:
-      'The office will not know about this money. Tell your administrator before you dismiss it.',
+    discardTitle: 'Discard “{{title}}”?',
+    discardMessage: 'It is deleted from this phone and will never be sent.',
+    discardMoneyMessage:
+      'The office will not know about this money. Tell your administrator first.',
     unreadableTitle: 'Saved changes cannot be read',
     unreadableMessage:
       'Nothing was deleted, but you cannot record new changes yet. Try again, or restart the phone.',

@@ -57,13 +57,13 @@ export const tracking = {
       'A battery saver may have stopped Sambung. In its settings, set Battery to Unrestricted and allow Autostart if your phone has it. Do not swipe the app away during work.',
     dismiss: 'Got it',
   },
-  accuracy: 'within {{count}} m',
+  accuracy: 'within {{count}}\u00a0m',
   sharing: {
     sharing: 'Sharing your location',
     whileOpen: 'Sharing while the app is open',
     notSharing: 'Your location is not shared',
-    interval: 'Every {{count}} seconds, until you check out',
-    onlyAtWork: 'It is shared only while you are checked in',
+    interval: 'Every {{count}} seconds until check-out',
+    onlyAtWork: 'Shared only while checked in',
   },
   freshness: { live: 'Live', stale: 'Stale', noPosition: 'No position' },
   map: {

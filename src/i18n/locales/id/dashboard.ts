@@ -26,7 +26,7 @@ export const dashboard: Translation<typeof english> = {
       detail: 'Akan mengisolir {{count}} pelanggan',
     },
     unassigned_tickets: {
-      title: '{{count}} tiket belum ada teknisinya',
+      title: '{{count}} tiket belum ada teknisi',
       detail: 'Paling lama menunggu {{duration}}',
     },
     period_not_billed: {
@@ -50,7 +50,7 @@ export const dashboard: Translation<typeof english> = {
       detail: '{{count}} kolektor',
     },
     attendance_to_review: {
-      title: '{{count}} absensi perlu diperiksa',
+      title: '{{count}} absensi perlu dicek',
       detail: 'Waktu atau lokasinya tidak wajar',
     },
   },
@@ -68,7 +68,7 @@ export const dashboard: Translation<typeof english> = {
     },
     router: {
       title: 'Sambungkan router',
-      detail: 'Opsional: status langsung dan isolir',
+      detail: 'Opsional: pantau koneksi dan isolir',
     },
     subscribers: {
       title: 'Masukkan pelanggan',

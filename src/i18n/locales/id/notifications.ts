@@ -24,7 +24,7 @@ export const notifications: Translation<typeof english> = {
     note_added: 'Catatan baru di tiket #{{number}}',
     photo_added: 'Foto baru di tiket #{{number}}',
     photo_removed: 'Foto dihapus dari tiket #{{number}}',
-    on_the_way: 'Teknisi menuju lokasi tiket #{{number}}',
+    on_the_way: 'Menuju lokasi tiket #{{number}}',
     in_progress: 'Tiket #{{number}} sedang dikerjakan',
     resolved: 'Tiket #{{number}} selesai',
     closed: 'Tiket #{{number}} ditutup',

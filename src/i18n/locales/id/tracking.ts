@@ -31,13 +31,13 @@ export const tracking: Translation<typeof english> = {
       title: 'GPS mati',
       message: 'Absen masuk mencatat posisi Anda. Nyalakan lokasi di HP ini.',
       warning: 'Lokasi tidak dibagikan karena GPS di HP ini mati.',
-      action: 'Nyalakan',
+      action: 'Nyalakan GPS',
     },
     approximate: {
       title: 'Lokasi Anda hanya perkiraan',
       message:
         'Anda bisa absen, tetapi kantor tidak melihat Anda di peta. Aktifkan lokasi akurat untuk Sambung di pengaturan.',
-      warning: 'Lokasi perkiraan terlalu kasar untuk dibagikan. Aktifkan lokasi akurat.',
+      warning: 'Lokasi kurang akurat untuk dibagikan. Aktifkan lokasi akurat.',
       action: 'Buka pengaturan',
     },
     backgroundDenied: {
@@ -48,27 +48,27 @@ export const tracking: Translation<typeof english> = {
     },
   },
   backgroundRequest: {
-    title: 'Tetap bagikan lokasi dari saku',
+    title: 'Bagikan lokasi saat layar mati',
     message:
-      'Sambung mengirim lokasi Anda ke kantor selama jam kerja, juga saat aplikasi ditutup, dan berhenti saat Anda absen pulang. Di layar berikutnya, pilih izinkan sepanjang waktu.',
+      'Sambung mengirim lokasi Anda ke kantor selama jam kerja, juga saat aplikasi ditutup, dan berhenti saat Anda absen pulang. Di layar berikutnya, pilih “Izinkan sepanjang waktu”.',
     confirm: 'Lanjut',
     cancel: 'Nanti saja',
   },
   gap: {
-    title: 'Pembagian lokasi sempat terhenti',
+    title: 'Lokasi sempat tidak terkirim',
     message:
-      'Penghemat baterai mungkin menghentikan Sambung. Di pengaturannya, atur Baterai ke Tidak dibatasi dan izinkan Mulai otomatis jika ada. Jangan tutup paksa aplikasi selama bekerja.',
+      'Penghemat baterai mungkin menghentikan Sambung. Di pengaturan aplikasi, atur Baterai ke “Tidak dibatasi” dan izinkan “Mulai otomatis” jika ada. Jangan tutup paksa aplikasi selama bekerja.',
     dismiss: 'Mengerti',
   },
-  accuracy: 'akurasi {{count}} m',
+  accuracy: 'akurasi {{count}}\u00a0m',
   sharing: {
     sharing: 'Lokasi Anda dibagikan',
     whileOpen: 'Dibagikan saat aplikasi dibuka',
     notSharing: 'Lokasi Anda tidak dibagikan',
     interval: 'Tiap {{count}} detik, sampai absen pulang',
-    onlyAtWork: 'Hanya dibagikan selama Anda bekerja',
+    onlyAtWork: 'Hanya dibagikan saat bekerja',
   },
-  freshness: { live: 'Live', stale: 'Lama', noPosition: 'Tanpa posisi' },
+  freshness: { live: 'Terkini', stale: 'Posisi lama', noPosition: 'Tanpa posisi' },
   map: {
     showList: 'Tampilkan daftar',
     showMap: 'Tampilkan peta',
@@ -80,7 +80,7 @@ export const tracking: Translation<typeof english> = {
       'HP-nya belum mengirim posisi sejak absen masuk. Mungkin tidak ada sinyal atau GPS-nya mati.',
     mocked: 'Posisi ini berasal dari aplikasi lokasi palsu.',
     noMap:
-      'Versi aplikasi ini tanpa peta. Buka seorang staf, lalu ketuk koordinatnya untuk melihatnya di aplikasi peta.',
+      'Versi aplikasi ini tanpa peta. Pilih staf, lalu ketuk koordinatnya untuk membuka aplikasi peta.',
     emptyTitle: 'Tidak ada staf yang sedang bekerja',
     emptyMessage: 'Kolektor dan teknisi muncul di sini sejak absen masuk sampai absen pulang.',
     openAttendance: 'Lihat absensi hari ini',

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Column, Row } from '@/shared/ui/Layout';
+import { createStyleHook, radius } from '@/theme';
+
+/** Reserves the height of the hero's figures, so that the screen does not shift when they load. */
+export function HeroSkeleton() {
+  const styles = useStyles();
+  return (
+    <Column aria-hidden gap="md">
+      <View style={[styles.block, styles.caption]} />
+      <View style={[styles.block, styles.amount]} />
+      <View style={[styles.block, styles.progress]} />
+      <View style={[styles.block, styles.caption]} />
+      <Row>
+        <View style={[styles.block, styles.tile]} />
+        <View style={[styles.block, styles.tile]} />
+        <View style={[styles.block, styles.tile]} />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  block: { borderRadius: radius.card, backgroundColor: colors.heroTile },
+  caption: { width: '45%', height: 12 },
+  amount: { width: '60%', height: 26 },
+  progress: { height: 8 },
+  tile: { flex: 1, height: 68 },
+}));
