@@ -1,10 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
+from pathlib import Path
 
 import pytest
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
+import sambung
 from sambung.counters import allocate_numbers
 from sambung.errors import ServerBusyError
 from sambung.live_updates import SessionCheck, publish_after_commit
@@ -94,3 +96,9 @@ def test_write_does_not_inherit_the_isolation_level_of_a_read(context):
 
     with context.database.write() as session:
         assert session.connection().get_isolation_level() == "READ COMMITTED"
+
+
+def test_no_statement_uses_returning_which_sqlite_3_34_lacks():
+    paths = Path(sambung.__file__).parent.rglob("*.py")
+
+    assert [path.name for path in paths if ".returning(" in path.read_text()] == []

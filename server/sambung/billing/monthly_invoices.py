@@ -77,16 +77,16 @@ def select_uninvoiced_subscribers(period: str | BindParameter[str]) -> Select[st
     )
 
 
-# Spares most restores from building the insert, which takes longer than this query.
-UNINVOICED_SUBSCRIBER_STATEMENT = select_uninvoiced_subscribers(bindparam("period")).where(
+# Most restores have no invoice to create, and this query is faster than building the INSERT.
+SELECT_ID_IF_UNINVOICED = select_uninvoiced_subscribers(bindparam("period")).where(
     Subscriber.id == bindparam("subscriber_id")
 )
 
 
 def insert_monthly_invoices(
     session: Session, condition: ColumnElement[bool], *, period: str, now: datetime
-) -> list[str]:
-    """Invoice the `select_uninvoiced_subscribers` that match `condition`; return new ids."""
+) -> int:
+    """Invoice the `select_uninvoiced_subscribers` that match `condition`; return their count."""
     due_date_by_day = {day: get_due_date(period, day) for day in range(1, 32)}
     values = {
         # Ascending subscriber ids make the inserts into the subscriber indexes sequential.
@@ -101,8 +101,9 @@ def insert_monthly_invoices(
     rows = (
         select_uninvoiced_subscribers(period).where(condition).with_only_columns(*values.values())
     )
-    statement = insert(Invoice).from_select(list(values), rows).returning(Invoice.id)
-    return list(session.connection().scalars(statement))
+    statement = insert(Invoice).from_select(list(values), rows)
+    result = session.connection().execute(statement.execution_options(preserve_rowcount=True))
+    return result.rowcount
 
 
 def count_subscribers(session: Session, *conditions: ColumnElement[bool]) -> int:
@@ -137,23 +138,19 @@ def generate_invoices(
     skipped_count = count_subscribers(
         session, IS_ACTIVE_UNINDEXED, build_invoiced_condition(period)
     )
-    invoice_ids = insert_monthly_invoices(session, IS_ACTIVE_UNINDEXED, period=period, now=now)
+    created_count = insert_monthly_invoices(session, IS_ACTIVE_UNINDEXED, period=period, now=now)
     if session.get(BilledPeriod, period) is None:
         session.add(BilledPeriod(period=period, generated_by=actor_id, generated_at=now))
-    return InvoiceGenerationResult(created_count=len(invoice_ids), skipped_count=skipped_count)
+    return InvoiceGenerationResult(created_count=created_count, skipped_count=skipped_count)
 
 
 def create_monthly_invoice(
     session: Session, *, subscriber_id: str, period: str, now: datetime
-) -> str | None:
-    """Return the new invoice's id, or None if the subscriber is invoiced or not billable."""
+) -> None:
+    """Do nothing if the subscriber is invoiced for `period` or not billable."""
     parameters = {"period": period, "subscriber_id": subscriber_id}
-    if session.scalar(UNINVOICED_SUBSCRIBER_STATEMENT, parameters) is None:
-        return None
-    (invoice_id,) = insert_monthly_invoices(
-        session, Subscriber.id == subscriber_id, period=period, now=now
-    )
-    return invoice_id
+    if session.scalar(SELECT_ID_IF_UNINVOICED, parameters) is not None:
+        insert_monthly_invoices(session, Subscriber.id == subscriber_id, period=period, now=now)
 
 
 def create_advance_invoice(
@@ -167,16 +164,18 @@ def create_advance_invoice(
         raise PeriodOutOfRangeError(f"period {period} is before {current_period}")
     if subscriber.status is SubscriberStatus.TERMINATED:
         raise SubscriberNotBillableError(f"Subscriber {subscriber.id} is terminated")
-    if count_subscribers(session, Subscriber.id == subscriber.id, build_invoiced_condition(period)):
-        raise InvoiceAlreadyExistsError(f"Subscriber {subscriber.id} has an invoice for {period}")
-    invoice_id = create_monthly_invoice(
-        session, subscriber_id=subscriber.id, period=period, now=now
+    select_invoice = select(Invoice).filter_by(
+        kind=InvoiceKind.MONTHLY, period=period, subscriber_id=subscriber.id
     )
-    if invoice_id is None:
+    if session.scalar(select_invoice) is not None:
+        raise InvoiceAlreadyExistsError(f"Subscriber {subscriber.id} has an invoice for {period}")
+    create_monthly_invoice(session, subscriber_id=subscriber.id, period=period, now=now)
+    invoice = session.scalar(select_invoice)
+    if invoice is None:
         raise SubscriberNotBillableError(
             f"Subscriber {subscriber.id} has a price of 0 or a billingStartPeriod after {period}"
         )
-    return session.get_one(Invoice, invoice_id)
+    return invoice
 
 
 def create_missed_invoices(session: Session, *, subscriber_id: str, now: datetime) -> None:

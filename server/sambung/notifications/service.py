@@ -82,7 +82,7 @@ def mark_ticket_notifications_read(
     session: Session, *, user_id: str, ticket_ids: list[str], kind: NotificationKind, now: datetime
 ) -> None:
     """Mark as read the notifications of `kind` about `ticket_ids`, on which the user has acted."""
-    marked_ids = session.scalars(
+    statement = (
         update(Notification)
         .where(
             Notification.user_id == user_id,
@@ -91,7 +91,6 @@ def mark_ticket_notifications_read(
             Notification.content["ticket_id"].as_string().in_(ticket_ids),
         )
         .values(read_at=now)
-        .returning(Notification.id)
-    ).all()
-    if marked_ids:
+    )
+    if session.connection().execute(statement).rowcount > 0:
         publish_invalidation(session, user_ids=[user_id], tags=["notifications"])
