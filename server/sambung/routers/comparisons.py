@@ -50,6 +50,9 @@ class Comparison:
     differences: list[Difference]
     differences_by_kind: dict[RouterMismatchKind, list[Difference]]
 
+    def is_expired(self, now: datetime) -> bool:
+        return now - self.compared_at >= MAX_COMPARISON_AGE
+
 
 class ComparisonStore:
     def __init__(self) -> None:
@@ -68,7 +71,13 @@ class ComparisonStore:
             self._comparisons_by_router_id.pop(router_id, None)
 
     def save(self, router_id: str, comparison: Comparison) -> None:
+        """Also release the expired comparisons, each of which can hold thousands of rows."""
         with self._lock:
+            self._comparisons_by_router_id = {
+                stored_id: stored
+                for stored_id, stored in self._comparisons_by_router_id.items()
+                if not stored.is_expired(comparison.compared_at)
+            }
             self._comparisons_by_router_id[router_id] = comparison
 
     def find_current(
@@ -76,6 +85,6 @@ class ComparisonStore:
     ) -> Comparison | None:
         with self._lock:
             comparison = self._comparisons_by_router_id.get(router_id)
-        if comparison is None or comparison.version != version:
+        if comparison is None or comparison.version != version or comparison.is_expired(now):
             return None
-        return comparison if now - comparison.compared_at < MAX_COMPARISON_AGE else None
+        return comparison

@@ -1,5 +1,7 @@
 """When the mismatch list reuses a comparison, and when it reads the router again."""
 
+import weakref
+
 import pytest
 
 from sambung.routers import mismatches
@@ -120,3 +122,13 @@ def test_comparison_that_overlaps_a_correction_is_not_reused(
     monkeypatch.setattr(mismatches, "read_inventory", read_inventory_then_correct)
 
     assert (list_usernames(), list_usernames()) == (["siti"], [])
+
+
+def test_expired_comparison_of_another_router_is_released(get_page, factory, context, fake, clock):
+    other_router = factory.create_router(**fake.get_router_columns(context))
+    reference = weakref.ref(mismatches.get_comparison(context, other_router.id))
+    clock.advance(seconds=MAX_COMPARISON_AGE.total_seconds())
+
+    get_page()
+
+    assert reference() is None
