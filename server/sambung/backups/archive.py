@@ -38,7 +38,10 @@ class Manifest(BaseModel):
 def read_receipt_range_start(config: Config) -> int:
     """Return the floor of receipt numbers that the last restore in the data directory set."""
     path = config.receipt_range_path
-    return int(path.read_text()) if path.exists() else 0
+    text = path.read_text().strip() if path.exists() else "0"
+    if not text.isdecimal():
+        raise OperatorError(f"{path} must hold one non-negative integer, got {text!r}")
+    return int(text)
 
 
 def require_free_space(directory: Path, size: int) -> None:

@@ -127,3 +127,11 @@ def test_damaged_backup_is_refused(take_backup, output_directory, corrupt):
 
     with pytest.raises(OperatorError, match="damaged"):
         extract_backup(backup_path, output_directory=output_directory)
+
+
+@pytest.mark.parametrize("text", ["", "-1", "2027-01-200001"])
+def test_invalid_receipt_range_file_is_reported_by_name(config, take_backup, text):
+    config.receipt_range_path.write_text(text)
+
+    with pytest.raises(OperatorError, match="receipt-range-start"):
+        take_backup()
