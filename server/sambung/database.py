@@ -18,7 +18,7 @@ SQLITE_PRAGMAS = (
     "foreign_keys = ON",
     # Memory-mapped pages are shared by all connections, whereas the page cache is per connection.
     "mmap_size = 2147418112",
-    # In pages: a bulk write keeps 32 MB of changes in memory, not rewriting them to the log.
+    # In pages: a bulk write keeps up to 32 MB of changes in memory before it writes to the log.
     "cache_spill = 8000",
 )
 

@@ -37,7 +37,7 @@ STATE_BY_STATUS = {status: AttendanceBoardState(status) for status in Attendance
 
 
 class StaffStatus(NamedTuple):
-    """A row of `SELECT_STAFF_STATUSES`. Its attributes read several times faster than a row's."""
+    """A row of `SELECT_STAFF_STATUSES`. Attribute access is several times faster than `Row`'s."""
 
     id: str
     role: Role

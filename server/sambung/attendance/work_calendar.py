@@ -34,7 +34,7 @@ SELECT_INTERVALS_OF_USERS = SELECT_INTERVALS.where(
 
 
 class Employee(Protocol):
-    """What the calendar reads of a `User`, so that a row of these columns can stand for one."""
+    """What the calendar reads of a `User`, so that it also accepts a row of these columns."""
 
     @property
     def id(self) -> str: ...

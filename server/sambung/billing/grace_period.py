@@ -48,9 +48,9 @@ HAS_INVOICE_PAST_GRACE = exists().where(
     Invoice.subscriber_id == bindparam("subscriber_id"),
     build_cutoff_condition(bindparam("cutoff_date"), bindparam("cutoff_time")),
 )
-PAST_GRACE_STATEMENT = select(HAS_INVOICE_PAST_GRACE)
+SELECT_HAS_INVOICE_PAST_GRACE = select(HAS_INVOICE_PAST_GRACE)
 
 
 def has_invoice_past_grace(session: Session, *, subscriber_id: str, now: datetime) -> bool:
     parameters = {"subscriber_id": subscriber_id, **get_grace_cutoff(session, now)}
-    return bool(session.scalar(PAST_GRACE_STATEMENT, parameters))
+    return bool(session.scalar(SELECT_HAS_INVOICE_PAST_GRACE, parameters))

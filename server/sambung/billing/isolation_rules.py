@@ -71,7 +71,7 @@ def build_candidate_condition(
     )
 
 
-ISOLATION_DUE_STATEMENT = select(Subscriber.id).where(
+SELECT_ID_IF_ISOLATION_DUE = select(Subscriber.id).where(
     Subscriber.id == bindparam("subscriber_id"),
     IS_ACTIVE,
     build_skip_reason(bindparam("today")).is_(None),
@@ -88,7 +88,7 @@ def is_isolation_due(session: Session, *, subscriber_id: str, now: datetime) -> 
     }
     return (
         settings.automatic_isolation_enabled
-        and session.scalar(ISOLATION_DUE_STATEMENT, parameters) is not None
+        and session.scalar(SELECT_ID_IF_ISOLATION_DUE, parameters) is not None
     )
 
 

@@ -18,19 +18,19 @@ def build_pending_condition(subscriber_id: str | BindParameter[str]) -> ColumnEl
 
 
 HAS_PENDING_RESTORE = exists().where(build_pending_condition(bindparam("subscriber_id")))
-RESTORABLE_STATEMENT = select(Subscriber.id).where(
+SELECT_ID_IF_RESTORABLE = select(Subscriber.id).where(
     Subscriber.id == bindparam("subscriber_id"),
     Subscriber.status == SubscriberStatus.ISOLATED,
     Subscriber.isolation_reason == IsolationReason.UNPAID,
     Subscriber.deleted_at.is_(None),
     ~HAS_INVOICE_PAST_GRACE,
 )
-RESTORE_DUE_STATEMENT = RESTORABLE_STATEMENT.where(HAS_PENDING_RESTORE)
+SELECT_ID_IF_RESTORE_DUE = SELECT_ID_IF_RESTORABLE.where(HAS_PENDING_RESTORE)
 
 
 def is_restorable(session: Session, *, subscriber_id: str, now: datetime) -> bool:
     parameters = {"subscriber_id": subscriber_id, **get_grace_cutoff(session, now)}
-    return session.scalar(RESTORABLE_STATEMENT, parameters) is not None
+    return session.scalar(SELECT_ID_IF_RESTORABLE, parameters) is not None
 
 
 def has_pending_restore(session: Session, subscriber_id: str) -> bool:
@@ -39,7 +39,7 @@ def has_pending_restore(session: Session, subscriber_id: str) -> bool:
 
 def is_restore_due(session: Session, *, subscriber_id: str, now: datetime) -> bool:
     parameters = {"subscriber_id": subscriber_id, **get_grace_cutoff(session, now)}
-    return session.scalar(RESTORE_DUE_STATEMENT, parameters) is not None
+    return session.scalar(SELECT_ID_IF_RESTORE_DUE, parameters) is not None
 
 
 def request_restore_if_due(

@@ -3,9 +3,9 @@
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
+from sambung.attendance.board import COUNT_RECORDS_TO_REVIEW
 from sambung.billing.queries import totals
 from sambung.dashboard.schemas import Alert, AlertKind
-from sambung.models.attendance import AttendanceRecord
 from sambung.models.billing import OUTSTANDING_STATUSES, Invoice
 from sambung.models.router import Router, RouterStatus
 from sambung.models.subscriber import Subscriber, SubscriberStatus
@@ -61,7 +61,7 @@ def list_alerts(session: Session, *, period: str) -> list[Alert]:
     held_run = totals.find_held_run(session)
     unapplied = totals.get_open_unapplied_total(session)
     cash = totals.get_cash_to_remit(session)
-    review_count = session.scalar(select(func.count()).where(AttendanceRecord.needs_review))
+    review_count = session.scalar(COUNT_RECORDS_TO_REVIEW)
     candidates = [
         Alert(kind=AlertKind.PENDING_RESTORES, count=totals.count_pending_restores(session)),
         Alert(kind=AlertKind.ISOLATION_RUN_HELD, count=held_run.due_count if held_run else 0),

@@ -6,6 +6,7 @@ from sambung.auth.dependencies import Admin
 from sambung.context import Context
 from sambung.idempotency import Idempotent
 from sambung.routers.connections import load_router
+from sambung.routers.mismatch_list import list_mismatches
 from sambung.routers.mismatch_schemas import (
     RouterMismatchPage,
     RouterMismatchQuery,
@@ -13,7 +14,7 @@ from sambung.routers.mismatch_schemas import (
     SecretImportResponse,
     SecretLinkRequest,
 )
-from sambung.routers.mismatches import list_mismatches, read_inventory
+from sambung.routers.mismatches import read_inventory
 from sambung.routers.schemas import ROUTER_CALL_RESPONSES
 from sambung.routers.threads import run_outside_request_pool
 from sambung.routing import ThreadPoolRoute

@@ -1,17 +1,13 @@
 """Comparison of a router's PPP secrets with its subscribers."""
 
-from bisect import bisect_right
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import islice
 
 from sqlalchemy import func, select
 
 from sambung.context import AppContext
 from sambung.models.router import ProfileSwitch, Router
 from sambung.models.subscriber import Subscriber, SubscriberEvent, SubscriberStatus
-from sambung.names import normalize_name
-from sambung.pagination import decode_cursor, encode_cursor
 from sambung.routers.client import PppSecret
 from sambung.routers.comparisons import (
     Comparison,
@@ -22,18 +18,13 @@ from sambung.routers.comparisons import (
 )
 from sambung.routers.connections import connect_router, load_router
 from sambung.routers.mismatch_schemas import (
-    MismatchSecret,
-    RouterMismatch,
-    RouterMismatchCounts,
     RouterMismatchKind,
-    RouterMismatchPage,
-    RouterMismatchQuery,
 )
 from sambung.routers.queries import get_router
 from sambung.routers.secret_states import SecretRules
 from sambung.routers.service import get_address
 
-CURSOR_COLUMNS = (Subscriber.ppp_username, Subscriber.id)
+SORT_COLUMNS = (Subscriber.ppp_username, Subscriber.id)
 SELECT_LAST_EVENT_ID = select(func.max(SubscriberEvent.id))
 
 
@@ -91,7 +82,7 @@ def find_differences(
 def compare_router(context: AppContext, router_id: str, version: ComparisonVersion) -> Comparison:
     compared_at = context.clock.now()
     inventory = read_inventory(context, router_id)
-    statement = select(*CURSOR_COLUMNS, Subscriber.name, Subscriber.number, Subscriber.status)
+    statement = select(*SORT_COLUMNS, Subscriber.name, Subscriber.number, Subscriber.status)
     with context.database.read() as session:
         subscribers: list[SubscriberRow] = list(
             session.execute(statement.where(Subscriber.router_id == router_id)).all()
@@ -124,56 +115,3 @@ def get_comparison(context: AppContext, router_id: str) -> Comparison:
         comparison = compare_router(context, router_id, version)
         store.save(router_id, comparison)
     return comparison
-
-
-def build_search_text(difference: Difference) -> str:
-    subscriber_name = difference.subscriber.name if difference.subscriber else ""
-    comment = difference.secret.comment if difference.secret else ""
-    return normalize_name(f"{difference.sort_key.ppp_username} {subscriber_name} {comment}")
-
-
-def filter_differences(comparison: Comparison, query: RouterMismatchQuery) -> Iterator[Difference]:
-    differences = comparison.differences
-    if query.kind is not None:
-        differences = comparison.differences_by_kind[query.kind]
-    start_index = 0
-    if query.cursor:
-        cursor_key = tuple(item.value for item in decode_cursor(query.cursor, CURSOR_COLUMNS))
-        start_index = bisect_right(differences, cursor_key, key=lambda item: item.sort_key)
-    search_text = normalize_name(query.search)
-    for difference in islice(differences, start_index, None):
-        if not search_text or search_text in build_search_text(difference):
-            yield difference
-
-
-def describe_difference(difference: Difference) -> RouterMismatch:
-    secret = difference.secret
-    return RouterMismatch(
-        kind=difference.kind,
-        ppp_username=difference.sort_key.ppp_username or None,
-        subscriber=difference.subscriber,
-        secret=secret
-        and MismatchSecret(
-            profile=secret.profile,
-            comment=secret.comment,
-            is_disabled=secret.is_disabled,
-            is_blocked=difference.is_blocked,
-        ),
-    )
-
-
-def list_mismatches(
-    context: AppContext, router_id: str, query: RouterMismatchQuery
-) -> RouterMismatchPage:
-    comparison = get_comparison(context, router_id)
-    matches = list(islice(filter_differences(comparison, query), query.limit + 1))
-    page = matches[: query.limit]
-    has_next_page = len(matches) > query.limit
-    counts = {kind.value: len(items) for kind, items in comparison.differences_by_kind.items()}
-    return RouterMismatchPage(
-        items=[describe_difference(difference) for difference in page],
-        next_cursor=encode_cursor(page[-1].sort_key, CURSOR_COLUMNS) if has_next_page else None,
-        counts=RouterMismatchCounts(**counts),
-        secret_count=comparison.secret_count,
-        compared_at=comparison.compared_at,
-    )

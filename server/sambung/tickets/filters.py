@@ -38,8 +38,9 @@ from sambung.tickets.search import build_lookup_condition, build_scan_condition,
 
 EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 LATEST_TIME = datetime(2200, 1, 1, tzinfo=UTC)
+# A search scans in list order if `MIN_SAMPLE_MATCH_COUNT` of `SAMPLE_SIZE` tickets match.
 SAMPLE_SIZE = 800
-FREQUENT_MATCH_COUNT = 4
+MIN_SAMPLE_MATCH_COUNT = 4
 
 
 @dataclass
@@ -128,9 +129,9 @@ def is_scan_short(session: Session, conditions: Conditions, condition: Condition
         select(Ticket.id)
         .where(is_sampled, conditions.combine(), exclude_from_index(condition))
         .order_by(Ticket.created_at.desc())
-        .limit(FREQUENT_MATCH_COUNT)
+        .limit(MIN_SAMPLE_MATCH_COUNT)
     )
-    return len(session.scalars(matches).all()) == FREQUENT_MATCH_COUNT
+    return len(session.scalars(matches).all()) == MIN_SAMPLE_MATCH_COUNT
 
 
 def add_search_condition(session: Session, conditions: Conditions, search: str) -> None:

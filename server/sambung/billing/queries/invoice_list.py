@@ -31,7 +31,7 @@ from sambung.subscribers.substring_search import SubstringSearch
 
 # A search that matches more subscribers finds a page sooner by reading invoices in list order.
 MAX_SEARCH_ID_COUNT = 300
-# Unless fewer than `MIN_SAMPLE_MATCH_COUNT` of the first `SAMPLE_SIZE` paid invoices match.
+# That scan is long if fewer than `MIN_SAMPLE_MATCH_COUNT` of `SAMPLE_SIZE` paid invoices match.
 SAMPLE_SIZE = 600
 MIN_SAMPLE_MATCH_COUNT = 3
 SORT_KEY = (Invoice.period, Invoice.id)
