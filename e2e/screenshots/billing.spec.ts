@@ -1,3 +1,4 @@
+import { createDebtor } from '../support/billing';
 import { capture, captureLoadingAndError } from '../support/capture';
 import { logins, test } from '../support/fixtures';
 
@@ -7,6 +8,26 @@ test('invoices on a new server', async ({ phone }) => {
     phone.openFromMore('Invoices'),
   );
   await capture(phone, 'billing-list-empty');
+});
+
+test('a single invoice', async ({ phone, adminApi }) => {
+  await createDebtor(adminApi);
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Invoices');
+  await captureLoadingAndError(phone, 'billing-invoice', /\/invoices\/(?!summary)[^/?]+$/, () =>
+    phone.tap(/Siti Rahayu/),
+  );
+  await phone.tap('Back');
+  await phone.tap('Remind next');
+  await phone.tap('Skip');
+  await capture(phone, 'billing-reminders-done');
+  await phone.tap('Done');
+  await phone.search('Zulkifli');
+  await phone
+    .getButton(/^Clear/)
+    .nth(1)
+    .waitFor();
+  await capture(phone, 'billing-list-no-results');
 });
 
 test.describe('with demo data', () => {
@@ -42,7 +63,7 @@ test.describe('with demo data', () => {
     await phone.expectText('Payment received');
     await phone.tap('More actions');
     await phone.tap('Reverse payment');
-    await phone.fill('Reason', 'Recorded on the wrong subscriber');
+    await phone.fill('Reason', 'Salah pilih pelanggan');
     await capture(phone, 'billing-reverse');
     await phone.tap('Reverse');
     await phone.expectText(/^Reversed by/);
@@ -58,7 +79,7 @@ test.describe('with demo data', () => {
     await phone.tap(/Unpaid/);
     await phone.tap('More actions');
     await phone.tap('Void invoice');
-    await phone.fill('Reason', 'Moved away in December');
+    await phone.fill('Reason', 'Sudah pindah rumah');
     await capture(phone, 'billing-void');
     await phone.tap('Void invoice');
     await phone.expectText(/^Voided by/);

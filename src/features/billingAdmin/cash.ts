@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import type { CashBalanceResponse } from '@/services/api';
+import type { CashBalanceResponse, CashRemittanceResponse } from '@/services/api';
 import { formatRelativeTime } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
 
@@ -8,6 +8,10 @@ const OUTCOME_APPEARANCE = {
   shortfall: { tone: 'warning', icon: 'arrow-down-circle-outline' },
   surplus: { tone: 'info', icon: 'arrow-up-circle-outline' },
 } as const;
+
+export function getRemittanceKind({ amount }: CashRemittanceResponse) {
+  return amount < 0 ? 'reimbursement' : 'remittance';
+}
 
 /** Classifies the cash balance that a remittance leaves. `amount` is its formatted magnitude. */
 export function describeRemittanceOutcome(balanceAfter: number) {

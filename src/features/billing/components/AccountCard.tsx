@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatRupiah } from '@/shared/format/money';
+import { AmountSummary } from '@/shared/billing/AmountSummary';
 import { Card } from '@/shared/ui/Card';
 import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
 import { Avatar } from '@/shared/ui/IconSquare';
-import { Column, Row } from '@/shared/ui/Layout';
-import { Text } from '@/shared/ui/Text';
-import { spacing } from '@/theme';
+import { Column } from '@/shared/ui/Layout';
 
 const AVATAR_SIZE = 40;
 
@@ -27,36 +25,25 @@ export function AccountCard({ name, details, amount, badges, ...cardProps }: Acc
   const { isSelected } = cardProps;
   return (
     <Card {...cardProps}>
-      <Row gap="md" align="flex-start">
-        {isSelected === undefined ? (
-          <Avatar name={name} size={AVATAR_SIZE} />
-        ) : (
-          <Column align="center" justify="center" style={styles.checkbox}>
-            <CheckboxIcon isChecked={isSelected} />
-          </Column>
-        )}
-        <Column grow style={styles.texts}>
-          <Row align="flex-start">
-            <Text variant="strong" numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
-            <Text variant="strong">{formatRupiah(amount)}</Text>
-          </Row>
-          <Text variant="caption" numberOfLines={2}>
-            {details}
-          </Text>
-          <Row wrap style={styles.badges}>
-            {badges}
-          </Row>
-        </Column>
-      </Row>
+      <AmountSummary
+        leading={
+          isSelected === undefined ? (
+            <Avatar name={name} size={AVATAR_SIZE} />
+          ) : (
+            <Column align="center" justify="center" style={styles.checkbox}>
+              <CheckboxIcon isChecked={isSelected} />
+            </Column>
+          )
+        }
+        title={name}
+        amount={amount}
+        details={details}
+        badges={badges}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   checkbox: { width: AVATAR_SIZE, height: AVATAR_SIZE },
-  texts: { gap: 2 },
-  name: { flex: 1 },
-  badges: { gap: spacing.xs + 2, marginTop: spacing.xs + 2 },
 });

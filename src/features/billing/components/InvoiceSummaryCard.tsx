@@ -12,9 +12,8 @@ import { formatDate, formatDateTime } from '@/shared/format/dates';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { Card } from '@/shared/ui/Card';
-import { Column, Divider } from '@/shared/ui/Layout';
+import { Column, Divider, Row } from '@/shared/ui/Layout';
 import { Summary } from '@/shared/ui/ListRow';
-import { Stats } from '@/shared/ui/Stats';
 import { Text } from '@/shared/ui/Text';
 
 import { InvoiceProgress } from './InvoiceProgress';
@@ -39,7 +38,6 @@ export function InvoiceSummaryCard({ overview }: { overview: InvoiceOverview }) 
   return (
     <Card>
       <Summary
-        icon="receipt-text-outline"
         title={formatInvoiceTitle(invoice)}
         subtitle={
           isOutstanding(invoice) && (
@@ -58,7 +56,14 @@ export function InvoiceSummaryCard({ overview }: { overview: InvoiceOverview }) 
       {invoice.note !== '' && <Text color="secondaryText">{invoice.note}</Text>}
       <InvoiceProgress invoices={[invoice]} />
       <Divider />
-      <Stats items={facts} />
+      <Column gap="sm">
+        {facts.map(({ label, value }) => (
+          <Row key={label} wrap justify="space-between">
+            <Text color="secondaryText">{label}</Text>
+            <Text variant="strong">{value}</Text>
+          </Row>
+        ))}
+      </Column>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { InvoiceRow } from '@/shared/billing/InvoiceRow';
 import { isOutstanding } from '@/shared/billing/invoices';
+import { ReminderBubble } from '@/shared/billing/ReminderBubble';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Button } from '@/shared/ui/Button';
@@ -15,7 +16,6 @@ import { QueryContent, QueryFallback } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Section } from '@/shared/ui/Section';
-import { Text } from '@/shared/ui/Text';
 
 import { SubscriberCard } from '../components/SubscriberCard';
 import { useBillingAccount } from '../hooks/useBillingAccount';
@@ -62,9 +62,11 @@ function ReminderStep({ subscriberId, onNext }: ReminderStepProps) {
               ))}
             </ListGroup>
             <Section title={t('billing.reminder.message')} action={isAdmin ? edit : undefined}>
-              <Card>
-                <Text>{reminder.message}</Text>
-              </Card>
+              {reminder.message ? (
+                <Card>
+                  <ReminderBubble message={reminder.message} />
+                </Card>
+              ) : null}
             </Section>
           </>
         )}

@@ -1,8 +1,9 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SettingsResponse } from '@/services/api';
+import { ReminderBubble } from '@/shared/billing/ReminderBubble';
 import { fillReminderTemplate, getDefaultReminderTemplate } from '@/shared/billing/reminderMessage';
 import { formatDate, formatPeriod, toPeriod } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
@@ -10,7 +11,6 @@ import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
-import { createStyleHook, radius, spacing } from '@/theme';
 
 const EXAMPLE = { name: 'Siti Rahayu', number: '000412', amount: 200_000, dueDay: 10 };
 
@@ -22,7 +22,6 @@ type ReminderPreviewProps = Pick<
 /** The reminder that an example subscriber would receive. */
 export function ReminderPreview({ reminderTemplate, ...settings }: ReminderPreviewProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const message = fillReminderTemplate(reminderTemplate.trim() || getDefaultReminderTemplate(), {
     name: EXAMPLE.name,
     number: EXAMPLE.number,
@@ -40,19 +39,9 @@ export function ReminderPreview({ reminderTemplate, ...settings }: ReminderPrevi
           {t('billingAdmin.reminder.preview')}
         </Text>
       </Row>
-      <View style={styles.bubble}>
-        <Text>{message}</Text>
-      </View>
+      <ReminderBubble message={message} />
     </Card>
   );
 }
 
-const useStyles = createStyleHook(({ tones }) => ({
-  caption: { flex: 1 },
-  bubble: {
-    padding: spacing.md,
-    borderRadius: radius.card,
-    borderTopRightRadius: spacing.xs,
-    backgroundColor: tones.success.background,
-  },
-}));
+const styles = StyleSheet.create({ caption: { flex: 1 } });

@@ -14,7 +14,7 @@ import { Stats } from '@/shared/ui/Stats';
 import { Text } from '@/shared/ui/Text';
 import { spacing } from '@/theme';
 
-import { describeRemittanceOutcome } from '../cash';
+import { describeRemittanceOutcome, getRemittanceKind } from '../cash';
 
 interface RemittanceCardProps {
   remittance: CashRemittanceResponse;
@@ -24,7 +24,7 @@ interface RemittanceCardProps {
 export function RemittanceCard({ remittance, onReverse }: RemittanceCardProps) {
   const { t } = useTranslation();
   const { amount, expectedAmount, reversedAt, note } = remittance;
-  const kind = amount < 0 ? 'reimbursement' : 'remittance';
+  const kind = getRemittanceKind(remittance);
   const outcome = describeRemittanceOutcome(remittance.balanceAfter);
   const sign = Math.sign(amount);
   return (
@@ -50,7 +50,7 @@ export function RemittanceCard({ remittance, onReverse }: RemittanceCardProps) {
       />
       <Row wrap justify="space-between">
         {reversedAt ? (
-          <Badge tone="neutral" icon="undo" label={t('billing.payment.reversed')} />
+          <Badge tone="neutral" icon="undo-variant" label={t('billing.payment.reversed')} />
         ) : (
           <Badge
             tone={outcome.tone}

@@ -9,6 +9,7 @@ import { joinDetails } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { ListGroup, ListRow } from '@/shared/ui/ListRow';
 import { Section } from '@/shared/ui/Section';
+import { Text } from '@/shared/ui/Text';
 
 import { Figure } from './Figure';
 
@@ -38,11 +39,12 @@ export function SettlementHistory({ payment }: { payment: UnappliedPaymentDetail
             icon="cash-refund"
             tone="accent"
             title={t(`billingAdmin.unapplied.refundedBy.${refund.source}`)}
-            subtitle={joinDetails(
-              refund.reason,
-              refund.refundedByName,
-              formatDateTime(refund.refundedAt),
-            )}
+            subtitle={
+              <>
+                <Text variant="caption">{joinDetails(refund.reason, refund.refundedByName)}</Text>
+                <Text variant="caption">{formatDateTime(refund.refundedAt)}</Text>
+              </>
+            }
             trailing={<Figure value={formatRupiah(refund.amount)} />}
           />
         ))}

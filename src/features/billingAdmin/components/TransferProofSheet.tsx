@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentResponse } from '@/services/api';
+import { AmountSummary } from '@/shared/billing/AmountSummary';
 import { formatDateTime } from '@/shared/format/dates';
-import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Sheet } from '@/shared/overlay/Sheet';
@@ -12,12 +12,9 @@ import { PhotoViewer } from '@/shared/photos/PhotoViewer';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Row } from '@/shared/ui/Layout';
-import { Summary } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { createStyleHook, radius } from '@/theme';
-
-import { Figure } from './Figure';
 
 interface TransferProofSheetProps {
   transfer: PaymentResponse;
@@ -60,10 +57,10 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
 
   return (
     <Sheet title={title} footer={footer} onClose={onClose}>
-      <Summary
+      <AmountSummary
         title={transfer.subscriberName}
-        subtitle={joinDetails(transfer.receiptNo, formatDateTime(transfer.collectedAt))}
-        trailing={<Figure value={formatRupiah(transfer.amount)} />}
+        amount={transfer.amount}
+        details={joinDetails(transfer.receiptNo, formatDateTime(transfer.collectedAt))}
       />
       {proofUrl ? (
         <Touchable

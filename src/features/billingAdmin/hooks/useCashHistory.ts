@@ -16,6 +16,8 @@ import { formatRupiah } from '@/shared/format/money';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
+import { getRemittanceKind } from '../cash';
+
 function getCashAmount(action: PendingAction): number {
   const isPayment = action.kind === 'payment' || action.kind === 'unappliedPayment';
   return isPayment && action.payload.method === 'cash' ? action.payload.amount : 0;
@@ -40,16 +42,18 @@ export function useCashHistory(collectorId: string) {
   function confirmReversal(remittance: CashRemittanceResponse) {
     const request = { remittanceId: remittance.id, 'Idempotency-Key': nanoid() };
     const amount = formatRupiah(Math.abs(remittance.amount));
+    const kind = getRemittanceKind(remittance);
     confirm({
-      icon: 'undo',
+      icon: 'undo-variant',
       tone: 'danger',
-      title: t('billingAdmin.cash.reverseTitle', { amount }),
+      title: t(`billingAdmin.cash.${kind}.reverseTitle`, { amount }),
       message: t('billingAdmin.cash.reverseMessage', { name: remittance.collectorName }),
       input: { label: t('common.reason'), limits: fieldLimits.BillingCorrection.reason },
-      confirmLabel: t('billingAdmin.cash.reverse'),
+      cancelLabel: t('common.back'),
+      confirmLabel: t('billing.payment.reverseConfirm'),
       async onConfirm(reason) {
         await reverseRemittance({ ...request, billingCorrection: { reason } }).unwrap();
-        toast.showSuccess(t('billing.payment.reversed'));
+        toast.showSuccess(t(`billingAdmin.cash.${kind}.reversed`));
       },
     });
   }

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -33,10 +33,11 @@ export function useReminderForm(settings: SettingsResponse) {
   const toast = useToast();
   const [updateSettings] = useUpdateSettingsMutation();
   const selectionRef = useRef<TextSelection>(undefined);
+  const initialTemplate = settings.reminderTemplate || getDefaultReminderTemplate();
   const form = useAppForm({
     schema,
     defaultValues: {
-      reminderTemplate: settings.reminderTemplate || getDefaultReminderTemplate(),
+      reminderTemplate: initialTemplate,
       bankDetails: settings.bankDetails,
     },
     async onSubmit(_values, { changes }) {
@@ -49,6 +50,12 @@ export function useReminderForm(settings: SettingsResponse) {
     control: form.control,
     name: ['reminderTemplate', 'bankDetails'],
   });
+
+  // `initialTemplate` changes with the language, and an unedited form follows it.
+  const replaceUneditedTemplate = useEffectEvent((defaultValue: string) => {
+    if (!form.isDirty) form.resetField('reminderTemplate', { defaultValue });
+  });
+  useEffect(() => replaceUneditedTemplate(initialTemplate), [initialTemplate]);
 
   function setSelection(selection: TextSelection | undefined) {
     selectionRef.current = selection;

@@ -60,6 +60,7 @@ export function BillingReportScreen({ navigation }: StackScreenProps<'BillingRep
               message={t('billingAdmin.report.emptyMessage')}
             >
               <Button
+                icon="receipt-text-plus-outline"
                 label={t('billingAdmin.generate.title')}
                 onPress={() => navigation.navigate('GenerateInvoices')}
               />

@@ -1,13 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { languageChanged } from '@/services/store/preferencesSlice';
 
 import { fill, press, renderApp } from '../../../../test/renderApp';
 
 const SETTINGS = { companyName: 'Sukamaju Net', bankDetails: '', reminderTemplate: 'Halo {name}' };
 
-async function openReminderSettings() {
+async function openReminderSettings(settings = SETTINGS) {
   const app = await renderApp({
     role: 'admin',
-    handlers: { 'GET /settings': SETTINGS, 'PATCH /settings': SETTINGS },
+    handlers: { 'GET /settings': settings, 'PATCH /settings': settings },
   });
   await press('More', 'tab');
   await press(/^Reminder message/);
@@ -30,4 +32,23 @@ it('stores the standard message as an empty template', async () => {
 
   await screen.findByText('Saved');
   expect(fakeApi.listRequests('PATCH /settings')[0].body).toEqual({ reminderTemplate: '' });
+});
+
+it('translates the unedited standard message when the language changes', async () => {
+  const { store } = await openReminderSettings({ ...SETTINGS, reminderTemplate: '' });
+  await screen.findByText(/^Hello Siti Rahayu/);
+
+  await act(async () => void store.dispatch(languageChanged('id')));
+
+  expect(await screen.findByText(/^Yth. Bapak\/Ibu Siti Rahayu/)).toBeOnTheScreen();
+});
+
+it('keeps an edited message when the language changes', async () => {
+  const { store } = await openReminderSettings({ ...SETTINGS, reminderTemplate: '' });
+  await fill('Message', 'Bayar {amount}');
+
+  await act(async () => void store.dispatch(languageChanged('id')));
+
+  await screen.findByText('Pratinjau dengan pelanggan contoh');
+  expect(screen.getByText('Bayar Rp200.000')).toBeOnTheScreen();
 });

@@ -6,11 +6,11 @@ export const billingAdmin: Translation<typeof english> = {
   note: 'Catatan',
   needsConnection: 'Perlu koneksi internet.',
   generate: {
-    title: 'Buat tagihan bulanan',
+    title: 'Terbitkan tagihan',
     total: 'Akan ditagih untuk {{month}}',
     counts: {
       invoiceCount: 'Tagihan baru',
-      skippedCount: 'Sudah ditagih',
+      skippedCount: 'Sudah terbit',
       unbillableCount: 'Tidak ditagih',
     },
     countHints: {
@@ -19,28 +19,29 @@ export const billingAdmin: Translation<typeof english> = {
       unbillableCount: 'Gratis, atau belum mulai ditagih',
     },
     pastMonth: 'Bulan ini sudah lewat. Tagihannya memakai harga sekarang dan langsung terlambat.',
-    submit: 'Buat {{count}} tagihan',
-    confirmTitle: 'Tagih {{month}}?',
+    submit: 'Terbitkan {{count}} tagihan',
+    confirmTitle: 'Terbitkan tagihan {{month}}?',
     confirmMessage:
-      '{{count}} tagihan akan dibuat, total {{amount}}. Setelah itu hanya bisa dibatalkan satu per satu.',
-    confirm: 'Buat',
-    resultTitle: '{{count}} tagihan dibuat',
+      '{{count}} tagihan akan terbit, total {{amount}}. Setelah itu hanya bisa dibatalkan satu per satu.',
+    confirm: 'Terbitkan',
+    resultTitle: '{{count}} tagihan diterbitkan',
     resultMessage: '{{month}} siap ditagih. {{count}} pelanggan sudah punya tagihannya.',
     resultMessage_zero: '{{month}} siap ditagih.',
     addSubscriber: 'Tambah pelanggan',
     viewInvoices: 'Lihat tagihan',
-    billedTitle: '{{month}} sudah ditagih',
+    billedTitle: 'Tagihan {{month}} sudah terbit',
     billedMessage:
-      '{{count}} pelanggan sudah punya tagihan. Buka lagi setelah menambah pelanggan: tidak akan ada yang dobel.',
+      '{{count}} pelanggan sudah punya tagihan. Jika ada pelanggan baru, terbitkan lagi: tidak akan ada yang dobel.',
     emptyTitle: 'Tidak ada yang ditagih untuk {{month}}',
-    emptyMessage: 'Tagihan dibuat untuk pelanggan aktif yang punya harga dan sudah mulai ditagih.',
+    emptyMessage:
+      'Tagihan hanya terbit untuk pelanggan aktif yang punya tarif dan masa tagihnya sudah mulai.',
   },
   invoiceForm: {
     title: 'Tagihan tambahan',
-    kind: 'Untuk',
+    kind: 'Jenis tagihan',
     period: 'Bulan',
     dueDate: 'Jatuh tempo',
-    dueDateHint: 'Seperti tagihan lain, bisa berujung isolir 7 hari sesudahnya.',
+    dueDateHint: 'Jika telat 7 hari, pelanggan bisa diisolir.',
     notePlaceholder: 'Kabel 120 m',
     submit: 'Buat tagihan',
     saved: 'Tagihan dibuat',
@@ -48,7 +49,7 @@ export const billingAdmin: Translation<typeof english> = {
   cash: {
     title: 'Setoran',
     totalToRemit: 'Uang di tangan kolektor',
-    totalHint: 'Belum termasuk pembayaran yang masih tertahan di HP.',
+    totalHint: 'Di luar pembayaran yang belum terkirim.',
     balance: 'Uang di tangan',
     lastRemitted: 'Setor terakhir {{time}}',
     neverRemitted: 'Belum pernah setor',
@@ -85,19 +86,22 @@ export const billingAdmin: Translation<typeof english> = {
       actor: 'Diterima {{name}}',
       expected: 'Seharusnya',
       amount: 'Disetor',
+      reverseTitle: 'Batalkan setoran {{amount}}?',
+      reversed: 'Setoran dibatalkan',
     },
     reimbursement: {
       actor: 'Dikembalikan {{name}}',
       expected: 'Kelebihan',
       amount: 'Dikembalikan',
+      reverseTitle: 'Batalkan pengembalian {{amount}}?',
+      reversed: 'Pengembalian dibatalkan',
     },
     reimburse: 'Kembalikan kelebihan',
     reimburseHint: 'Uang yang dikembalikan kantor ke kolektor ini.',
     reverse: 'Batalkan',
     reverseAmount: 'Batalkan {{amount}}',
-    reverseTitle: 'Batalkan {{amount}}?',
     reverseMessage:
-      'Jumlah ini tidak lagi dihitung pada uang {{name}}. Catatannya tetap ada, ditandai batal.',
+      'Uang di tangan {{name}} dihitung ulang tanpa jumlah ini. Catatannya tetap ada, ditandai batal.',
     emptyTitle: 'Belum ada setoran',
     emptyMessage: 'Setoran muncul di sini setelah dihitung kantor.',
     noCollectorsTitle: 'Belum ada kolektor',
@@ -114,7 +118,7 @@ export const billingAdmin: Translation<typeof english> = {
     listHint:
       'Uang ini sudah diterima, tetapi tidak bisa masuk ke tagihannya. Selama belum selesai, pembayarnya tidak diisolir otomatis.',
     emptyTitles: {
-      open: 'Semua uang sudah masuk tagihan',
+      open: 'Tidak ada uang titipan',
       settled: 'Belum ada yang selesai',
     },
     emptyMessages: {
@@ -170,7 +174,7 @@ export const billingAdmin: Translation<typeof english> = {
     unverified_zero: 'Belum dicek',
     totals: {
       day: 'Transfer di tanggal ini',
-      unverified: 'Belum dicek, dari semua hari',
+      unverified: 'Total yang belum dicek',
     },
     progress: '{{verifiedCount}} dari {{count}} sudah dicek',
     checkLabel: 'Sudah dicek: {{amount}} dari {{name}}',
@@ -203,7 +207,7 @@ export const billingAdmin: Translation<typeof english> = {
     remitted: 'Disetor',
     paymentCount: '{{count}} pembayaran',
     noPayments: 'Tidak ada pembayaran di bulan ini',
-    arrears: 'Tunggakan hari ini',
+    arrears: 'Tunggakan saat ini',
     seeOverdue: 'Lihat',
     ages: {
       not_due: 'Belum jatuh tempo',
@@ -212,10 +216,10 @@ export const billingAdmin: Translation<typeof english> = {
       days_61_to_90: '61–90 hari',
       over_90_days: 'Lebih dari 90 hari',
     },
-    chart: 'Dua belas bulan',
+    chart: '12 bulan terakhir',
     chartMonth: '{{month}}: ditagih {{billed}}, terkumpul {{collected}}.',
     emptyTitle: 'Belum ada tagihan',
-    emptyMessage: 'Angkanya muncul setelah tagihan bulanan dibuat.',
+    emptyMessage: 'Angkanya muncul setelah tagihan bulanan diterbitkan.',
   },
   reminder: {
     title: 'Pesan pengingat',
@@ -244,7 +248,7 @@ export const billingAdmin: Translation<typeof english> = {
   isolation: {
     title: 'Isolir otomatis',
     switchLabel: 'Isolir 7 hari setelah jatuh tempo',
-    enabledHint: 'Aktif. Berjalan tiap jam pukul 09.00–17.00. Isolir dibuka setelah lunas.',
+    enabledHint: 'Aktif. Berjalan tiap jam pukul 09:00–17:00. Isolir dibuka setelah lunas.',
     disabledHint: 'Nonaktif. Tidak ada yang diisolir, kecuali secara manual.',
     counts: {
       dueCount: 'Akan diisolir',
@@ -286,7 +290,7 @@ export const billingAdmin: Translation<typeof english> = {
     enable: 'Aktifkan',
     enableTitle: 'Aktifkan isolir otomatis?',
     enableMessage:
-      '{{count}} pelanggan akan diisolir pada proses berikutnya. Pada pukul 09.00–17.00, itu bisa dalam satu menit.',
+      '{{count}} pelanggan akan diisolir pada proses berikutnya. Antara pukul 09:00 dan 17:00, prosesnya bisa mulai dalam semenit.',
     enableMessage_zero:
       'Sekarang belum ada yang diisolir. Selanjutnya, pelanggan diisolir 7 hari setelah tagihannya jatuh tempo.',
     enableHeldMessage:
@@ -296,13 +300,13 @@ export const billingAdmin: Translation<typeof english> = {
     disableTitle: 'Nonaktifkan isolir otomatis?',
     disableMessage:
       'Tidak ada lagi yang diisolir. Yang sudah diisolir tetap diisolir sampai membayar.',
-    held: 'Ditahan: {{dueCount}} dari {{activeCount}} pelanggan aktif akan diisolir. Prosesnya menunggu konfirmasi Anda.',
+    held: 'Ditahan: {{dueCount}} dari {{activeCount}} pelanggan aktif akan diisolir. Perlu konfirmasi Anda.',
     reviewToConfirm: 'Periksa lalu konfirmasi',
     runNow: 'Jalankan sekarang',
     isolate: 'Isolir',
     isolateCount: 'Isolir {{count}} pelanggan',
     runTitle: 'Isolir {{count}} pelanggan sekarang?',
-    runMessage: 'Internet mereka langsung berhenti, dan menyala lagi setelah tunggakan dibayar.',
+    runMessage: 'Internet mereka langsung terputus, dan aktif lagi setelah tunggakan dibayar.',
     outcomes: {
       completed: '{{count}} pelanggan diisolir.',
       completed_zero: 'Tidak ada yang diisolir.',
