@@ -23,10 +23,7 @@ test('a single invoice', async ({ phone, adminApi }) => {
   await capture(phone, 'billing-reminders-done');
   await phone.tap('Done');
   await phone.search('Zulkifli');
-  await phone
-    .getButton(/^Clear/)
-    .nth(1)
-    .waitFor();
+  await phone.expectText('Nothing found');
   await capture(phone, 'billing-list-no-results');
 });
 

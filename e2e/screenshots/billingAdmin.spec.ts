@@ -143,7 +143,7 @@ test.describe('with demo data', () => {
     await phone.tap('Reverse Rp25.000.000');
     await phone.fill('Reason', 'Salah ketik jumlah');
     await capture(phone, 'billingAdmin-cash-reverse');
-    await phone.page.getByRole('dialog').getByRole('button', { name: 'Reverse' }).click();
+    await phone.confirm('Yes, reverse');
     await phone.expectText(/· Salah ketik jumlah/);
     await capture(phone, 'billingAdmin-cash-reversed');
   });

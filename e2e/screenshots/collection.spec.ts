@@ -46,6 +46,19 @@ test('a refused offline payment', async ({ phone, adminApi }) => {
   await capture(phone, 'collection-today-empty');
 });
 
+test('a payment that is being sent', async ({ phone, adminApi }) => {
+  await createDebtor(adminApi);
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Invoices');
+  await phone.tap(/Siti Rahayu/);
+  await phone.tap('Record payment');
+  await phone.getInput('Amount').waitFor();
+  // The handler never resolves the route, so the request stays pending.
+  await phone.page.route(/\/payments$/, () => {});
+  await phone.tap('Record payment');
+  await capture(phone, 'collection-payment-submitting', { isLoading: true });
+});
+
 test.describe('with demo data', () => {
   test.use({ demo: true });
 

@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatRupiah } from '@/shared/format/money';
 import { Column, Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
 import { spacing } from '@/theme';
 
 interface AmountSummaryProps {
   leading?: ReactNode;
   title: string;
   amount: number;
+  /** Strikes the amount through. */
+  isReversed?: boolean;
   /** A string is set as a caption. */
   details: ReactNode;
   badges?: ReactNode;
 }
 
 /** A title beside an amount. Unlike in `Summary`, the details use the width below the amount too. */
-export function AmountSummary({ leading, title, amount, details, badges }: AmountSummaryProps) {
+export function AmountSummary(props: AmountSummaryProps) {
+  const { leading, title, amount, isReversed, details, badges } = props;
   return (
     <Row gap="md" align="flex-start">
       {leading}
@@ -25,7 +29,13 @@ export function AmountSummary({ leading, title, amount, details, badges }: Amoun
           <Text variant="strong" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <Text variant="strong">{formatRupiah(amount)}</Text>
+          <Text
+            variant="strong"
+            color={isReversed ? 'secondaryText' : 'text'}
+            style={isReversed && styles.reversed}
+          >
+            {formatRupiah(amount)}
+          </Text>
         </Row>
         {typeof details === 'string' ? (
           <Text variant="caption" numberOfLines={2}>
@@ -44,8 +54,21 @@ export function AmountSummary({ leading, title, amount, details, badges }: Amoun
   );
 }
 
+/** An `AmountSummary` as a row of a `ListGroup`. */
+export function AmountRow({ onPress, ...props }: AmountSummaryProps & { onPress?: () => void }) {
+  const summary = <AmountSummary {...props} />;
+  if (!onPress) return <View style={styles.row}>{summary}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {summary}
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
   texts: { gap: 2 },
   title: { flex: 1 },
+  reversed: { textDecorationLine: 'line-through' },
   badges: { gap: spacing.xs + 2, marginTop: spacing.xs + 2 },
 });

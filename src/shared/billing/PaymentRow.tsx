@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { formatDateTime } from '@/shared/format/dates';
-import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { Badge } from '@/shared/ui/Badge';
-import { Column } from '@/shared/ui/Layout';
-import { ListRow } from '@/shared/ui/ListRow';
+import { IconSquare } from '@/shared/ui/IconSquare';
 import { Text } from '@/shared/ui/Text';
 
+import { AmountRow } from './AmountSummary';
 import { formatInvoiceTitle } from './invoices';
 import type { PaymentEntry } from './payments';
 
@@ -19,13 +17,13 @@ const METHOD_APPEARANCES = {
   transfer: { icon: 'bank-transfer', tone: 'info' },
 } as const;
 
-/** Renders nothing for an ordinary recorded payment. */
+/** For a payment that is queued or reversed. */
 function PaymentStatusBadge({ payment }: { payment: PaymentEntry }) {
   const { t } = useTranslation();
-  const { queueStatus, reversedAt } = payment;
+  const { queueStatus } = payment;
   if (queueStatus === 'pending') return <PendingBadge />;
   if (queueStatus) return <Badge tone="danger" label={t(`billing.payment.${queueStatus}`)} />;
-  return reversedAt ? <Badge tone="neutral" label={t('billing.payment.reversed')} /> : null;
+  return <Badge tone="neutral" label={t('billing.payment.reversed')} />;
 }
 
 interface PaymentRowProps {
@@ -34,7 +32,7 @@ interface PaymentRowProps {
   title?: string;
   /** Above 1, `payment.amount` is a total, and the count replaces the invoice's period. */
   invoiceCount?: number;
-  /** Replaces the status badge below the amount. */
+  /** Replaces the status badge. */
   badge?: ReactNode;
   onPress?: () => void;
 }
@@ -43,11 +41,14 @@ interface PaymentRowProps {
 export function PaymentRow({ payment, title, invoiceCount = 1, badge, onPress }: PaymentRowProps) {
   const { t } = useTranslation();
   const { method, reversedAt, invoiceKind: kind, period } = payment;
+  const hasStatus = Boolean(payment.queueStatus || reversedAt);
   return (
-    <ListRow
-      {...METHOD_APPEARANCES[method]}
+    <AmountRow
+      leading={<IconSquare {...METHOD_APPEARANCES[method]} />}
       title={title ?? payment.subscriberName}
-      subtitle={
+      amount={payment.amount}
+      isReversed={Boolean(reversedAt)}
+      details={
         <>
           {title === undefined && (
             <Text variant="caption">
@@ -61,21 +62,8 @@ export function PaymentRow({ payment, title, invoiceCount = 1, badge, onPress }:
           </Text>
         </>
       }
-      trailing={
-        <Column gap="xs" align="flex-end">
-          <Text
-            variant="strong"
-            color={reversedAt ? 'secondaryText' : 'text'}
-            style={reversedAt ? styles.reversed : undefined}
-          >
-            {formatRupiah(payment.amount)}
-          </Text>
-          {badge ?? <PaymentStatusBadge payment={payment} />}
-        </Column>
-      }
+      badges={badge ?? (hasStatus && <PaymentStatusBadge payment={payment} />)}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({ reversed: { textDecorationLine: 'line-through' } });

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import type { UnappliedPaymentDetail } from '@/services/api';
+import { AmountRow } from '@/shared/billing/AmountSummary';
 import { formatInvoiceTitle } from '@/shared/billing/invoices';
 import { PaymentRow } from '@/shared/billing/PaymentRow';
 import { formatDateTime } from '@/shared/format/dates';
-import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
-import { ListGroup, ListRow } from '@/shared/ui/ListRow';
+import { IconSquare } from '@/shared/ui/IconSquare';
+import { ListGroup } from '@/shared/ui/ListRow';
 import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
-
-import { Figure } from './Figure';
 
 /** The payments and refunds that were made from an unapplied payment. */
 export function SettlementHistory({ payment }: { payment: UnappliedPaymentDetail }) {
@@ -34,18 +33,17 @@ export function SettlementHistory({ payment }: { payment: UnappliedPaymentDetail
           />
         ))}
         {refunds.map(refund => (
-          <ListRow
+          <AmountRow
             key={refund.id}
-            icon="cash-refund"
-            tone="accent"
+            leading={<IconSquare icon="cash-refund" tone="accent" />}
             title={t(`billingAdmin.unapplied.refundedBy.${refund.source}`)}
-            subtitle={
+            amount={refund.amount}
+            details={
               <>
                 <Text variant="caption">{joinDetails(refund.reason, refund.refundedByName)}</Text>
                 <Text variant="caption">{formatDateTime(refund.refundedAt)}</Text>
               </>
             }
-            trailing={<Figure value={formatRupiah(refund.amount)} />}
           />
         ))}
       </ListGroup>

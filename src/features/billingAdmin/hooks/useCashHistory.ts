@@ -50,7 +50,7 @@ export function useCashHistory(collectorId: string) {
       message: t('billingAdmin.cash.reverseMessage', { name: remittance.collectorName }),
       input: { label: t('common.reason'), limits: fieldLimits.BillingCorrection.reason },
       cancelLabel: t('common.back'),
-      confirmLabel: t('billing.payment.reverseConfirm'),
+      confirmLabel: t('billingAdmin.cash.reverseConfirm'),
       async onConfirm(reason) {
         await reverseRemittance({ ...request, billingCorrection: { reason } }).unwrap();
         toast.showSuccess(t(`billingAdmin.cash.${kind}.reversed`));

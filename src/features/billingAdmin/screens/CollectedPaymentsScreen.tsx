@@ -56,7 +56,13 @@ export function CollectedPaymentsScreen({
             />
           </ListGroup>
         )}
-        empty={<EmptyState icon="cash-multiple" title={t('billingAdmin.report.noPayments')} />}
+        empty={
+          <EmptyState
+            icon="cash-multiple"
+            title={t('billingAdmin.report.noPayments')}
+            message={t('billingAdmin.report.noPaymentsMessage')}
+          />
+        }
       />
     </Screen>
   );

@@ -103,6 +103,7 @@ export const billingAdmin = {
     reimburseHint: 'Cash that the office returns to this collector.',
     reverse: 'Reverse',
     reverseAmount: 'Reverse {{amount}}',
+    reverseConfirm: 'Yes, reverse',
     reverseMessage:
       'The cash that {{name}} holds is recalculated without it. The record stays, marked as reversed.',
     emptyTitle: 'No hand-overs yet',
@@ -211,6 +212,7 @@ export const billingAdmin = {
     paymentCount: '{{count}} payments',
     paymentCount_one: '1 payment',
     noPayments: 'No payments in this month',
+    noPaymentsMessage: 'Use the arrows above to see another month.',
     arrears: 'Arrears today',
     seeOverdue: 'See overdue',
     ages: {

@@ -100,6 +100,7 @@ export const billingAdmin: Translation<typeof english> = {
     reimburseHint: 'Uang yang dikembalikan kantor ke kolektor ini.',
     reverse: 'Batalkan',
     reverseAmount: 'Batalkan {{amount}}',
+    reverseConfirm: 'Ya, batalkan',
     reverseMessage:
       'Uang di tangan {{name}} dihitung ulang tanpa jumlah ini. Catatannya tetap ada, ditandai batal.',
     emptyTitle: 'Belum ada setoran',
@@ -207,6 +208,7 @@ export const billingAdmin: Translation<typeof english> = {
     remitted: 'Disetor',
     paymentCount: '{{count}} pembayaran',
     noPayments: 'Tidak ada pembayaran di bulan ini',
+    noPaymentsMessage: 'Ketuk panah di atas untuk melihat bulan lain.',
     arrears: 'Tunggakan saat ini',
     seeOverdue: 'Lihat',
     ages: {
