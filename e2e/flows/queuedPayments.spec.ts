@@ -95,7 +95,7 @@ test('the receipt of Pay all reopens as a whole on another phone', async ({
   await openToday(otherPhone);
 
   await otherPhone.tap(/Receipts/);
-  await otherPhone.tap(/Siti Rahayu.*2 invoices.*Rp400\.000/);
+  await otherPhone.tap(/Siti Rahayu.*Rp400\.000.*2 invoices/);
 
   await otherPhone.expectText('2026-12-00001');
   await otherPhone.expectText('2027-01-00001');

@@ -221,7 +221,7 @@ async function reversePaymentAndReceiveCash({ administrator, collector }: Compan
   await administrator.openTab('Subscribers');
   await administrator.tap(/Dian Permata/);
   await administrator.tap(/^March 2027/);
-  await administrator.tap(/Cash.*Rp150\.000/);
+  await administrator.tap(/Rp150\.000.*Cash/);
   await administrator.expectText('Payment received');
   await administrator.tap('More actions');
   await administrator.tap(/^Reverse/);
