@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '@/shared/format/dates';
@@ -32,13 +31,11 @@ interface PaymentRowProps {
   title?: string;
   /** Above 1, `payment.amount` is a total, and the count replaces the invoice's period. */
   invoiceCount?: number;
-  /** Replaces the status badge. */
-  badge?: ReactNode;
   onPress?: () => void;
 }
 
 /** One payment, for a `ListGroup`. */
-export function PaymentRow({ payment, title, invoiceCount = 1, badge, onPress }: PaymentRowProps) {
+export function PaymentRow({ payment, title, invoiceCount = 1, onPress }: PaymentRowProps) {
   const { t } = useTranslation();
   const { method, reversedAt, invoiceKind: kind, period } = payment;
   const hasStatus = Boolean(payment.queueStatus || reversedAt);
@@ -62,7 +59,7 @@ export function PaymentRow({ payment, title, invoiceCount = 1, badge, onPress }:
           </Text>
         </>
       }
-      badges={badge ?? (hasStatus && <PaymentStatusBadge payment={payment} />)}
+      badges={hasStatus && <PaymentStatusBadge payment={payment} />}
       onPress={onPress}
     />
   );
