@@ -1,12 +1,13 @@
+from dataclasses import fields
 from datetime import date, datetime, timedelta
 from math import ceil
-from typing import Any
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, select, type_coerce
 from sqlalchemy.orm import Session
 
 from sambung.attendance.records import find_record, is_open_at
 from sambung.models.attendance import AttendanceRecord
+from sambung.models.base import UtcDateTime
 from sambung.models.ticket import Ticket, TicketStatus
 from sambung.models.tracking import LocationPing, StaffPosition
 from sambung.models.user import User
@@ -14,7 +15,9 @@ from sambung.tracking.schemas import (
     LocationHistory,
     LocationHistoryPoint,
     StaffCurrentTicket,
+    StaffLocation,
     StaffLocationList,
+    StaffPositionResponse,
 )
 
 LIVE_THRESHOLD = timedelta(minutes=5)
@@ -29,7 +32,8 @@ SELECT_CHECKED_IN_STAFF = (
         User.role,
         User.gps_interval_sec,
         AttendanceRecord.date,
-        AttendanceRecord.check_in_at,
+        # Never null in an open record.
+        type_coerce(AttendanceRecord.check_in_at, UtcDateTime()),
         StaffPosition.lat,
         StaffPosition.lng,
         StaffPosition.accuracy_m,
@@ -56,20 +60,25 @@ def list_staff_locations(session: Session, *, now: datetime) -> StaffLocationLis
     tickets_by_assignee_id = {
         ticket.assignee_id: ticket for ticket in session.scalars(SELECT_STARTED_TICKETS)
     }
-    result = session.connection().execute(SELECT_CHECKED_IN_STAFF, {"now": now})
-    column_names = list(result.keys())
     items = []
-    for row in result.all():
-        columns: dict[str, Any] = dict(zip(column_names, row, strict=True))
-        position_at = columns["at"]
-        ticket = tickets_by_assignee_id.get(columns["user_id"])
+    for row in session.connection().execute(SELECT_CHECKED_IN_STAFF, {"now": now}).all():
+        # Unpacking is several times faster than reading each column as an attribute of `row`.
+        user_id, display_name, phone, role, gps_interval_sec, day, check_in_at = row[:7]
+        lat, lng, accuracy_m, at, mocked = row[7:]
+        ticket = tickets_by_assignee_id.get(user_id)
         items.append(
-            columns
-            | {
-                "position": columns if position_at else None,
-                "is_live": position_at is not None and now - position_at < LIVE_THRESHOLD,
-                "current_ticket": StaffCurrentTicket.model_validate(ticket) if ticket else None,
-            }
+            StaffLocation(
+                user_id=user_id,
+                display_name=display_name,
+                phone=phone,
+                role=role,
+                gps_interval_sec=gps_interval_sec,
+                date=day,
+                check_in_at=check_in_at,
+                position=StaffPositionResponse(lat, lng, accuracy_m, at, mocked) if at else None,
+                is_live=at is not None and now - at < LIVE_THRESHOLD,
+                current_ticket=StaffCurrentTicket.model_validate(ticket) if ticket else None,
+            )
         )
     return StaffLocationList(
         server_time=now, live_threshold_sec=LIVE_THRESHOLD.seconds, items=items
@@ -80,14 +89,14 @@ def list_history_points(session: Session, record: AttendanceRecord) -> list[Loca
     if record.check_in_at is None:
         return []
     statement = select(
-        *(getattr(LocationPing, field_name) for field_name in LocationHistoryPoint.model_fields)
+        *(getattr(LocationPing, field.name) for field in fields(LocationHistoryPoint))
     ).where(LocationPing.user_id == record.user_id, LocationPing.at >= record.check_in_at)
     if end_at := record.check_out_at or record.automatic_check_out_at:
         statement = statement.where(LocationPing.at < end_at)
     rows = session.execute(statement.order_by(LocationPing.at.desc())).all()
     # Sampling from the newest row keeps the last position.
     step = max(1, ceil(len(rows) / MAX_HISTORY_POINT_COUNT))
-    return [LocationHistoryPoint.model_validate(row._asdict()) for row in reversed(rows[::step])]
+    return [LocationHistoryPoint(*row) for row in reversed(rows[::step])]
 
 
 def get_location_history(session: Session, *, user: User, day: date) -> LocationHistory:

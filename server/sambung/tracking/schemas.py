@@ -1,4 +1,5 @@
 import datetime as dt
+from dataclasses import dataclass
 from typing import Annotated
 
 from pydantic import AwareDatetime, Field
@@ -38,7 +39,10 @@ class LocationPingReceipt(ResponseModel):
     gps_interval_sec: int
 
 
-class StaffPositionResponse(ResponseModel):
+# The items of long lists are dataclasses, which are faster to create than models. They take the
+# configuration of the `ResponseModel` that contains them.
+@dataclass
+class StaffPositionResponse:
     lat: float
     lng: float
     accuracy_m: float
@@ -54,7 +58,8 @@ class StaffCurrentTicket(ResponseModel):
     status: TicketStatus
 
 
-class StaffLocation(ResponseModel):
+@dataclass
+class StaffLocation:
     user_id: str
     display_name: str
     phone: str
@@ -79,6 +84,7 @@ class LocationHistoryQuery(RequestModel):
     date: LocalDate | None = None
 
 
+@dataclass
 class LocationHistoryPoint(StaffPositionResponse):
     ticket_id: str | None
 
