@@ -1,14 +1,28 @@
+import re
+
 import phonenumbers
 
 DEFAULT_REGION = "ID"
+DEFAULT_COUNTRY_CODE = 62
+# 0812-3456-7890, +62 812 3456 7890, or 81234567890 once a spreadsheet has dropped the zero.
+MOBILE_NUMBER_PATTERN = re.compile(r"(?:0|\+?62[- ]?)?(8(?:[- ]?[0-9]){9,11})")
+
+
+def parse_phone(text: str) -> phonenumbers.PhoneNumber:
+    """Raise `NumberParseException` if `text` is not a phone number."""
+    # `phonenumbers.parse` is the slowest step for an imported row, so the usual form skips it.
+    if match := MOBILE_NUMBER_PATTERN.fullmatch(text):
+        digits = match[1].replace("-", "").replace(" ", "")
+        return phonenumbers.PhoneNumber(DEFAULT_COUNTRY_CODE, int(digits))
+    return phonenumbers.parse(text, DEFAULT_REGION)
 
 
 def normalize_phone(text: str) -> str | None:
     """Return `text` in E.164 form, or None if it is not a valid phone number."""
-    if any(character.isalpha() for character in text):
+    if any(map(str.isalpha, text)):
         return None
     try:
-        number = phonenumbers.parse(text, DEFAULT_REGION)
+        number = parse_phone(text)
     except phonenumbers.NumberParseException:
         return None
     if not phonenumbers.is_valid_number(number):

@@ -10,7 +10,11 @@ def test_indonesian_spellings_normalize_to_e164(text):
     assert normalize_phone(text) == "+6281234567890"
 
 
-@pytest.mark.parametrize("text", ["", "12", "0812 FLOWERS", "0812345678901234567"])
+def test_short_number_starting_with_62_is_read_as_a_landline():
+    assert normalize_phone("62834540735") == "+6262834540735"
+
+
+@pytest.mark.parametrize("text", ["080123456789", "", "12", "0812 FLOWERS", "0812345678901234567"])
 def test_invalid_number_is_none(text):
     assert normalize_phone(text) is None
 

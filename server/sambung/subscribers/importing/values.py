@@ -2,11 +2,15 @@
 
 import re
 from decimal import Decimal
+from functools import lru_cache
 
 from sambung.models.subscriber import SubscriberStatus
 from sambung.phones import normalize_phone
 from sambung.schemas import MAX_RUPIAH
 from sambung.subscribers.importing.schemas import ImportErrorCode, ImportWarningCode
+
+# Thousands of rows share a few prices and statuses, so each text is parsed once.
+PARSED_TEXT_CACHE_SIZE = 256
 
 AMOUNT_PATTERN = re.compile(
     r"(?:rp|idr)?\.? ?(?P<digits>[0-9](?:[0-9.,' ]*[0-9])?)(?: ?[.,]-+)? ?"
@@ -24,6 +28,7 @@ ZERO_WORDS = {"gratis", "free", "lunas", "nihil", "tidak ada", "rp-", "rp -"}
 # 150 may be 150.000 after a spreadsheet read its point as a decimal point, or a count of months.
 MIN_UNAMBIGUOUS_AMOUNT = 1000
 
+ZERO_FRACTION_PATTERN = re.compile(r"([0-9]+)[.,]0")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
 # What scientific notation becomes when the file is opened and saved again.
 ROUNDED_PHONE_PATTERN = re.compile(r"62[0-9]{2,4}0{7,}")
@@ -32,6 +37,7 @@ PHONE_SEPARATOR_PATTERN = re.compile(
     r"[/,;|&]|\(?\b[A-Za-z]{2,}\b[:)]?|(?<=[-0-9]{10}) (?=0|\+?62)"
 )
 
+WORD_PATTERN = re.compile(r"[^\W_]+")
 STATUS_WORDS = {
     SubscriberStatus.ACTIVE: """aktif, active, aktiv, on, online, enable, enabled, baru, new,
         gratis, free""",
@@ -58,6 +64,7 @@ class CellError(Exception):
         self.code = code
 
 
+@lru_cache(PARSED_TEXT_CACHE_SIZE)
 def parse_amount(text: str) -> int:
     text = text.casefold()
     if text in ZERO_WORDS:
@@ -82,7 +89,8 @@ def parse_amount(text: str) -> int:
 
 def remove_zero_fraction(text: str) -> str:
     """Undo the `.0` that a program adds when it stores digits as a floating-point number."""
-    return re.sub(r"^([0-9]+)[.,]0$", r"\1", text)
+    match = ZERO_FRACTION_PATTERN.fullmatch(text)
+    return match[1] if match else text
 
 
 def parse_subscriber_number(text: str) -> str:
@@ -104,9 +112,10 @@ def parse_phones(text: str) -> list[str]:
 
 
 def normalize_word(text: str) -> str:
-    return " ".join(re.findall(r"[^\W_]+", text.casefold()))
+    return " ".join(WORD_PATTERN.findall(text.casefold()))
 
 
+@lru_cache(PARSED_TEXT_CACHE_SIZE)
 def parse_status(text: str) -> SubscriberStatus | None:
     """Return None for a word that describes payment, not the connection."""
     word = normalize_word(text)

@@ -74,7 +74,7 @@ def format_cell(cell: Any) -> str:
     if value is None:
         return ""
     if isinstance(value, str):
-        return unescape(value)
+        return unescape(value) if "_x" in value else value
     if isinstance(value, datetime):
         return value.date().isoformat()
     if isinstance(value, bool) or not isinstance(value, int | float):
