@@ -26,6 +26,8 @@ export const lightColors = {
   fill: '#f3f4f6',
   /** The track of a progress bar or segmented control, and skeletons. */
   track: '#e5e7eb',
+  /** The selected segment on a `track`. */
+  thumb: '#ffffff',
   text: '#1f2937',
   secondaryText: '#4b5563',
   placeholder: '#667085',
@@ -49,6 +51,7 @@ export const darkColors: typeof lightColors = {
   border: '#273449',
   fill: '#202c40',
   track: '#273449',
+  thumb: '#3b4b66',
   text: '#f3f4f6',
   secondaryText: '#b6c0cf',
   placeholder: '#94a0b4',
@@ -69,11 +72,11 @@ export const lightTones: Record<Tone, ToneColors> = {
 };
 
 export const darkTones: Record<Tone, ToneColors> = {
-  brand: { text: '#bfdbfe', background: '#1e3a8a', graphic: '#60a5fa', solid: '#2563eb' },
+  brand: { text: '#bfdbfe', background: '#1e3a8a', graphic: '#4f8ff7', solid: '#2563eb' },
   success: { ...lightTones.success, text: '#bbf7d0', background: '#14532d' },
   warning: { ...lightTones.warning, text: '#fde68a', background: '#5c3510' },
   danger: { ...lightTones.danger, text: '#fecaca', background: '#6b1a1a', graphic: '#f87171' },
-  info: { ...lightTones.info, text: '#bae6fd', background: '#0c4a6e' },
+  info: { ...lightTones.info, text: '#bae6fd', background: '#0c4a6e', graphic: '#67e8f9' },
   accent: { ...lightTones.accent, text: '#ddd6fe', background: '#4c1d95' },
   neutral: { ...lightTones.neutral, text: '#d1d5db', background: '#273449' },
 };

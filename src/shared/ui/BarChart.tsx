@@ -57,7 +57,7 @@ export function BarChart({
   ...props
 }: BarChartProps) {
   const styles = useStyles();
-  const [selectedTitle, setSelectedTitle] = useState<string>();
+  const [selectedIndex, setSelectedIndex] = useState<number>();
   const columns = groups.map(group => {
     const bars = series.map((item, index) => ({ ...item, value: group.values[index] ?? 0 }));
     return {
@@ -66,7 +66,7 @@ export function BarChart({
       lowerBars: bars.filter(bar => bar.isBelowAxis),
     };
   });
-  const selectedColumn = columns.find(column => column.title === selectedTitle);
+  const selectedColumn = columns.find((_, index) => index === selectedIndex);
   const extents = columns
     .flatMap(column => [column.upperBars, column.lowerBars])
     .map(bars => getExtent(bars, isStacked));
@@ -90,14 +90,14 @@ export function BarChart({
               <View key={tick} style={[styles.gridLine, tick === 0 && styles.zeroLine]} />
             ))}
           </View>
-          {columns.map(column => {
+          {columns.map((column, index) => {
             const isSelected = column === selectedColumn;
             return (
               <Pressable
                 key={column.title}
                 accessible={false}
                 tabIndex={-1}
-                onPress={() => setSelectedTitle(isSelected ? undefined : column.title)}
+                onPress={() => setSelectedIndex(isSelected ? undefined : index)}
                 style={styles.column}
               >
                 <View style={selectedColumn && !isSelected && styles.dimmed}>

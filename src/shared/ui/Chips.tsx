@@ -1,4 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, View, type ViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createStyleHook, radius, spacing } from '@/theme';
 
@@ -11,12 +13,19 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps) {
+export function Chip({ label, isSelected, onPress, role = 'radio', onLayout }: ChipProps) {
   const styles = useStyles();
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLayout={onLayout}
+      style={styles.target}
+    >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
           {label}
@@ -27,12 +36,27 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps) 
 }
 
 interface ChipsProps<Value> extends ChoiceProps<Value> {
-  /** Wraps onto more lines. Otherwise the row scrolls, out to the edges of the screen. */
+  /** Wraps onto more lines. Otherwise the row scrolls, and centres the selected chip. */
   wrap?: boolean;
 }
 
 export function Chips<Value>({ options, value, onChange, wrap, ...props }: ChipsProps<Value>) {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const scrollView = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [centerByValue, setCenterByValue] = useState<Partial<Record<string, number>>>({});
+  const selectedCenter = centerByValue[String(value)];
+  useEffect(() => {
+    if (selectedCenter === undefined || viewportWidth === 0) return;
+    const x = Math.max(selectedCenter - viewportWidth / 2, 0);
+    scrollView.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedCenter, viewportWidth, isMotionReduced]);
+
+  function recordCenter(chipValue: Value, { x, width }: LayoutRectangle) {
+    setCenterByValue(centers => ({ ...centers, [String(chipValue)]: x + width / 2 }));
+  }
+
   const chips = (
     <View
       role="radiogroup"
@@ -45,6 +69,7 @@ export function Chips<Value>({ options, value, onChange, wrap, ...props }: Chips
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={event => recordCenter(option.value, event.nativeEvent.layout)}
         />
       ))}
     </View>
@@ -52,6 +77,8 @@ export function Chips<Value>({ options, value, onChange, wrap, ...props }: Chips
   if (wrap) return chips;
   return (
     <ScrollView
+      ref={scrollView}
+      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -5,7 +5,7 @@ import { hasErrorCode } from '@/services/api/errors';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
-import { Skeleton } from './Skeleton';
+import { DetailSkeleton, Skeleton } from './Skeleton';
 import { type QueryStatus, StaleDataBanner } from './StaleDataBanner';
 
 export interface DataQuery<Data> extends QueryStatus {
@@ -23,11 +23,13 @@ interface QueryFallbackProps {
   query: QueryStatus;
   /** For a section of a screen. */
   compact?: boolean;
+  /** Replaces the skeleton of a list. */
+  skeleton?: ReactNode;
 }
 
 /** What stands in for data that has not loaded: a skeleton, or the error. */
-export function QueryFallback({ query, compact }: QueryFallbackProps) {
-  if (!query.error) return <Skeleton cardCount={compact ? 2 : 5} />;
+export function QueryFallback({ query, compact, skeleton }: QueryFallbackProps) {
+  if (!query.error) return skeleton ?? <Skeleton cardCount={compact ? 2 : 5} />;
   return <ErrorState compact={compact} error={query.error} onRetry={query.refetch} />;
 }
 
@@ -45,7 +47,7 @@ export function QueryContent<Data>({ query, hero, banner, children }: QueryConte
   return (
     <ScrollContent hero={hero} onRefresh={query.refetch}>
       {data === undefined ? (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       ) : (
         <>
           {banner ?? <StaleDataBanner query={query} />}
@@ -69,7 +71,7 @@ export function QueryGate<Data>({ title, query, children }: QueryGateProps<Data>
   return (
     <Screen title={title}>
       <ScrollContent>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       </ScrollContent>
     </Screen>
   );

@@ -61,5 +61,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.input - 1,
   },
-  selectedThumb: { backgroundColor: colors.card },
+  selectedThumb: { backgroundColor: colors.thumb },
 }));

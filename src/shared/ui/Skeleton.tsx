@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
 import Animated, {
@@ -14,6 +14,7 @@ import { Card } from './Card';
 import { Column, Row } from './Layout';
 
 const PULSE_DURATION_MS = 800;
+const VALUE_WIDTHS = ['45%', '30%', '55%', '35%'] as const;
 
 function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }) {
   const backgroundColor = useTheme().colors.track;
@@ -37,8 +38,20 @@ export function SkeletonCard() {
   );
 }
 
-/** Pulsing placeholder cards. */
-export function Skeleton({ cardCount = 5 }: { cardCount?: number }) {
+function SkeletonSection() {
+  return (
+    <Card style={{ gap: spacing.xl }}>
+      {VALUE_WIDTHS.map(width => (
+        <Row key={width} justify="space-between">
+          <SkeletonBlock width="25%" height={12} />
+          <SkeletonBlock width={width} height={14} />
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function Pulse({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -53,9 +66,42 @@ export function Skeleton({ cardCount = 5 }: { cardCount?: number }) {
       aria-label={t('common.loading')}
       style={[{ gap: spacing.sm }, pulse]}
     >
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Stands in for a list. */
+export function Skeleton({ cardCount = 5 }: { cardCount?: number }) {
+  return (
+    <Pulse>
       {Array.from({ length: cardCount }, (_, index) => (
         <SkeletonCard key={index} />
       ))}
-    </Animated.View>
+    </Pulse>
+  );
+}
+
+/** Stands in for a record or a report: a heading with figures, then labelled values. */
+export function DetailSkeleton() {
+  return (
+    <Pulse>
+      <Card>
+        <Row gap="md">
+          <SkeletonBlock width={48} height={48} />
+          <Column grow gap="sm">
+            <SkeletonBlock width="65%" height={18} />
+            <SkeletonBlock width="40%" height={12} />
+          </Column>
+        </Row>
+        <Row justify="space-between">
+          <SkeletonBlock width="31%" height={48} />
+          <SkeletonBlock width="31%" height={48} />
+          <SkeletonBlock width="31%" height={48} />
+        </Row>
+      </Card>
+      <SkeletonSection />
+      <SkeletonSection />
+    </Pulse>
   );
 }

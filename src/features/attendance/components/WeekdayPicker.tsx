@@ -1,7 +1,9 @@
+import { View } from 'react-native';
+
 import { Row } from '@/shared/ui/Layout';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { createStyleHook, radius, TOUCH_TARGET_SIZE } from '@/theme';
+import { createStyleHook, radius, spacing, TOUCH_TARGET_SIZE } from '@/theme';
 
 import { formatWeekday, ISO_WEEKDAYS } from '../weekdays';
 
@@ -21,7 +23,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
   }
 
   return (
-    <Row gap="xs">
+    <Row gap="none" style={styles.row}>
       {ISO_WEEKDAYS.map(weekday => {
         const isSelected = value.includes(weekday);
         return (
@@ -30,15 +32,17 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
             role="checkbox"
             aria-checked={isSelected}
             onPress={() => toggleWeekday(weekday)}
-            style={[styles.day, isSelected && styles.selectedDay]}
+            style={styles.target}
           >
-            <Text
-              variant="label"
-              color={isSelected ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={1.2}
-            >
-              {formatWeekday(weekday)}
-            </Text>
+            <View style={[styles.day, isSelected && styles.selectedDay]}>
+              <Text
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'text'}
+                maxFontSizeMultiplier={1.2}
+              >
+                {formatWeekday(weekday)}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -47,8 +51,10 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  // Seven targets of 48 dp need this much of the margin on a screen of 360 dp.
+  row: { marginHorizontal: -spacing.xs },
+  target: { flex: 1, paddingHorizontal: 2 },
   day: {
-    flex: 1,
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

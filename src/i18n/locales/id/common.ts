@@ -88,7 +88,7 @@ export const common: Translation<typeof english> = {
     minutesAgo: '{{count}} mnt lalu',
     hoursAgo: '{{count}} jam lalu',
     yesterday: 'kemarin',
-    days: '{{count}} hr',
+    days: '{{count}} hari',
     hours: '{{count}} jam',
     minutes: '{{count}} mnt',
   },

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const sync: Translation<typeof english> = {
   title: 'Menunggu dikirim',
-  pending: 'Menunggu',
+  pending: 'Belum terkirim',
   banner: {
     view: 'Lihat',
     offline: 'Anda sedang offline. {{count}}\u00a0perubahan akan dikirim nanti.',
