@@ -49,6 +49,43 @@ test('subscribers on a new server', async ({ phone, adminApi }) => {
   await capture(phone, 'subscribers-activity');
 });
 
+test('a terminated subscriber', async ({ phone, adminApi }) => {
+  const plan = await adminApi('POST', '/plans', {
+    name: 'Home 20',
+    speedMbps: 20,
+    monthlyPrice: 200_000,
+  });
+  const { id } = await adminApi('POST', '/subscribers', {
+    name: LONG_NAME,
+    planId: plan.id,
+    address: 'Jl. Pesantren No. 14, RT 03/05, Sukamaju Kidul',
+  });
+  await adminApi('POST', `/subscribers/${id}/terminate`, { reason: 'Pindah rumah' });
+  await phone.signIn(logins.admin);
+  await phone.openTab('Subscribers');
+  await phone.expectText(LONG_NAME);
+  await phone.setOffline(true);
+  await capture(phone, 'subscribers-list-offline');
+  await phone.setOffline(false);
+  await captureLoadingAndError(phone, 'subscribers-detail', new RegExp(`/subscribers/${id}$`), () =>
+    phone.tap(/Yayasan/),
+  );
+  await phone.tap('More actions');
+  await phone.tap(/^Reactivate/);
+  await capture(phone, 'subscribers-reactivate');
+  await phone.confirm('Cancel');
+  await phone.tap('More actions');
+  await phone.tap(/^Delete subscriber/);
+  await capture(phone, 'subscribers-delete');
+  await phone.confirm('Cancel');
+  await phone.setOffline(true);
+  await capture(phone, 'subscribers-detail-offline');
+  await adminApi('DELETE', `/subscribers/${id}`);
+  await phone.setOffline(false);
+  await phone.getButton('Go back').waitFor();
+  await capture(phone, 'subscribers-detail-gone');
+});
+
 test.describe('as a collector', () => {
   test.use({ demo: true });
 
@@ -85,6 +122,10 @@ test.describe('with demo data', () => {
 
   test('subscriber list', async ({ phone }) => {
     await capture(phone, 'subscribers-list');
+    await phone.search('zzz');
+    await phone.expectText('Nothing found');
+    await capture(phone, 'subscribers-list-no-results');
+    await phone.tap('Reset');
     await phone.tap('Filters');
     await phone.select('Area', /Sukamaju/);
     await capture(phone, 'subscribers-filters');
@@ -114,9 +155,7 @@ test.describe('with demo data', () => {
     await capture(phone, 'subscribers-selection-collector');
     await phone.tap('Assign');
     await phone.expectText('1 subscriber updated');
-    await phone.search('zzz');
-    await phone.expectText('Nothing found');
-    await capture(phone, 'subscribers-list-no-results');
+    await capture(phone, 'subscribers-selection-saved');
   });
 
   test('subscriber detail', async ({ phone }) => {

@@ -8,9 +8,12 @@ export function describeReleasedWork(user: UserDetail): string {
     ['subscribers', user.assignedSubscriberCount],
     ['invoices', user.outstandingInvoiceCount],
   ] as const;
-  const work = counts
+  const parts = counts
     .filter(([, count]) => count > 0)
-    .map(([kind, count]) => i18n.t(`account.staff.work.${kind}`, { count }))
-    .join(', ');
-  return work && i18n.t('account.staff.workReleased', { work });
+    .map(([kind, count]) => i18n.t(`account.staff.work.${kind}`, { count }));
+  const last = parts.pop();
+  if (last === undefined) return '';
+  const work =
+    parts.length > 0 ? i18n.t('account.staff.workList', { others: parts.join(', '), last }) : last;
+  return i18n.t('account.staff.workReleased', { work });
 }

@@ -16,8 +16,7 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00a0');
 }
 
-/** Shows an Indonesian E.164 number in its local form: `0812-3456-7890`. */
+/** Shows an Indonesian number, E.164 or local, in its grouped local form: `0812-3456-7890`. */
 export function formatPhone(phone: string): string {
-  if (!phone.startsWith('+62')) return phone;
-  return `0${phone.slice(3)}`.replace(/^(08\d{2})(\d{4})(\d+)$/, '$1-$2-$3');
+  return phone.replace(/^\+62/, '0').replace(/^(08\d{2})(\d{4})(\d+)$/, '$1-$2-$3');
 }

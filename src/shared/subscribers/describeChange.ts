@@ -2,12 +2,15 @@ import { i18n } from '@/i18n';
 import type { IsolationReason, SubscriberChange, SubscriberStatus } from '@/services/api';
 import { formatDate, formatPeriod } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
+import { formatPhone } from '@/shared/format/text';
 
 function formatValue(field: SubscriberChange['field'], value: string | number): string {
   switch (field) {
     case 'customPrice':
     case 'arrears':
       return formatRupiah(Number(value));
+    case 'phone':
+      return formatPhone(String(value));
     case 'billingStartPeriod':
       return formatPeriod(String(value));
     case 'isolationDeferredUntil':

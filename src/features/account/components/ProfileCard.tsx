@@ -12,8 +12,8 @@ import { getAccountTone, RoleBadge } from './RoleBadge';
 export function ProfileCard({ user, children }: { user: UserResponse; children?: ReactNode }) {
   return (
     <Card>
-      <Row gap="lg">
-        <Avatar name={user.displayName} tone={getAccountTone(user)} size={64} />
+      <Row gap="md" align="flex-start">
+        <Avatar name={user.displayName} tone={getAccountTone(user)} size={52} />
         <Column grow align="flex-start" gap="xs">
           <Text variant="heading">{user.displayName}</Text>
           <Text variant="caption">{joinDetails(user.username, formatPhone(user.phone))}</Text>

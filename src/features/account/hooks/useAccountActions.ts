@@ -20,7 +20,7 @@ export function useAccountActions(user: UserDetail) {
       tone: 'danger',
       title: t('account.staff.revokeTitle', { name }),
       message: t('account.staff.revokeMessage'),
-      confirmLabel: t('account.signOut'),
+      confirmLabel: t('account.staff.revokeConfirm'),
       async onConfirm() {
         await revokeSessions({ userId }).unwrap();
         toast.showSuccess(t('account.staff.revoked'));
@@ -29,11 +29,14 @@ export function useAccountActions(user: UserDetail) {
   }
 
   function confirmDeactivation() {
+    const releasedWork = describeReleasedWork(user);
     confirm({
       icon: 'account-off-outline',
       tone: 'danger',
       title: t('account.staff.deactivateTitle', { name }),
-      message: `${t('account.staff.deactivateMessage')} ${describeReleasedWork(user)}`.trim(),
+      message: releasedWork
+        ? t('account.staff.deactivateWithWork', { releasedWork })
+        : t('account.staff.deactivateMessage'),
       confirmLabel: t('account.staff.deactivate'),
       async onConfirm() {
         await updateUser({ userId, userUpdate: { active: false } }).unwrap();

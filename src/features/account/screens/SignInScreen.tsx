@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { selectSessionEndReason } from '@/services/session/sessionSlice';
@@ -14,11 +14,11 @@ import { Toast } from '@/shared/overlay/Toast';
 import { Banner } from '@/shared/ui/Banner';
 import { InputScrollView } from '@/shared/ui/InputScrollView';
 import { Column } from '@/shared/ui/Layout';
-import { Logo } from '@/shared/ui/Logo';
 import { Text } from '@/shared/ui/Text';
 import { createStyleHook, radius, spacing } from '@/theme';
 
 import { ServerAddressSheet } from '../components/ServerAddressSheet';
+import { SignInBrand } from '../components/SignInBrand';
 import { SignInFooter } from '../components/SignInFooter';
 import { useSignInForm } from '../hooks/useSignInForm';
 
@@ -38,15 +38,7 @@ export function SignInScreen() {
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar barStyle="light-content" />
       <InputScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={styles.brand}>
-          <Logo />
-          <Text variant="display" color="onPrimary" style={styles.name}>
-            {t('common.appName')}
-          </Text>
-          <Text variant="input" color="heroSecondaryText" style={styles.tagline}>
-            {t('account.tagline')}
-          </Text>
-        </View>
+        <SignInBrand />
         <Column gap="lg" style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
           <Text role="heading" variant="title">
             {t('account.signIn')}
@@ -99,9 +91,6 @@ export function SignInScreen() {
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.hero },
   content: { flexGrow: 1 },
-  brand: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs, padding: spacing.xxl },
-  name: { marginTop: spacing.md },
-  tagline: { maxWidth: 260 },
   panel: {
     flexGrow: 1,
     padding: spacing.xxl,

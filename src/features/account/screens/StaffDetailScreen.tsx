@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Divider } from '@/shared/ui/Layout';
 import { ListGroup, ListRow } from '@/shared/ui/ListRow';
-import { QueryContent } from '@/shared/ui/QueryContent';
+import { getQueryData, QueryContent } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
 import { Section } from '@/shared/ui/Section';
 import { Stats } from '@/shared/ui/Stats';
@@ -26,11 +26,13 @@ export function StaffDetailScreen({ route, navigation }: StackScreenProps<'Staff
     <Screen
       title={t('account.staff.detailTitle')}
       actions={
-        <IconButton
-          icon="pencil-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('StaffForm', route.params)}
-        />
+        getQueryData(query) && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('StaffForm', route.params)}
+          />
+        )
       }
     >
       <QueryContent query={query}>
@@ -97,6 +99,7 @@ function WorkSection({ user }: { user: UserDetail }) {
           icon="clock-check-outline"
           tone="success"
           title={t('common.tabs.Attendance')}
+          subtitle={t('account.staff.attendanceHint')}
           onPress={() => navigation.navigate('StaffAttendance', { userId: id })}
         />
       </ListGroup>

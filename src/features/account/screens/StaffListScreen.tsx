@@ -3,21 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { ListUsersApiArg } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
-import { joinDetails } from '@/shared/format/text';
 import { useSearch } from '@/shared/hooks/useSearch';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Button } from '@/shared/ui/Button';
-import { Card } from '@/shared/ui/Card';
 import { Chips } from '@/shared/ui/Chips';
 import { NoResults } from '@/shared/ui/EmptyState';
-import { Avatar } from '@/shared/ui/IconSquare';
-import { Summary } from '@/shared/ui/ListRow';
 import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
 import { SearchBar } from '@/shared/ui/SearchBar';
 
-import { getAccountTone, RoleBadge } from '../components/RoleBadge';
-import { formatLastSeen } from '../lastSeen';
+import { StaffCard } from '../components/StaffCard';
 
 const FILTERS = {
   all: {},
@@ -72,14 +67,10 @@ export function StaffListScreen({ navigation }: StackScreenProps<'StaffList'>) {
         // The signed-in administrator always exists, so only a filter can empty the list.
         empty={<NoResults onClear={clearFilters} />}
         renderItem={user => (
-          <Card onPress={() => navigation.navigate('StaffDetail', { userId: user.id })}>
-            <Summary
-              leading={<Avatar name={user.displayName} tone={getAccountTone(user)} />}
-              title={user.displayName}
-              subtitle={joinDetails(user.username, formatLastSeen(user))}
-              trailing={<RoleBadge user={user} />}
-            />
-          </Card>
+          <StaffCard
+            user={user}
+            onPress={() => navigation.navigate('StaffDetail', { userId: user.id })}
+          />
         )}
       />
     </Screen>

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/shared/navigation/types';
+import { PlanSummary } from '@/shared/plans/PlanSummary';
 import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
 
-import { PlanCard } from '../components/PlanCard';
 import { usePlanList } from '../hooks/usePlanList';
 
 export function PlanListScreen({ navigation }: StackScreenProps<'PlanList'>) {
@@ -26,11 +27,13 @@ export function PlanListScreen({ navigation }: StackScreenProps<'PlanList'>) {
       <PagedList
         query={plans}
         renderItem={plan => (
-          <PlanCard
-            plan={plan}
-            subscriberCount={countByPlanId?.[plan.id]}
-            onPress={() => navigation.navigate('PlanForm', { planId: plan.id })}
-          />
+          <Card onPress={() => navigation.navigate('PlanForm', { planId: plan.id })}>
+            <PlanSummary
+              plan={plan}
+              subscriberCount={countByPlanId?.[plan.id]}
+              isRetired={!plan.active}
+            />
+          </Card>
         )}
         empty={
           <EmptyState

@@ -37,6 +37,13 @@ export function ColumnList({ columns, mapping, onMapColumn }: ColumnListProps) {
     } as const;
   }
 
+  /** Names the column that is mapped to `field`, which choosing `field` would unmap. */
+  function describeSource(field: ImportField | null): string | undefined {
+    const column = field && columns.find(({ index }) => mapping[index] === field);
+    if (!column) return undefined;
+    return t('subscriberImport.columns.source', { name: getColumnName(column) });
+  }
+
   return (
     <Section
       title={t('subscriberImport.columns.title')}
@@ -74,7 +81,10 @@ export function ColumnList({ columns, mapping, onMapColumn }: ColumnListProps) {
           title={t('subscriberImport.columns.pickerTitle', { name: getColumnName(editedColumn) })}
           query={{ items: FIELD_OPTIONS, refetch: () => undefined }}
           selectedId={String(mapping[editedColumn.index])}
-          describeItem={({ field }) => describeField(field)}
+          describeItem={({ field }) => ({
+            ...describeField(field),
+            subtitle: describeSource(field),
+          })}
           empty={null}
           onSelect={({ field }) => onMapColumn(editedColumn.index, field)}
           onClose={() => setEditedColumn(undefined)}

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportErrorCode, SubscriberImportResult } from '@/services/api';
-import { isApiError } from '@/services/api/errors';
 import { getErrorMessage } from '@/shared/format/errors';
 import { PlanPicker } from '@/shared/pickers/PlanPicker';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 
+import { isFileRefusal } from '../fileRefusal';
 import type { SubscriberImport } from '../hooks/useSubscriberImport';
 
 interface ColumnsFooterProps {
@@ -18,11 +18,6 @@ interface ColumnsFooterProps {
 
 function countErrors(preview: SubscriberImportResult | undefined, code: ImportErrorCode): number {
   return preview?.errors.filter(error => error.code === code).length ?? 0;
-}
-
-/** Sending the same file again would give the same answer. */
-function isFileRefusal(error: unknown): boolean {
-  return isApiError(error) && error.code.startsWith('import_');
 }
 
 /** The next step, below whatever stands in its way. */

@@ -22,6 +22,7 @@ import { ColumnList } from './ColumnList';
 import { ColumnsFooter } from './ColumnsFooter';
 import { ImportProgress } from './ImportProgress';
 import { StepIndicator } from './StepIndicator';
+import { isFileRefusal } from '../fileRefusal';
 import type { SubscriberImport } from '../hooks/useSubscriberImport';
 
 interface ColumnsStepProps {
@@ -66,7 +67,7 @@ export function ColumnsStep({ fileName, importer, onPickFile, onContinue }: Colu
         <Card>
           <Summary
             icon="file-table-outline"
-            tone="success"
+            tone={preview ? 'success' : 'neutral'}
             title={fileName}
             subtitle={
               rowCount === undefined
@@ -105,12 +106,7 @@ export function ColumnsStep({ fileName, importer, onPickFile, onContinue }: Colu
             <DefaultsSection importer={importer} />
           </>
         ) : previewError ? (
-          <EmptyState
-            icon="file-alert-outline"
-            tone="danger"
-            title={t('subscriberImport.file.errorTitle')}
-            message={getErrorMessage(previewError)}
-          />
+          <PreviewFailure error={previewError} />
         ) : (
           <ImportProgress
             uploadedPercent={importer.uploadedPercent}
@@ -119,6 +115,19 @@ export function ColumnsStep({ fileName, importer, onPickFile, onContinue }: Colu
         )}
       </ScrollContent>
     </Screen>
+  );
+}
+
+function PreviewFailure({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const isRefusal = isFileRefusal(error);
+  return (
+    <EmptyState
+      icon={isRefusal ? 'file-alert-outline' : 'cloud-off-outline'}
+      tone={isRefusal ? 'danger' : 'warning'}
+      title={t(`subscriberImport.file.${isRefusal ? 'errorTitle' : 'uploadErrorTitle'}`)}
+      message={getErrorMessage(error)}
+    />
   );
 }
 

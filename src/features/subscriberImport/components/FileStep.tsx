@@ -38,7 +38,6 @@ export function FileStep({ isPicking, onPickFile }: FileStepProps) {
     >
       <ScrollContent>
         <EmptyState
-          compact
           icon="microsoft-excel"
           tone="success"
           title={t('subscriberImport.file.title')}

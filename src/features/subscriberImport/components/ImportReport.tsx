@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SubscriberImportResult } from '@/services/api';
 import { formatInteger, formatRupiah } from '@/shared/format/money';
-import { joinDetails } from '@/shared/format/text';
+import { PlanSummary } from '@/shared/plans/PlanSummary';
 import { Banner } from '@/shared/ui/Banner';
 import { Card } from '@/shared/ui/Card';
-import { Column, Row } from '@/shared/ui/Layout';
-import { ListGroup, ListRow, Summary } from '@/shared/ui/ListRow';
+import { Icon } from '@/shared/ui/Icon';
+import { Row } from '@/shared/ui/Layout';
+import { ListGroup } from '@/shared/ui/ListRow';
 import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
+import { spacing } from '@/theme';
 
 import { IssueSection } from './IssueSection';
 
@@ -31,18 +33,22 @@ export function ImportReport({ result }: ImportReportProps) {
   return (
     <>
       <Row wrap align="stretch">
-        {COUNT_TILES.map(({ name, icon, tone }) => (
-          <Column key={name} style={styles.tile}>
-            <Card>
-              <Summary
-                icon={icon}
-                tone={result[name] > 0 ? tone : 'neutral'}
-                title={formatInteger(result[name])}
-                subtitle={t(`subscriberImport.report.${name}`)}
-              />
-            </Card>
-          </Column>
-        ))}
+        {COUNT_TILES.map(({ name, icon, tone }) => {
+          const countTone = result[name] > 0 ? tone : 'neutral';
+          return (
+            <View key={name} style={styles.tile}>
+              <Card style={styles.tileContent}>
+                <Text variant="title" tone={countTone}>
+                  {formatInteger(result[name])}
+                </Text>
+                <Row gap="xs">
+                  <Icon name={icon} tone={countTone} size={18} />
+                  <Text variant="caption">{t(`subscriberImport.report.${name}`)}</Text>
+                </Row>
+              </Card>
+            </View>
+          );
+        })}
       </Row>
       {result.arrearsCount > 0 && (
         <Banner
@@ -85,20 +91,17 @@ function NewPlanSection({ result: { newPlans } }: ImportReportProps) {
       )}
       <ListGroup>
         {newPlans.slice(0, MAX_LISTED_PLAN_COUNT).map(plan => (
-          <ListRow
-            key={plan.name}
-            icon="speedometer"
-            title={plan.name}
-            subtitle={joinDetails(
-              plan.speedMbps > 0 && t('plans.speedValue', { speed: plan.speedMbps }),
-              t('plans.subscriberCount', { count: plan.subscriberCount }),
-            )}
-            trailing={<Text variant="strong">{formatRupiah(plan.monthlyPrice)}</Text>}
-          />
+          <View key={plan.name} style={styles.plan}>
+            <PlanSummary plan={plan} subscriberCount={plan.subscriberCount} />
+          </View>
         ))}
       </ListGroup>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '45%' },
+  tileContent: { gap: 2, paddingVertical: spacing.sm },
+  plan: { paddingVertical: spacing.md },
+});

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportRowError } from '@/services/api';
 import { formatInteger } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
 import { Sheet } from '@/shared/overlay/Sheet';
@@ -11,9 +10,9 @@ import { PagedList } from '@/shared/ui/PagedList';
 import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
 
-const VISIBLE_ISSUE_COUNT = 5;
+import { groupIssues, type IssueRange, type RowIssue } from '../issueRanges';
 
-type RowIssue = Omit<ImportRowError, 'code'>;
+const VISIBLE_ISSUE_COUNT = 5;
 
 interface IssueSectionProps<Issue> {
   title: string;
@@ -29,17 +28,21 @@ export function IssueSection<Issue extends RowIssue>(props: IssueSectionProps<Is
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (issues.length === 0) return null;
 
-  const items = issues.map((issue, index) => ({ id: String(index), issue }));
+  const items = groupIssues(issues).map((range, index) => ({ id: String(index), range }));
   const seeAll = {
     label: t('subscriberImport.report.seeAll', { value: formatInteger(issues.length) }),
     onPress: () => setIsSheetOpen(true),
   };
 
-  function describeIssue(issue: Issue): SummaryProps {
+  function describeIssue({ issue, lastRow }: IssueRange<Issue>): SummaryProps {
+    const rows =
+      lastRow === issue.row
+        ? t('subscriberImport.report.row', { number: issue.row })
+        : t('subscriberImport.report.rowRange', { first: issue.row, last: lastRow });
     return {
       icon: tone === 'danger' ? 'close-circle-outline' : 'alert-outline',
       tone,
-      title: joinDetails(t('subscriberImport.report.row', { number: issue.row }), issue.column),
+      title: joinDetails(rows, issue.column),
       subtitle: (
         <>
           {issue.value ? (
@@ -54,10 +57,10 @@ export function IssueSection<Issue extends RowIssue>(props: IssueSectionProps<Is
   }
 
   return (
-    <Section title={title} action={issues.length > VISIBLE_ISSUE_COUNT ? seeAll : undefined}>
+    <Section title={title} action={items.length > VISIBLE_ISSUE_COUNT ? seeAll : undefined}>
       <ListGroup>
-        {items.slice(0, VISIBLE_ISSUE_COUNT).map(({ id, issue }) => (
-          <ListRow key={id} {...describeIssue(issue)} />
+        {items.slice(0, VISIBLE_ISSUE_COUNT).map(({ id, range }) => (
+          <ListRow key={id} {...describeIssue(range)} />
         ))}
       </ListGroup>
       {isSheetOpen && (
@@ -65,9 +68,9 @@ export function IssueSection<Issue extends RowIssue>(props: IssueSectionProps<Is
           <PagedList
             query={{ items, refetch: () => undefined }}
             empty={null}
-            renderItem={({ issue }) => (
+            renderItem={({ range }) => (
               <Card>
-                <Summary {...describeIssue(issue)} />
+                <Summary {...describeIssue(range)} />
               </Card>
             )}
           />

@@ -66,8 +66,10 @@ export function PreviewStep({ preview, importer, onBack }: PreviewStepProps) {
         {importError ? <Banner tone="danger" message={getErrorMessage(importError)} /> : null}
         <Button label={t('subscriberImport.confirm', countValues)} onPress={importer.startImport} />
       </>
-    ) : (
+    ) : isUpToDate ? (
       <Button label={t('common.done')} onPress={() => navigation.popTo('Tabs')} />
+    ) : (
+      <Button label={t('subscriberImport.steps.columns')} onPress={onBack} />
     );
 
   return (

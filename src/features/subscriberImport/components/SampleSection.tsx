@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ImportAction, ImportPreviewRow } from '@/services/api';
 import { formatRupiah } from '@/shared/format/money';
-import { joinDetails } from '@/shared/format/text';
+import { formatPhone, joinDetails } from '@/shared/format/text';
 import { describeChange } from '@/shared/subscribers/describeChange';
 import { Badge } from '@/shared/ui/Badge';
-import { ListGroup, ListRow } from '@/shared/ui/ListRow';
+import { Column, Row } from '@/shared/ui/Layout';
+import { ListGroup } from '@/shared/ui/ListRow';
 import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
-import type { Tone } from '@/theme';
+import { spacing, type Tone } from '@/theme';
 
 const ACTION_TONES: Record<ImportAction, Tone> = {
   create: 'success',
@@ -24,7 +26,7 @@ export function SampleSection({ rows }: { rows: ImportPreviewRow[] }) {
   function buildLines(row: ImportPreviewRow): string[] {
     if (row.action === 'update') return row.changes.map(describeChange);
     return [
-      joinDetails(row.number, row.localPhone),
+      joinDetails(row.number, formatPhone(row.localPhone)),
       joinDetails(
         row.planName,
         formatRupiah(row.effectivePrice),
@@ -33,7 +35,8 @@ export function SampleSection({ rows }: { rows: ImportPreviewRow[] }) {
       row.address,
       joinDetails(
         row.status !== 'active' && t(`common.subscriberStatuses.${row.status}`),
-        row.arrears > 0 && t('subscribers.list.owes', { amount: formatRupiah(row.arrears) }),
+        row.arrears > 0 &&
+          t('subscriberImport.report.rowArrears', { amount: formatRupiah(row.arrears) }),
       ),
     ].filter(Boolean);
   }
@@ -42,23 +45,29 @@ export function SampleSection({ rows }: { rows: ImportPreviewRow[] }) {
     <Section title={t('subscriberImport.report.samples')}>
       <ListGroup>
         {rows.map(row => (
-          <ListRow
-            key={row.row}
-            title={row.name}
-            subtitle={buildLines(row).map(line => (
-              <Text key={line} variant="caption">
-                {line}
+          <Column key={row.row} style={styles.row}>
+            <Row align="flex-start">
+              <Text variant="strong" numberOfLines={3} style={styles.name}>
+                {row.name}
               </Text>
-            ))}
-            trailing={
               <Badge
                 tone={ACTION_TONES[row.action]}
                 label={t(`subscriberImport.report.actions.${row.action}`)}
               />
-            }
-          />
+            </Row>
+            {buildLines(row).map(line => (
+              <Text key={line} variant="caption">
+                {line}
+              </Text>
+            ))}
+          </Column>
         ))}
       </ListGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingVertical: spacing.md },
+  name: { flex: 1 },
+});

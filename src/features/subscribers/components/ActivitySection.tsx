@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useListSubscriberEventsQuery } from '@/services/api';
+import { type SubscriberResponse, useListSubscriberEventsQuery } from '@/services/api';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
@@ -14,14 +14,15 @@ import { EventSummary } from './EventSummary';
 
 const VISIBLE_EVENT_COUNT = 3;
 
-export function ActivitySection({ subscriberId }: { subscriberId: string }) {
+export function ActivitySection({ subscriber }: { subscriber: SubscriberResponse }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { id: subscriberId, name } = subscriber;
   const query = useListSubscriberEventsQuery({ subscriberId, limit: VISIBLE_EVENT_COUNT });
   const page = query.currentData;
   const seeAll = {
     label: t('common.seeAll'),
-    onPress: () => navigation.navigate('SubscriberActivity', { subscriberId }),
+    onPress: () => navigation.navigate('SubscriberActivity', { subscriberId, name }),
   };
 
   return (

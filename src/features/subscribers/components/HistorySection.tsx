@@ -6,6 +6,7 @@ import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { SubscriberInvoices } from '@/shared/billing/SubscriberInvoices';
 import { IsolationPolicyCard } from '@/shared/billingAdmin/IsolationPolicyCard';
 import { SubscriberTickets } from '@/shared/tickets/SubscriberTickets';
+import { Section } from '@/shared/ui/Section';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 
 import { ActivitySection } from './ActivitySection';
@@ -26,22 +27,28 @@ export function HistorySection({ subscriber }: { subscriber: SubscriberResponse 
   const [segment, setSegment] = useState(segments[0]);
   const { id: subscriberId, status } = subscriber;
 
-  return (
+  const content = (
     <>
-      {segments.length > 1 && (
-        <SegmentedControl
-          accessibilityLabel={t('subscribers.history.title')}
-          options={segments.map(value => ({ value, label: t(`subscribers.history.${value}`) }))}
-          value={segment}
-          onChange={setSegment}
-        />
-      )}
       {segment === 'invoices' && <SubscriberInvoices subscriberId={subscriberId} />}
       {segment === 'invoices' && role === 'admin' && status !== 'terminated' && (
         <IsolationPolicyCard subscriberId={subscriberId} />
       )}
       {segment === 'tickets' && <SubscriberTickets subscriberId={subscriberId} />}
-      {segment === 'activity' && <ActivitySection subscriberId={subscriberId} />}
+      {segment === 'activity' && <ActivitySection subscriber={subscriber} />}
+    </>
+  );
+  if (segments.length === 1)
+    return <Section title={t(`subscribers.history.${segment}`)}>{content}</Section>;
+
+  return (
+    <>
+      <SegmentedControl
+        accessibilityLabel={t('subscribers.history.title')}
+        options={segments.map(value => ({ value, label: t(`subscribers.history.${value}`) }))}
+        value={segment}
+        onChange={setSegment}
+      />
+      {content}
     </>
   );
 }

@@ -28,7 +28,7 @@ export function ProfileCard({ subscriber, showsBilling }: ProfileCardProps) {
     <Card>
       <Row gap="md" align="flex-start">
         <Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />
-        <Column grow>
+        <Column grow gap="xs">
           {/* The badge moves below a long name, which then has the full width. */}
           <Row wrap gap="xs" justify="space-between">
             <Text selectable role="heading" variant="subheading" style={styles.name}>

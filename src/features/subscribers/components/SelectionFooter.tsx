@@ -50,6 +50,7 @@ export function SelectionFooter({ selection }: SelectionFooterProps) {
     <Row>
       <Button
         {...buttonProps}
+        variant="secondary"
         label={t('subscribers.selection.setArea')}
         onPress={() => setOpenSheet('area')}
       />

@@ -6,16 +6,19 @@ import { Card } from '@/shared/ui/Card';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
+import { SectionHeader } from '@/shared/ui/Section';
 
 import { EventSummary } from '../components/EventSummary';
 
 export function SubscriberActivityScreen({ route }: StackScreenProps<'SubscriberActivity'>) {
   const { t } = useTranslation();
-  const events = usePagedQuery('listSubscriberEvents', route.params);
+  const { subscriberId, name } = route.params;
+  const events = usePagedQuery('listSubscriberEvents', { subscriberId });
   return (
     <Screen title={t('subscribers.activity.title')}>
       <PagedList
         query={events}
+        header={<SectionHeader title={name} />}
         renderItem={event => (
           <Card>
             <EventSummary event={event} />

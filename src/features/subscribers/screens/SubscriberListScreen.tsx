@@ -89,7 +89,7 @@ function FilterBanner({ list: { filters, setFilters } }: { list: SubscriberListS
         ...SELECTION_FILTER_NAMES.map(name => filters[name]?.name),
         filters.incomplete && t('subscribers.filters.incomplete'),
       )}
-      action={{ label: t('common.clear'), onPress: () => setFilters({}) }}
+      action={{ label: t('subscribers.filters.clear'), onPress: () => setFilters({}) }}
     />
   );
 }

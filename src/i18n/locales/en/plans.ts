@@ -6,7 +6,7 @@ export const plans = {
   emptyTitle: 'No plans yet',
   emptyMessage: 'A plan is a speed and a monthly price. Every subscriber needs one.',
   name: 'Name',
-  namePlaceholder: 'Home 20',
+  namePlaceholder: 'For example, Home 20',
   speed: 'Speed (Mbps)',
   speedValue: '{{speed}} Mbps',
   monthlyPrice: 'Monthly price',

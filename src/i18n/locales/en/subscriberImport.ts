@@ -19,8 +19,9 @@ export const subscriberImport = {
     chooseAnother: 'Choose another file',
     change: 'Change',
     errorTitle: 'Could not read this file',
+    uploadErrorTitle: 'Could not send this file',
     routerTitle: 'No file?',
-    routerMessage: 'Open a router, then Check against router, to import its PPP secrets.',
+    routerMessage: 'Import a router’s PPP secrets: open it and choose “Check against router”.',
     tips: {
       columns: {
         title: 'No template needed',
@@ -44,6 +45,7 @@ export const subscriberImport = {
     unnamed: 'Column {{number}}',
     noValues: 'Empty',
     ignored: 'Not imported',
+    source: 'Now from “{{name}}”',
     pickerTitle: 'What is in “{{name}}”?',
   },
   fields: {
@@ -91,12 +93,14 @@ export const subscriberImport = {
     errors: 'Rejected rows',
     warnings: 'Rows to check',
     row: 'Row {{number}}',
+    rowRange: 'Rows {{first}}–{{last}}',
     seeAll: 'See all {{value}}',
     newPlans: 'New plans',
     manyPlans: 'This file has {{count}} new plans. Check that the right column is the plan.',
     samples: 'The first rows',
     arrears: 'Arrears of {{amount}} become {{count}} invoices.',
     arrears_one: 'Arrears of {{amount}} become {{count}} invoice.',
+    rowArrears: 'Arrears of {{amount}}',
     ignoredColumns: 'Columns left out: {{names}}',
     skippedRows: 'Rows skipped as totals, headers, signatures or empty: {{numbers}}',
     upToDate: 'Nothing to import. These subscribers are already up to date.',

@@ -52,6 +52,7 @@ export const subscribers = {
     incompleteHint: 'No phone, address or location pin',
     show: 'Show {{count}} subscribers',
     show_one: 'Show {{count}} subscriber',
+    clear: 'Clear',
     noAreas: 'No areas yet',
     noAreasHint: 'Give a subscriber an area, and it appears here.',
   },
@@ -130,7 +131,7 @@ export const subscribers = {
     message: 'Monthly invoices stop. The history and any debt are kept.',
     linkedMessage:
       'The connection is cut and monthly invoices stop. The history and any debt are kept.',
-    reasonPlaceholder: 'Moved house',
+    reasonPlaceholder: 'For example, moved house',
     done: 'Subscriber terminated',
   },
   reactivate: {

@@ -9,7 +9,7 @@ export const plans: Translation<typeof english> = {
   emptyTitle: 'Belum ada paket',
   emptyMessage: 'Paket berisi kecepatan dan harga bulanan. Setiap pelanggan perlu satu paket.',
   name: 'Nama',
-  namePlaceholder: 'Home 20',
+  namePlaceholder: 'Misalnya Home 20',
   speed: 'Kecepatan (Mbps)',
   speedValue: '{{speed}} Mbps',
   monthlyPrice: 'Harga per bulan',
@@ -20,11 +20,12 @@ export const plans: Translation<typeof english> = {
   offeredHint: 'Matikan jika paket tidak dijual lagi. Pelanggan lama tetap memakainya.',
   delete: 'Hapus paket',
   deleteTitle: 'Hapus {{name}}?',
-  deleteMessage: 'Paket dihapus selamanya. Tidak ada pelanggan yang memakainya.',
+  deleteMessage: 'Paket dihapus permanen. Tidak ada pelanggan yang memakainya.',
   saved: 'Paket tersimpan',
   deleted: 'Paket dihapus',
   errors: {
-    plan_in_use: 'Paket ini pernah dipakai pelanggan. Matikan saja penjualannya.',
+    plan_in_use:
+      'Paket ini pernah dipakai pelanggan, jadi tidak bisa dihapus. Matikan “Dijual ke pelanggan baru”.',
     plan_name_taken: 'Nama ini sudah dipakai paket lain',
   },
 };

@@ -14,17 +14,18 @@ export const subscriberImport: Translation<typeof english> = {
   continue: 'Lanjut',
   confirm: 'Impor {{value}} pelanggan',
   file: {
-    title: 'Pakai daftar yang sudah Anda punya',
+    title: 'Pakai daftar yang sudah ada',
     message: 'File Excel (XLSX) atau CSV, maksimal 20 MB dan 20.000 baris.',
     choose: 'Pilih file',
     chooseAnother: 'Pilih file lain',
     change: 'Ganti',
     errorTitle: 'File tidak terbaca',
+    uploadErrorTitle: 'File gagal dikirim',
     routerTitle: 'Tidak punya file?',
-    routerMessage: 'Buka router, lalu Cocokkan dengan router, untuk mengimpor secret PPP-nya.',
+    routerMessage: 'Impor secret PPP: buka router, lalu pilih “Cocokkan dengan router”.',
     tips: {
       columns: {
-        title: 'Tidak perlu templat',
+        title: 'Tidak perlu template',
         message: 'Kolom seperti Nama, No WA, Alamat, dan Paket langsung dikenali.',
       },
       preview: {
@@ -45,6 +46,7 @@ export const subscriberImport: Translation<typeof english> = {
     unnamed: 'Kolom {{number}}',
     noValues: 'Kosong',
     ignored: 'Tidak diimpor',
+    source: 'Saat ini dari “{{name}}”',
     pickerTitle: 'Apa isi kolom “{{name}}”?',
   },
   fields: {
@@ -91,11 +93,13 @@ export const subscriberImport: Translation<typeof english> = {
     errors: 'Baris yang ditolak',
     warnings: 'Baris yang perlu dicek',
     row: 'Baris {{number}}',
+    rowRange: 'Baris {{first}}–{{last}}',
     seeAll: 'Lihat semua {{value}}',
     newPlans: 'Paket baru',
     manyPlans: 'File ini memuat {{count}} paket baru. Pastikan kolom paketnya benar.',
     samples: 'Beberapa baris pertama',
     arrears: 'Tunggakan {{amount}} menjadi {{count}} tagihan.',
+    rowArrears: 'Tunggakan {{amount}}',
     ignoredColumns: 'Kolom yang tidak diimpor: {{names}}',
     skippedRows: 'Baris total, judul, tanda tangan, atau kosong yang dilewati: {{numbers}}',
     upToDate: 'Tidak ada yang perlu diimpor. Data pelanggan ini sudah sama.',
@@ -104,8 +108,7 @@ export const subscriberImport: Translation<typeof english> = {
   },
   progress: {
     title: 'Mengimpor {{value}} pelanggan',
-    message:
-      'Biarkan aplikasi terbuka. Semuanya disimpan sekaligus, jadi sinyal putus tidak membuat data setengah jadi.',
+    message: 'Jangan tutup aplikasi. Jika sinyal putus, data tidak akan tersimpan sebagian.',
     uploading: 'Mengirim file',
     uploadingPercent: 'Mengirim {{percent}}%',
     uploaded: 'File terkirim',
@@ -150,7 +153,7 @@ export const subscriberImport: Translation<typeof english> = {
     unknown_router: 'Router ini belum ada. Tambahkan, lalu impor lagi.',
     unknown_collector:
       'Nama ini tidak cocok dengan satu kolektor aktif. Tambahkan atau perbaiki, lalu impor lagi.',
-    retired_plan: 'Paket ini sudah tidak ditawarkan, tetapi tetap dipakai.',
+    retired_plan: 'Paket ini sudah tidak dijual, tetapi tetap dipakai.',
     name_changed: 'Nama pelanggan ikut berubah. Pastikan orangnya sama.',
     possible_duplicate: 'Pelanggan baru ini mirip dengan yang sudah ada.',
     possible_footer: 'Baris ini hanya berisi nama. Hapus jika ini catatan atau tanda tangan.',

@@ -40,9 +40,9 @@ export const subscribers: Translation<typeof english> = {
   list: {
     title: 'Pelanggan',
     search: 'Nama, nomor, atau HP',
-    owes: 'sisa {{amount}}',
+    owes: 'tagihan {{amount}}',
     emptyTitle: 'Belum ada pelanggan',
-    emptyMessage: 'Tambahkan pelanggan pertama, atau pindahkan semua data dari Excel atau router.',
+    emptyMessage: 'Tambahkan pelanggan pertama, atau impor dari Excel atau router.',
     noMatchTitle: 'Tidak ada pelanggan di sini',
     import: 'Impor',
     importHint: 'Tambah atau perbarui dari file Excel atau CSV',
@@ -53,6 +53,7 @@ export const subscribers: Translation<typeof english> = {
     incomplete: 'Data belum lengkap',
     incompleteHint: 'Tanpa no. HP, alamat, atau titik lokasi',
     show: 'Lihat {{count}} pelanggan',
+    clear: 'Hapus filter',
     noAreas: 'Belum ada area',
     noAreasHint: 'Isi area pada pelanggan, lalu area itu muncul di sini.',
   },
@@ -66,22 +67,22 @@ export const subscribers: Translation<typeof english> = {
     setArea: 'Atur area',
     setCollector: 'Atur kolektor',
     areaTitle: 'Area untuk {{count}} pelanggan',
-    collectorTitle: 'Tugaskan {{count}} pelanggan ke {{name}}?',
+    collectorTitle: 'Tetapkan {{name}} sebagai kolektor untuk {{count}} pelanggan?',
     collectorMessage:
       'Tagihan yang dibuat mulai sekarang masuk ke kolektor ini. Tagihan yang sudah ada tidak berpindah.',
-    assign: 'Tugaskan',
+    assign: 'Tetapkan',
     updated: '{{count}} pelanggan diperbarui',
   },
   removal: {
     confirm: 'Kosongkan',
     area: {
       action: 'Kosongkan area',
-      title: 'Kosongkan area {{count}} pelanggan?',
+      title: 'Kosongkan area untuk {{count}} pelanggan?',
       message: 'Alamat dan titik lokasinya tidak berubah.',
     },
     collector: {
       action: 'Kosongkan kolektor',
-      title: 'Kosongkan kolektor {{count}} pelanggan?',
+      title: 'Kosongkan kolektor untuk {{count}} pelanggan?',
       message:
         'Tagihan yang dibuat mulai sekarang tidak punya kolektor. Tagihan yang sudah ada tidak berpindah.',
     },
@@ -122,17 +123,17 @@ export const subscribers: Translation<typeof english> = {
   terminate: {
     action: 'Berhentikan',
     hint: 'Penagihan berhenti, riwayat tetap ada',
-    title: 'Berhentikan {{name}}?',
+    title: 'Berhentikan langganan {{name}}?',
     message: 'Tagihan bulanan berhenti. Riwayat dan tunggakan tetap tersimpan.',
     linkedMessage:
       'Koneksi diputus dan tagihan bulanan berhenti. Riwayat dan tunggakan tetap tersimpan.',
-    reasonPlaceholder: 'Pindah rumah',
-    done: 'Pelanggan diberhentikan',
+    reasonPlaceholder: 'Misalnya pindah rumah',
+    done: 'Langganan diberhentikan',
   },
   reactivate: {
     action: 'Aktifkan lagi',
     hint: 'Melanjutkan langganan',
-    title: 'Aktifkan lagi {{name}}?',
+    title: 'Aktifkan lagi langganan {{name}}?',
     message: 'Tagihan bulanan berjalan lagi.',
     linkedMessage: 'Koneksi dinyalakan lagi, dan tagihan bulanan berjalan lagi.',
     done: 'Pelanggan aktif lagi',
@@ -141,9 +142,9 @@ export const subscribers: Translation<typeof english> = {
     action: 'Hapus pelanggan',
     hint: 'Hanya jika tidak ada sisa tagihan',
     title: 'Hapus {{name}}?',
-    message: 'Ini tidak bisa dibatalkan. Tagihan dan tiketnya tetap ada di laporan.',
+    message: 'Pelanggan dihapus permanen. Tagihan dan tiketnya tetap ada di laporan.',
     connectedMessage:
-      'Internetnya tetap menyala: berhentikan dulu untuk memutusnya. Penghapusan tidak bisa dibatalkan. Tagihan dan tiketnya tetap ada di laporan.',
+      'Internetnya tetap menyala. Untuk memutusnya, berhentikan dulu langganannya. Pelanggan dihapus permanen. Tagihan dan tiketnya tetap ada di laporan.',
     refusedTitle: '{{name}} belum bisa dihapus',
     refusedMessage: 'Masih ada {{amount}} yang belum dibayar. Tagih atau batalkan tagihannya dulu.',
     seeInvoices: 'Lihat tagihan',
@@ -203,6 +204,6 @@ export const subscribers: Translation<typeof english> = {
       'Buka isolir atau aktifkan lagi pelanggan ini sebelum mengubah router atau username',
     subscriber_has_unpaid_invoice: 'Pelanggan ini masih punya tagihan. Tagih atau batalkan dulu.',
     subscriber_still_isolated: 'Pelanggan ini sedang diisolir. Buka isolir atau berhentikan dulu.',
-    plan_retired: 'Paket ini sudah tidak ditawarkan. Pilih paket lain.',
+    plan_retired: 'Paket ini sudah tidak dijual. Pilih paket lain.',
   },
 };
