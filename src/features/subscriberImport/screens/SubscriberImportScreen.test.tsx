@@ -5,16 +5,21 @@ import { press, renderApp } from '../../../../test/renderApp';
 
 const IMPORT_ROUTE = 'POST /subscribers/import';
 
-/** Picks a file whose dry run never ends, and reports `fraction` of it as sent. */
-async function uploadFraction(fraction: number) {
+async function pickFile(handleImport: () => Promise<unknown>) {
   const { device, fakeApi } = await renderApp({
     role: 'admin',
-    handlers: { 'GET /subscribers': createPage([]), [IMPORT_ROUTE]: () => new Promise(() => {}) },
+    handlers: { 'GET /subscribers': createPage([]), [IMPORT_ROUTE]: handleImport },
   });
   device.documents.setNextDocument({ name: 'pelanggan.csv', content: 'Nama\nSiti' });
   await press('Subscribers', 'tab');
   await press('Import');
   await press('Choose file');
+  return fakeApi;
+}
+
+/** Picks a file whose dry run never ends, and reports `fraction` of it as sent. */
+async function uploadFraction(fraction: number) {
+  const fakeApi = await pickFile(() => new Promise(() => {}));
   await waitFor(() => expect(fakeApi.listRequests(IMPORT_ROUTE)).toHaveLength(1));
   await act(async () => fakeApi.listRequests(IMPORT_ROUTE)[0]?.onUploadProgress?.(fraction));
 }
@@ -36,4 +41,10 @@ it('says that the file is being checked once all of it is sent', async () => {
 
   expect(screen.getByText('File sent')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Checking the file' })).toBeVisible();
+});
+
+it('does not call the file unreadable when the connection fails', async () => {
+  await pickFile(() => Promise.reject(new TypeError('Failed')));
+
+  expect(await screen.findByText('Could not send this file')).toBeVisible();
 });
