@@ -1,7 +1,7 @@
 """Rows that describe no subscriber: totals, remarks and signatures."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Container, Mapping
 
 from sambung.subscribers.importing.cells import SourceRow, collapse_whitespace
 from sambung.subscribers.importing.schemas import MAX_QUOTED_LENGTH, ImportField
@@ -32,6 +32,8 @@ SIGNATURE_HEADING_PATTERN = re.compile(
     r"|(ttd|sincerely|(best |kind )?regards)[,.:]*",
     re.IGNORECASE,
 )
+# A heading such as "Dibuat oleh: Asep" is a whole signature.
+INLINE_SIGNER_PATTERN = re.compile(r"[^:]+: ?\w.*")
 # How far below its heading a signature has the signer's title and name, in spreadsheet rows.
 MAX_SIGNATURE_ROW_COUNT = 8
 
@@ -48,9 +50,20 @@ def has_only_name(cells: Cells) -> bool:
     return cells.keys() == {ImportField.NAME}
 
 
+def matches_text(pattern: re.Pattern[str], text: str) -> bool:
+    return pattern.fullmatch(collapse_whitespace(text[:MAX_QUOTED_LENGTH])) is not None
+
+
 def matches_name(pattern: re.Pattern[str], cells: Cells) -> bool:
-    name = cells.get(ImportField.NAME, "")[:MAX_QUOTED_LENGTH]
-    return pattern.fullmatch(collapse_whitespace(name)) is not None
+    return matches_text(pattern, cells.get(ImportField.NAME, ""))
+
+
+def is_signature_heading(cells: Cells) -> bool:
+    """Any other value, such as a phone number, makes the row a subscriber with a similar name."""
+    return matches_name(SIGNATURE_HEADING_PATTERN, cells) and all(
+        matches_text(SIGNATURE_HEADING_PATTERN, text) or matches_text(REMARK_PATTERN, text)
+        for text in cells.values()
+    )
 
 
 def is_remark(cells: Cells) -> bool:
@@ -59,18 +72,28 @@ def is_remark(cells: Cells) -> bool:
     )
 
 
-def find_footer_rows(cells_by_row_number: Mapping[int, Cells]) -> set[int]:
+def find_signature_end(row_number: int, heading: Cells, header_row_numbers: Container[int]) -> int:
+    if matches_name(INLINE_SIGNER_PATTERN, heading):
+        return row_number
+    window = range(row_number + 1, row_number + MAX_SIGNATURE_ROW_COUNT + 1)
+    return next((number for number in window if number in header_row_numbers), window[-1])
+
+
+def find_footer_rows(
+    cells_by_row_number: Mapping[int, Cells], *, header_row_numbers: Container[int]
+) -> set[int]:
     """Return the row numbers of remarks and signatures.
 
-    A signature is a heading in the name column and the rows below it that fill only its columns.
+    A signature is a heading in the name column and the rows below it that fill only its columns,
+    up to the next of `header_row_numbers`, which starts a page.
     """
     footer_row_numbers = set()
     signature_fields: set[ImportField] = set()
     signature_end = 0
     for row_number, cells in cells_by_row_number.items():
-        if matches_name(SIGNATURE_HEADING_PATTERN, cells):
+        if is_signature_heading(cells):
             signature_fields = set(cells)
-            signature_end = row_number + MAX_SIGNATURE_ROW_COUNT
+            signature_end = find_signature_end(row_number, cells, header_row_numbers)
         is_signature = row_number <= signature_end and cells.keys() <= signature_fields
         if is_signature or is_remark(cells):
             footer_row_numbers.add(row_number)

@@ -107,7 +107,10 @@ def build_table(sheet: SourceSheet, mapping: ColumnMapping | None) -> Table:
         }
         has_extra_cells = sheet.is_csv and any(row.cells[len(header.cells) :])
         rows.append(TableRow(row.row_number, cells, has_extra_cells))
-    footer_row_numbers = find_footer_rows({row.row_number: row.cells for row in rows})
+    footer_row_numbers = find_footer_rows(
+        {row.row_number: row.cells for row in rows},
+        header_row_numbers={row.row_number for row in body if row.cells in heading_rows},
+    )
     rows = [row for row in rows if row.row_number not in footer_row_numbers]
     skipped = {row.row_number for row in body} - {row.row_number for row in rows}
     return Table(sheet.name, sheet.sheet_names, header.row_number, columns, rows, sorted(skipped))

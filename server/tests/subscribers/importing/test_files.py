@@ -88,6 +88,21 @@ def test_name_that_resembles_a_footer_is_imported(import_one, name):
     assert import_one({"Nama": name, "Alamat": ""})["name"] == name
 
 
+@pytest.mark.parametrize(
+    ("content", "expected_skipped_rows"),
+    [
+        ("Nama;No HP\nTanda Tangan Digital;081234567890\nBudi;081234567891\n", []),
+        ("Nama;Alamat\nMengetahui,;Dibuat oleh,\nAsep;Rina\nNama;Alamat\nBudi;Jl. B\n", [2, 3, 4]),
+        ("Nama\nDibuat oleh: Asep\nBudi\n", [2]),
+    ],
+    ids=["business_named_like_a_heading", "next_page", "signer_in_the_heading"],
+)
+def test_subscriber_below_a_signature_heading_is_not_skipped(
+    run_import, plan, content, expected_skipped_rows
+):
+    assert run_import(content, defaultPlanId=plan.id)["skippedRows"] == expected_skipped_rows
+
+
 def test_lone_name_below_the_table_is_imported_with_a_warning(run_import, plan):
     result = run_import(CLEAN + "Asep\n", defaultPlanId=plan.id)
 
