@@ -6,10 +6,10 @@ from collections.abc import Container, Mapping
 from sambung.subscribers.importing.cells import SourceRow, collapse_whitespace
 from sambung.subscribers.importing.schemas import MAX_QUOTED_LENGTH, ImportField
 
-# Matches "Total", "Jumlah Dusun Cijeruk" and the like, but not a shop named "Total Motor".
+# Matches "Total", "Jumlah Dusun Cijeruk" and the like, but not "Total Motor" or "JML Motor".
 TOTAL_LABEL_PATTERN = re.compile(
-    r"(sub ?total|grand total|jumlah|jml)\b.*"
-    r"|total (pelanggan|tagihan|tunggakan|pendapatan|pemasukan|iuran|keseluruhan|semua"
+    r"(sub ?total|grand total|jumlah)\b.*"
+    r"|(total|jml\.?) (pelanggan|tagihan|tunggakan|pendapatan|pemasukan|iuran|keseluruhan|semua"
     r"|area|wilayah|desa|dusun|rt|rw|subscribers|customers)\b.*"
     r"|(totals?|jumlah|jml)[ :=.]*([0-9][0-9., ]*[a-z]*)?",
     re.IGNORECASE,

@@ -37,6 +37,7 @@ FILE_VARIANTS = {
     "total_label_after_a_count": CLEAN + "2;TOTAL;;Rp375.000\n",
     "repeated_header": HEADER + ROWS.replace("\n", "\n" + HEADER),
     "subtotal_of_an_area": CLEAN + "Jumlah Dusun Cijeruk;;;375000\n",
+    "abbreviated_total": CLEAN + "Jml. pelanggan;;;375000\n",
     "total_with_a_remark": CLEAN + "Total Pelanggan Aktif;;;375000\n",
     "signature": CLEAN + "\nMengetahui,\nKepala Desa\n\n\n( Asep Saepudin )\n",
     "dated_signature": CLEAN + "Bandung, 12 Januari 2027;;;\nHormat kami;;;\nAsep;;;\n",
@@ -73,8 +74,9 @@ def test_file_of_one_column_is_read(run_import, plan):
     assert get_counts(run_import("Nama\nSiti\nBudi", defaultPlanId=plan.id)) == (2, 0, 0)
 
 
-def test_business_named_total_is_not_a_total_row(import_one):
-    assert import_one({"Nama": "Total Motor"})["name"] == "Total Motor"
+@pytest.mark.parametrize("name", ["Total Motor", "JML Motor"])
+def test_business_named_total_is_not_a_total_row(import_one, name):
+    assert import_one({"Nama": name})["name"] == name
 
 
 def test_signature_rows_are_reported_as_skipped(run_import, plan):
