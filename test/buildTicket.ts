@@ -24,6 +24,7 @@ export function buildTicket(overrides: Partial<TicketDetail> = {}): TicketDetail
     createdAt,
     updatedAt: createdAt,
     assignedAt: createdAt,
+    handedBack: false,
     seenAt: createdAt,
     scheduledAt: null,
     resolvedAt: null,

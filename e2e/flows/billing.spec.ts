@@ -78,6 +78,23 @@ test('selected invoices move to another collector', async ({ phone, adminApi }) 
   await expect(phone.getButton(/January 2027 · Rina Wulandari/)).toBeVisible();
 });
 
+test('a selected invoice gives its subscriber the collector too', async ({ phone, adminApi }) => {
+  const { collector, subscriber } = await createDebtor(adminApi, ['2027-01'], {
+    collectorId: null,
+  });
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Invoices');
+  await phone.tap('More actions');
+  await phone.tap('Select invoices to reassign');
+  await phone.page.getByRole('checkbox', { name: /January 2027/ }).click();
+
+  await phone.tap('Assign collector');
+  await phone.confirm(/^Rina/);
+
+  await phone.expectText(/1 subscriber now has a collector/);
+  expect((await adminApi('GET', `/subscribers/${subscriber.id}`)).collectorId).toBe(collector.id);
+});
+
 test('Remind next opens one WhatsApp message for a household', async ({ phone, adminApi }) => {
   await createDebtor(adminApi, ['2026-12', '2027-01']);
   await adminApi('PATCH', '/settings', { bankDetails: 'BCA 1234567890' });

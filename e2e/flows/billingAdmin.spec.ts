@@ -1,4 +1,4 @@
-import { createSubscribers, generateInvoices, OVERDUE_TIME } from '../support/billing';
+import { createDebtor, createSubscribers, generateInvoices, OVERDUE_TIME } from '../support/billing';
 import { expect, logins, test } from '../support/fixtures';
 
 const NAMES = ['Siti Rahayu', 'Bambang Wijaya'];
@@ -104,10 +104,27 @@ test('a ticked transfer is no longer left to check', async ({ phone, server, adm
 
   await phone.page.getByRole('checkbox', { name: /Siti Rahayu/ }).click();
 
-  await phone.expectText('1 of 2 checked');
+  await phone.expectText('Rp200.000 checked');
   await phone.expectAccessible();
   await phone.choose('To check (1)');
   await expect(phone.page.getByRole('checkbox')).toHaveAccessibleName(/Bambang Wijaya/);
+});
+
+test('a transfer for two invoices is one row, which one tap checks', async ({
+  phone,
+  adminApi,
+}) => {
+  const { invoices } = await createDebtor(adminApi, ['2026-12', '2027-01']);
+  for (const { id } of invoices) {
+    await adminApi('POST', '/payments', { invoiceId: id, amount: 200_000, method: 'transfer' });
+  }
+  await phone.signIn(logins.admin);
+  await phone.openFromMore('Transfers');
+
+  await phone.page.getByRole('checkbox', { name: /Rp400\.000 from Siti Rahayu/ }).click();
+
+  await phone.expectText('Rp400.000 checked');
+  await expect(phone.page.getByRole('checkbox')).toBeChecked();
 });
 
 test('automatic isolation is turned on after the review, and spares an exempt subscriber', async ({

@@ -24,6 +24,14 @@ test.describe('with demo data', () => {
     await expect(phone.getButton(/#\d+.*On the way/)).toHaveCount(ticketCounts.onTheWay);
   });
 
+  test('a small phone shows the first alert without scrolling', async ({ phone }) => {
+    await phone.page.setViewportSize({ width: 360, height: 640 });
+
+    await phone.signIn(logins.admin);
+
+    await expect(phone.getText(/ · \d+ subscribers$/)).toBeInViewport({ ratio: 1 });
+  });
+
   test('the count of offline routers opens only those', async ({ phone }) => {
     await phone.signIn(logins.admin);
 

@@ -183,6 +183,10 @@ async function installAfterFailedVisit({ administrator, technician }: Company) {
   await technician.fill('Reason', 'Nobody at home');
   await technician.confirm('Hand back');
   await technician.expectText('Handed back: Nobody at home');
+  await administrator.openTab('Dashboard');
+  await administrator.tap(/^1 ticket was handed back/);
+  await expectButton(administrator, /Install an ONT.*Handed back/);
+  await administrator.tap('Back');
   await technician.tap('Back');
   await resolveCurrentJob(technician, 'Installed and online');
 }
@@ -356,6 +360,7 @@ async function closeMonth(company: Company) {
   await administrator.openTab('Dashboard');
   await generateInvoices(administrator, 3);
   await expectButton(administrator, /^Unpaid · 4 invoices Rp800\.000/);
+  await expect(administrator.getButton(/no collector/)).toHaveCount(0);
 }
 
 test.use({ startTime: '2027-03-01T07:30:00+07:00' });

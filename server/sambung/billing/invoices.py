@@ -117,9 +117,7 @@ def reassign_invoice(session: Session, *, invoice: Invoice, collector_id: str | 
     invoice.collector_id = collector_id
 
 
-def reassign_invoices(session: Session, values: InvoiceReassignment) -> int:
-    """Reassign the outstanding invoices that match every given filter, and return their count."""
-    check_collector(session, values.collector_id)
+def build_reassignment_conditions(values: InvoiceReassignment) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = [Invoice.status.in_(OUTSTANDING_STATUSES)]
     if values.invoice_ids is not None:
         conditions.append(Invoice.id.in_(values.invoice_ids))
@@ -130,6 +128,13 @@ def reassign_invoices(session: Session, values: InvoiceReassignment) -> int:
     if values.area is not None:
         area_ids = select(Subscriber.id).where(Subscriber.area == values.area)
         conditions.append(Invoice.subscriber_id.in_(area_ids))
+    return conditions
+
+
+def reassign_invoices(session: Session, values: InvoiceReassignment) -> int:
+    """Reassign the outstanding invoices that match every given filter, and return their count."""
+    check_collector(session, values.collector_id)
+    conditions = build_reassignment_conditions(values)
     statement = update(Invoice).where(*conditions).values(collector_id=values.collector_id)
     return session.connection().execute(statement).rowcount
 

@@ -12,6 +12,11 @@ from sambung.models.subscriber import Subscriber, SubscriberStatus
 from sambung.models.ticket import Ticket, TicketStatus
 from sambung.models.user import Role, User
 from sambung.routers.queries import select_router_rows
+from sambung.tickets.conditions import IS_HANDED_BACK
+
+SELECT_HANDED_BACK_TOTALS = select(func.count(), func.min(Ticket.status_changed_at)).where(
+    IS_HANDED_BACK
+)
 
 
 def list_router_alerts(session: Session) -> list[Alert]:
@@ -34,6 +39,11 @@ def get_ticket_alert(session: Session, kind: AlertKind, status: TicketStatus) ->
         select(func.count(), waiting_since).where(Ticket.status == status)
     ).one()
     return Alert(kind=kind, count=count, since=since)
+
+
+def get_handed_back_alert(session: Session) -> Alert:
+    count, since = session.execute(SELECT_HANDED_BACK_TOTALS).one()
+    return Alert(kind=AlertKind.HANDED_BACK_TICKETS, count=count, since=since)
 
 
 def count_unbilled_subscribers(session: Session, period: str) -> int:
@@ -66,6 +76,7 @@ def list_alerts(session: Session, *, period: str) -> list[Alert]:
         Alert(kind=AlertKind.PENDING_RESTORES, count=totals.count_pending_restores(session)),
         Alert(kind=AlertKind.ISOLATION_RUN_HELD, count=held_run.due_count if held_run else 0),
         get_ticket_alert(session, AlertKind.UNASSIGNED_TICKETS, TicketStatus.OPEN),
+        get_handed_back_alert(session),
         Alert(kind=AlertKind.PERIOD_NOT_BILLED, count=count_unbilled_subscribers(session, period)),
         Alert(kind=AlertKind.UNASSIGNED_INVOICES, count=count_unassigned_invoices(session)),
         Alert(kind=AlertKind.UNAPPLIED_PAYMENTS, count=unapplied.count, amount=unapplied.total),

@@ -10,6 +10,7 @@ class AlertKind(StrEnum):
     PENDING_RESTORES = "pending_restores"
     ISOLATION_RUN_HELD = "isolation_run_held"
     UNASSIGNED_TICKETS = "unassigned_tickets"
+    HANDED_BACK_TICKETS = "handed_back_tickets"
     PERIOD_NOT_BILLED = "period_not_billed"
     UNASSIGNED_INVOICES = "unassigned_invoices"
     UNAPPLIED_PAYMENTS = "unapplied_payments"

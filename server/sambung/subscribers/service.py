@@ -3,7 +3,7 @@ from datetime import datetime
 from functools import cache, partial
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, insert, select, update
 from sqlalchemy.orm import Session
 
 from sambung.auth.actor import Actor
@@ -125,6 +125,31 @@ def update_subscribers(
                 setattr(subscriber, column_name, value)
             updated_count += 1
     return updated_count
+
+
+def set_missing_collectors(
+    session: Session, *, subscriber_ids: Select[str], collector_id: str, actor: Actor, now: datetime
+) -> int:
+    """Give `collector_id` to those of `subscriber_ids` who have none, and return their count."""
+    conditions = [
+        Subscriber.id.in_(subscriber_ids),
+        Subscriber.collector_id.is_(None),
+        Subscriber.deleted_at.is_(None),
+    ]
+    changed_ids = session.scalars(select(Subscriber.id).where(*conditions)).all()
+    if not changed_ids:
+        return 0
+    collector_name = load_reference_name(session, "collector_id", collector_id)
+    insert_event = insert(SubscriberEvent).values(
+        kind=SubscriberEventKind.UPDATED,
+        actor_id=actor.id,
+        changes={SubscriberChangeField.COLLECTOR: [None, collector_name]},
+        created_at=now,
+    )
+    connection = session.connection()
+    connection.execute(insert_event, [{"subscriber_id": changed_id} for changed_id in changed_ids])
+    connection.execute(update(Subscriber).where(*conditions).values(collector_id=collector_id))
+    return len(changed_ids)
 
 
 def has_pin_change_after(session: Session, *, subscriber_id: str, instant: datetime) -> bool:

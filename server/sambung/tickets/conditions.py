@@ -8,6 +8,7 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
+    exists,
     literal_column,
     select,
 )
@@ -21,6 +22,25 @@ IntervalParameters = tuple[BindParameter[datetime], BindParameter[datetime]]
 
 # SQLAlchemy renders `true()` as 1, and SQLite does not short-circuit the operand of IS 1.
 TRUE: Condition = literal_column("TRUE")
+
+
+# An edit after the last status change left the ticket with a later appointment.
+IS_RESCHEDULED = and_(
+    Ticket.scheduled_at.is_not(None),
+    Ticket.scheduled_at > Ticket.status_changed_at,
+    exists().where(
+        TicketEvent.ticket_id == Ticket.id,
+        TicketEvent.created_at >= Ticket.status_changed_at,
+        # Keeps the planner on the index of `ticket_id`.
+        (TicketEvent.kind == TicketEventKind.UPDATED).is_(TRUE),
+    ),
+)
+# An assignment or a reopening sets both times, so only a hand-back makes them differ.
+IS_HANDED_BACK = and_(
+    Ticket.status == TicketStatus.ASSIGNED,
+    Ticket.status_changed_at > Ticket.assigned_at,
+    ~IS_RESCHEDULED,
+)
 
 
 def exclude_from_index(condition: Condition) -> Condition:

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, bindparam, func, select
+from sqlalchemy import ColumnElement, Row, bindparam, case, func, select
 from sqlalchemy.orm import Session, aliased
 
 from sambung.auth.actor import Actor
@@ -15,6 +15,7 @@ from sambung.models.subscriber import Subscriber
 from sambung.models.ticket import Ticket, TicketEvent, TicketPhoto, extract_title
 from sambung.models.user import User
 from sambung.tickets.access import build_ticket_visibility_condition
+from sambung.tickets.conditions import IS_HANDED_BACK
 from sambung.tickets.schemas import (
     TicketDetail,
     TicketEventResponse,
@@ -38,6 +39,7 @@ SELECT_TICKETS = (
         Assignee.display_name.label("assignee_name"),
         Assignee.phone.label("assignee_phone"),
         Author.display_name.label("created_by_name"),
+        case((IS_HANDED_BACK, True), else_=False).label("handed_back"),
     )
     .outerjoin(Subscriber, Subscriber.id == Ticket.subscriber_id)
     .outerjoin(Router, Router.id == Ticket.router_id)

@@ -24,6 +24,7 @@ from sambung.periods import get_day_bounds, get_local_date, get_period_bounds
 from sambung.settings.queries import get_time_zone
 from sambung.tickets.access import build_author_condition
 from sambung.tickets.conditions import (
+    IS_HANDED_BACK,
     Condition,
     Interval,
     exclude_from_index,
@@ -156,6 +157,8 @@ def build_filter_condition(
         conditions.selective.append(Ticket.subscriber_id == filters.subscriber_id)
     if filters.status:
         add_status_condition(conditions, filters.status)
+    if filters.handed_back:
+        conditions.selective.append(match_by_id(IS_HANDED_BACK))
     if filters.scheduled_today:
         time_zone = get_time_zone(session)
         today = get_day_bounds(get_local_date(now, time_zone), time_zone)

@@ -37,6 +37,7 @@ class TicketFilter(RequestModel):
     router_id: Identifier | None = None
     opened_by_me: bool = False
     scheduled_today: bool = False
+    handed_back: bool = False
     month: Period | None = None
     start_at: Instant | None = None
     end_at: Instant | None = None

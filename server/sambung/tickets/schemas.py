@@ -91,6 +91,8 @@ class TicketSummary(ResponseModel):
     scheduled_at: datetime | None
     assigned_at: datetime | None
     seen_at: datetime | None
+    # Until the next status change, assignment or new appointment.
+    handed_back: bool
     resolved_at: datetime | None
     resolution_note: str
     time_to_resolve_sec: int | None

@@ -4,10 +4,6 @@ import type { PaymentResponse, Receipt } from '@/services/api';
 import { getActionError, type QueuedAction } from '@/services/sync';
 import { getBalance } from '@/shared/billing/invoices';
 import type { PaymentEntry } from '@/shared/billing/payments';
-import { compareText } from '@/shared/format/compareText';
-
-/** The server corrects each payment's time separately, so those of one submission differ. */
-const MAX_SUBMISSION_SPREAD_MS = 30_000;
 
 export type PaymentAction = Extract<QueuedAction, { kind: 'payment' | 'unappliedPayment' }>;
 
@@ -112,38 +108,4 @@ export function mergePayments(
   return payments.sort(
     (first, second) => Date.parse(second.collectedAt) - Date.parse(first.collectedAt),
   );
-}
-
-/** Payments that one receipt shows together, oldest period first. They share their `queueStatus`. */
-export type PaymentGroup = [PaymentEntry, ...PaymentEntry[]];
-
-function isSameSubmission(first: PaymentEntry, second: PaymentEntry): boolean {
-  const intervalMs = Math.abs(Date.parse(first.collectedAt) - Date.parse(second.collectedAt));
-  return (
-    intervalMs <= MAX_SUBMISSION_SPREAD_MS &&
-    first.subscriberId === second.subscriberId &&
-    first.invoiceId !== second.invoiceId &&
-    first.method === second.method &&
-    first.queueStatus === second.queueStatus &&
-    !first.reversedAt &&
-    !second.reversedAt
-  );
-}
-
-/** Joins the parts of each "Pay all" among one collector's `payments`, which are newest first. */
-export function groupPayments(payments: PaymentEntry[]): PaymentGroup[] {
-  const groups: PaymentGroup[] = [];
-  for (const payment of payments) {
-    const group = groups.at(-1);
-    if (group?.every(member => isSameSubmission(member, payment))) group.unshift(payment);
-    else groups.push([payment]);
-  }
-  return groups.map(group =>
-    group.sort((first, second) => compareText(first.period, second.period)),
-  );
-}
-
-export function getReceiptParams(group: PaymentGroup) {
-  const ids = group.map(payment => payment.id);
-  return group[0].queueStatus ? { actionIds: ids } : { paymentIds: ids };
 }

@@ -1,3 +1,5 @@
+import { i18n } from '@/i18n';
+
 import { buildReminderMessage } from './reminderMessage';
 import { buildAccount, buildInvoice } from '../../../test/billing/builders';
 
@@ -11,8 +13,30 @@ it('names every period, oldest first, with the total balance', () => {
   const account = buildAccount({ invoices: [buildInvoice(), buildInvoice(december)] });
 
   expect(buildMessage('{period}: {amount}', { account })).toBe(
-    'December 2026, January 2027: Rp350.000',
+    'December 2026 and January 2027: Rp350.000',
   );
+});
+
+describe('with one-off invoices', () => {
+  const arrears = buildInvoice({ kind: 'arrears', dueDate: '2027-01-01' });
+
+  afterEach(() => i18n.changeLanguage('en'));
+
+  it.each([
+    ['en', 'January 2027 and earlier arrears'],
+    ['id', 'Januari 2027 dan tunggakan sebelumnya'],
+  ])('names arrears after the months, without a period, in %s', async (language, expected) => {
+    await i18n.changeLanguage(language);
+    const account = buildAccount({ invoices: [arrears, buildInvoice()] });
+
+    expect(buildMessage('{period}', { account })).toBe(expected);
+  });
+
+  it('names a kind once', () => {
+    const account = buildAccount({ invoices: [arrears, arrears] });
+
+    expect(buildMessage('{period}', { account })).toBe('earlier arrears');
+  });
 });
 
 it('omits the bank line without bank details', () => {

@@ -1,9 +1,9 @@
 import { i18n } from '@/i18n';
 import type { BilledSubscriber, CompactInvoice, SettingsResponse } from '@/services/api';
-import { formatDate } from '@/shared/format/dates';
+import { formatDate, formatPeriod } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
 
-import { formatInvoiceTitle, getTotalBalance, sortOldestFirst } from './invoices';
+import { getTotalBalance, sortOldestFirst } from './invoices';
 
 /** Written as `{name}` in a template. Their labels are under `billing.reminder.placeholders`. */
 export const REMINDER_PLACEHOLDERS = [
@@ -34,6 +34,20 @@ export function fillReminderTemplate(template: string, values: ReminderValues): 
     .replace(PLACEHOLDER_PATTERN, (_match, name: keyof ReminderValues) => values[name]);
 }
 
+/** `February 2027, March 2027 and earlier arrears`: the months, then each one-off kind once. */
+function formatCharges(invoices: CompactInvoice[]): string {
+  const months = invoices
+    .filter(({ kind }) => kind === 'monthly')
+    .map(({ period }) => formatPeriod(period));
+  const oneOffCharges = invoices.flatMap(({ kind }) =>
+    kind === 'monthly' ? [] : [i18n.t(`billing.reminder.charges.${kind}`)],
+  );
+  const charges = [...new Set([...months, ...oneOffCharges])];
+  const last = charges.pop() ?? '';
+  if (charges.length === 0) return last;
+  return i18n.t('billing.reminder.chargeList', { leading: charges.join(', '), last });
+}
+
 /** One message for all of `invoices`: their total balance, and the earliest due date. */
 export function buildReminderMessage(
   settings: Pick<SettingsResponse, 'companyName' | 'bankDetails' | 'reminderTemplate'>,
@@ -44,7 +58,7 @@ export function buildReminderMessage(
   return fillReminderTemplate(settings.reminderTemplate || getDefaultReminderTemplate(), {
     name: subscriber.name,
     number: subscriber.number,
-    period: sortedInvoices.map(formatInvoiceTitle).join(', '),
+    period: formatCharges(sortedInvoices),
     amount: formatRupiah(getTotalBalance(invoices)),
     dueDate: formatDate(sortedInvoices[0]?.dueDate),
     company: settings.companyName,

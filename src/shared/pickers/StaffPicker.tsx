@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Role } from '@/services/api';
@@ -8,8 +9,10 @@ import { SelectSheet } from '@/shared/overlay/SelectSheet';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Avatar } from '@/shared/ui/IconSquare';
 
+type StaffPickerProps = PickerProps & { footer?: ReactNode };
+
 /** Offers the active staff, of one role if `role` is given. */
-export function StaffPicker({ role, onSelect, ...props }: PickerProps & { role?: Role }) {
+export function StaffPicker({ role, onSelect, ...props }: StaffPickerProps & { role?: Role }) {
   const { t } = useTranslation();
   const { search, inputProps } = useSearch();
   return (
@@ -34,6 +37,6 @@ export function StaffPicker({ role, onSelect, ...props }: PickerProps & { role?:
   );
 }
 
-export function CollectorPicker(props: PickerProps) {
+export function CollectorPicker(props: StaffPickerProps) {
   return <StaffPicker role="collector" {...props} />;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TicketSummary } from '@/services/api';
@@ -6,6 +7,7 @@ import { formatRelativeTime } from '@/shared/format/dates';
 import { preventLineBreaks } from '@/shared/format/text';
 import { useNow } from '@/shared/hooks/useNow';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { Badge } from '@/shared/ui/Badge';
 import { Button, type ButtonProps } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
@@ -37,11 +39,14 @@ interface TicketCardProps {
 }
 
 export function TicketCard({ ticket, caption, action, isSelected, ...props }: TicketCardProps) {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openTicket = () => navigation.navigate('TicketDetail', { ticketId: ticket.id });
   const now = useNow(AGE_INTERVAL_MS);
   const age = caption === undefined && preventLineBreaks(formatRelativeTime(ticket.createdAt, now));
   const footnote = caption ?? ticket.assigneeName;
+  // A queued status change leaves `handedBack` as the server sent it.
+  const isHandedBack = ticket.handedBack && ticket.status === 'assigned';
   return (
     <Card
       isSelected={isSelected}
@@ -60,6 +65,9 @@ export function TicketCard({ ticket, caption, action, isSelected, ...props }: Ti
       ) : null}
       <Row wrap style={styles.badges}>
         <TicketBadges ticket={ticket} />
+        {isHandedBack && (
+          <Badge tone="warning" icon="undo-variant" label={t('tickets.handBack.badge')} />
+        )}
         {props.badge}
         {action && <View style={styles.actionSpacer} />}
         {!action && footnote ? (

@@ -34,6 +34,7 @@ from sambung.routing import ThreadPoolRoute
 from sambung.schemas import Identifier, Period
 from sambung.settings.queries import get_company_date
 from sambung.subscribers.access import get_visible_subscriber
+from sambung.workflows.invoice_reassignment import reassign_collection
 from sambung.workflows.payment_restores import restore_after_response
 
 router = APIRouter(prefix="/invoices", tags=["invoices"], route_class=ThreadPoolRoute)
@@ -121,11 +122,11 @@ def create_advance_invoice(
 
 @router.post("/reassign")
 def reassign_invoices(
-    body: InvoiceReassignment, _actor: Admin, idempotent: Idempotent
+    body: InvoiceReassignment, actor: Admin, context: Context, idempotent: Idempotent
 ) -> InvoiceReassignmentResult:
     def write_assignments(session: Session) -> InvoiceReassignmentResult:
         publish_bulk_billing_change(session)
-        return InvoiceReassignmentResult(reassigned_count=invoices.reassign_invoices(session, body))
+        return reassign_collection(session, values=body, actor=actor, now=context.clock.now())
 
     return idempotent.write(InvoiceReassignmentResult, body, write_assignments)
 

@@ -61,6 +61,9 @@ class InvoiceReassignment(RequestModel):
     from_collector_id: Identifier | None = None
     unassigned_only: bool = False
     area: SearchText | None = None
+    assign_subscribers: bool = Field(
+        False, description="Also set the collector of the invoices' subscribers who have none"
+    )
 
     @model_validator(mode="after")
     def require_filter(self) -> Self:
@@ -71,6 +74,7 @@ class InvoiceReassignment(RequestModel):
 
 class InvoiceReassignmentResult(ResponseModel):
     reassigned_count: int
+    assigned_subscriber_count: int = 0
 
 
 class ReminderCreate(QueuedRequest):

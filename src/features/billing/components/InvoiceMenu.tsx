@@ -6,8 +6,8 @@ import { isOutstanding } from '@/shared/billing/invoices';
 import { useAction } from '@/shared/hooks/useAction';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { ActionMenu } from '@/shared/overlay/ActionMenu';
-import { CollectorPicker } from '@/shared/pickers/StaffPicker';
 
+import { type CollectorChoice, InvoiceCollectorPicker } from './InvoiceCollectorPicker';
 import { useCorrections } from '../hooks/useCorrections';
 import type { InvoiceOverview } from '../hooks/useInvoiceDetail';
 import { useReassignment } from '../hooks/useReassignment';
@@ -20,8 +20,8 @@ export function InvoiceMenu({ overview }: { overview: InvoiceOverview }) {
   const reassign = useReassignment();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { invoice, subscriber, detail } = overview;
-  const assignment = useAction((collectorId: string | null) =>
-    reassign({ collectorId, invoiceIds: [invoice.id] }),
+  const assignment = useAction((choice: CollectorChoice) =>
+    reassign({ ...choice, invoiceIds: [invoice.id] }),
   );
   const canReassign = isAdmin && isOutstanding(invoice);
 
@@ -44,7 +44,7 @@ export function InvoiceMenu({ overview }: { overview: InvoiceOverview }) {
             Boolean(detail?.collectorId) && {
               icon: 'account-minus-outline',
               title: t('billing.invoice.removeCollector'),
-              onPress: () => assignment.run(null),
+              onPress: () => assignment.run({ collectorId: null }),
             },
           isAdmin &&
             invoice.status === 'unpaid' && {
@@ -56,10 +56,10 @@ export function InvoiceMenu({ overview }: { overview: InvoiceOverview }) {
         ]}
       />
       {isPickerOpen && (
-        <CollectorPicker
+        <InvoiceCollectorPicker
           title={t('billing.invoice.changeCollector')}
           selectedId={detail?.collectorId}
-          onSelect={collector => assignment.run(collector.id)}
+          onSelect={assignment.run}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { i18n } from '@/i18n';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
-import { type PickerProps, SegmentedField, SelectField } from '@/shared/form/fields';
+import { type PickerProps, SegmentedField, SelectField, SwitchField } from '@/shared/form/fields';
 import { FormSheet } from '@/shared/form/FormSheet';
 import { optionalSelectionRule, requiredSelectionRule } from '@/shared/form/rules';
 import { useAppForm } from '@/shared/form/useAppForm';
@@ -15,6 +15,7 @@ import { AreaPicker } from '@/shared/subscribers/AreaPicker';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Avatar } from '@/shared/ui/IconSquare';
+import { ListGroup } from '@/shared/ui/ListRow';
 
 import { useReassignment } from '../hooks/useReassignment';
 
@@ -28,6 +29,7 @@ const schema = z
     fromCollectorId: optionalSelectionRule,
     area: optionalSelectionRule,
     collectorId: requiredSelectionRule,
+    assignSubscribers: z.boolean(),
   })
   .refine(values => values.source !== 'collector' || values.fromCollectorId, {
     path: ['fromCollectorId'],
@@ -63,14 +65,20 @@ export function ReassignmentSheet({
   const reassign = useReassignment();
   const form = useAppForm({
     schema,
-    defaultValues: { source: initialSource, fromCollectorId: null, area: null, collectorId: null },
-    async onSubmit({ source, fromCollectorId, area, collectorId }) {
+    defaultValues: {
+      source: initialSource,
+      fromCollectorId: null,
+      area: null,
+      collectorId: null,
+      assignSubscribers: true,
+    },
+    async onSubmit({ source, fromCollectorId, area, collectorId, assignSubscribers }) {
       const filters = {
         collector: { fromCollectorId },
         area: { area },
         unassigned: { unassignedOnly: true },
       };
-      await reassign({ collectorId, ...filters[source] });
+      await reassign({ collectorId, assignSubscribers, ...filters[source] });
       onClose();
     },
   });
@@ -113,6 +121,14 @@ export function ReassignmentSheet({
         label={t('billing.reassign.to')}
         Picker={CollectorPicker}
       />
+      <ListGroup>
+        <SwitchField
+          control={control}
+          name="assignSubscribers"
+          label={t('billing.reassign.assignSubscribers')}
+          hint={t('billing.reassign.assignSubscribersHint')}
+        />
+      </ListGroup>
     </FormSheet>
   );
 }

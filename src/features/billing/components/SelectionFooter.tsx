@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/shared/hooks/useAction';
-import { CollectorPicker } from '@/shared/pickers/StaffPicker';
 import { Button } from '@/shared/ui/Button';
 import { Row } from '@/shared/ui/Layout';
 
+import { type CollectorChoice, InvoiceCollectorPicker } from './InvoiceCollectorPicker';
 import { useReassignment } from '../hooks/useReassignment';
 
 interface SelectionFooterProps {
@@ -17,8 +17,8 @@ export function SelectionFooter({ invoiceIds, onEnd }: SelectionFooterProps) {
   const { t } = useTranslation();
   const reassign = useReassignment();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const assignment = useAction(async (collectorId: string) => {
-    await reassign({ collectorId, invoiceIds });
+  const assignment = useAction(async (choice: CollectorChoice) => {
+    await reassign({ ...choice, invoiceIds });
     onEnd();
   });
   return (
@@ -32,9 +32,9 @@ export function SelectionFooter({ invoiceIds, onEnd }: SelectionFooterProps) {
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <CollectorPicker
+        <InvoiceCollectorPicker
           title={t('billing.reassign.to')}
-          onSelect={collector => assignment.run(collector.id)}
+          onSelect={assignment.run}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type InvoiceReassignment, useReassignInvoicesMutation } from '@/services/api';
+import { joinDetails } from '@/shared/format/text';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
 /** Returns a function that moves invoices to a collector, and reports how many moved. */
@@ -9,7 +10,16 @@ export function useReassignment() {
   const toast = useToast();
   const [reassignInvoices] = useReassignInvoicesMutation();
   return async (invoiceReassignment: InvoiceReassignment): Promise<void> => {
-    const { reassignedCount } = await reassignInvoices({ invoiceReassignment }).unwrap();
-    toast.showSuccess(t('billing.reassign.done', { count: reassignedCount }));
+    const { reassignedCount, assignedSubscriberCount } = await reassignInvoices({
+      invoiceReassignment,
+    }).unwrap();
+    toast.showSuccess(
+      joinDetails(
+        t('billing.reassign.done', { count: reassignedCount }),
+        assignedSubscriberCount
+          ? t('billing.reassign.subscribersDone', { count: assignedSubscriberCount })
+          : null,
+      ),
+    );
   };
 }

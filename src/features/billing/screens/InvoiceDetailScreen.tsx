@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InvoiceRow } from '@/shared/billing/InvoiceRow';
 import { isOutstanding } from '@/shared/billing/invoices';
+import { getReceiptParams } from '@/shared/billing/paymentGroups';
 import { PaymentRow } from '@/shared/billing/PaymentRow';
 import { ContactActions } from '@/shared/contact/ContactActions';
 import { formatDateTime } from '@/shared/format/dates';
@@ -23,7 +24,6 @@ import { SubscriberCard } from '../components/SubscriberCard';
 import { VisitFormSheet } from '../components/VisitFormSheet';
 import { VisitRow } from '../components/VisitRow';
 import { type InvoiceOverview, useInvoiceDetail } from '../hooks/useInvoiceDetail';
-import { getReceiptParams } from '../receipts';
 
 export function InvoiceDetailScreen({ route, navigation }: StackScreenProps<'InvoiceDetail'>) {
   const { t } = useTranslation();

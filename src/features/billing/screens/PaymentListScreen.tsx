@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
+import { combinePayments, getReceiptParams } from '@/shared/billing/paymentGroups';
 import { PaymentRow } from '@/shared/billing/PaymentRow';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { SyncBanner } from '@/shared/sync/SyncBanner';
@@ -12,17 +13,12 @@ import { PagedList } from '@/shared/ui/PagedList';
 import { Screen } from '@/shared/ui/Screen';
 
 import { useMergedPayments } from '../hooks/usePayments';
-import { getReceiptParams, groupPayments } from '../receipts';
 
 export function PaymentListScreen({ navigation }: StackScreenProps<'PaymentList'>) {
   const { t } = useTranslation();
   const query = usePagedQuery('listPayments', { collectedBy: useCurrentUser().id });
   const payments = useMergedPayments(query.items);
-  const rows = groupPayments(payments).map(group => ({
-    ...group[0],
-    amount: group.reduce((total, payment) => total + payment.amount, 0),
-    group,
-  }));
+  const rows = combinePayments(payments);
   const items = query.items || rows.length > 0 ? rows : undefined;
 
   return (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import type { PaymentResponse } from '@/services/api';
 import { formatTimeOrDateTime } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
 import { joinDetails } from '@/shared/format/text';
@@ -14,8 +13,10 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { createStyleHook, radius, spacing, useTheme } from '@/theme';
 
+import { isTransferVerified, type Transfer } from '../hooks/useTransfers';
+
 interface TransferCardProps {
-  transfer: PaymentResponse;
+  transfer: Transfer;
   isUpdating: boolean;
   onPress: () => void;
   onToggle: () => void;
@@ -25,9 +26,9 @@ export function TransferCard({ transfer, isUpdating, onPress, onToggle }: Transf
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { subscriberName, proofUrl, reversedAt } = transfer;
+  const { subscriberName, proofUrl, reversedAt, group } = transfer;
   const amount = formatRupiah(transfer.amount);
-  const isVerified = transfer.verifiedAt !== null;
+  const isVerified = isTransferVerified(transfer);
   const noProofIcon = <Icon name="image-off-outline" color="secondaryText" />;
 
   return (
@@ -45,6 +46,9 @@ export function TransferCard({ transfer, isUpdating, onPress, onToggle }: Transf
             <Text variant="subheading" style={reversedAt !== null && styles.reversed}>
               {amount}
             </Text>
+            {group.length > 1 && (
+              <Text variant="caption">{t('billing.invoiceCount', { count: group.length })}</Text>
+            )}
             {reversedAt && <Badge tone="neutral" label={t('billing.payment.reversed')} />}
           </Row>
           <Text variant="label" numberOfLines={2}>

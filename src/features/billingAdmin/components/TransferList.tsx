@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentSummary } from '@/services/api';
+import { formatRupiah } from '@/shared/format/money';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { PagedList } from '@/shared/ui/PagedList';
 
@@ -61,15 +62,15 @@ export function TransferList({ view, date }: TransferListProps) {
 function TransferTotal({ summary, view }: { summary: PaymentSummary; view: TransferView }) {
   const { t } = useTranslation();
   const { count, total } = summary.transfer;
-  const verifiedCount = count - summary.unverified.count;
+  const verifiedTotal = total - summary.unverified.total;
   if (count === 0) return null;
   return (
     <TotalCard
       label={t(`billingAdmin.transfers.totals.${view}`)}
       amount={total}
       {...(view === 'day' && {
-        progress: verifiedCount / count,
-        caption: t('billingAdmin.transfers.progress', { verifiedCount, count }),
+        progress: verifiedTotal / total,
+        caption: t('billingAdmin.transfers.progress', { amount: formatRupiah(verifiedTotal) }),
       })}
     />
   );

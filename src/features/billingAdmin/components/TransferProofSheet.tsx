@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PaymentResponse } from '@/services/api';
-import { AmountSummary } from '@/shared/billing/AmountSummary';
+import { AmountRow, AmountSummary } from '@/shared/billing/AmountSummary';
+import { formatInvoiceTitle } from '@/shared/billing/invoices';
+import { getReceiptParams } from '@/shared/billing/paymentGroups';
 import { formatDateTime } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
@@ -12,12 +13,15 @@ import { PhotoViewer } from '@/shared/photos/PhotoViewer';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Row } from '@/shared/ui/Layout';
+import { ListGroup } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { createStyleHook, radius } from '@/theme';
 
+import { isTransferVerified, type Transfer } from '../hooks/useTransfers';
+
 interface TransferProofSheetProps {
-  transfer: PaymentResponse;
+  transfer: Transfer;
   onToggle: () => void;
   onClose: () => void;
 }
@@ -28,12 +32,14 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const { proofUrl, verifiedAt } = transfer;
+  const { proofUrl, group } = transfer;
+  const isVerified = isTransferVerified(transfer);
+  const hasSeveralInvoices = group.length > 1;
   const title = t('billing.form.proof');
 
   function openReceipt() {
     onClose();
-    navigation.navigate('Receipt', { paymentIds: [transfer.id] });
+    navigation.navigate('Receipt', getReceiptParams(group));
   }
 
   function toggleAndClose() {
@@ -47,8 +53,8 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
       {!transfer.reversedAt && (
         <Button
           grow
-          variant={verifiedAt ? 'neutral' : 'primary'}
-          label={t(verifiedAt ? 'billingAdmin.transfers.uncheck' : 'billingAdmin.transfers.check')}
+          variant={isVerified ? 'neutral' : 'primary'}
+          label={t(isVerified ? 'billingAdmin.transfers.uncheck' : 'billingAdmin.transfers.check')}
           onPress={toggleAndClose}
         />
       )}
@@ -60,7 +66,12 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
       <AmountSummary
         title={transfer.subscriberName}
         amount={transfer.amount}
-        details={joinDetails(transfer.receiptNo, formatDateTime(transfer.collectedAt))}
+        details={joinDetails(
+          hasSeveralInvoices
+            ? t('billing.invoiceCount', { count: group.length })
+            : transfer.receiptNo,
+          formatDateTime(transfer.collectedAt),
+        )}
       />
       {proofUrl ? (
         <Touchable
@@ -83,6 +94,18 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
           title={t('billingAdmin.transfers.noProofTitle')}
           message={t('billingAdmin.transfers.noProofMessage')}
         />
+      )}
+      {hasSeveralInvoices && (
+        <ListGroup>
+          {group.map(({ id, invoiceKind: kind, period, amount, receiptNo }) => (
+            <AmountRow
+              key={id}
+              title={formatInvoiceTitle({ kind, period })}
+              amount={amount}
+              details={receiptNo}
+            />
+          ))}
+        </ListGroup>
       )}
       {proofUrl && isViewerOpen && (
         <PhotoViewer uris={[proofUrl]} onClose={() => setIsViewerOpen(false)} />

@@ -7,7 +7,15 @@ import {
   useVerifyTransferMutation,
 } from '@/services/api';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { type CombinedPayment, combinePayments } from '@/shared/billing/paymentGroups';
 import { useToast } from '@/shared/overlay/ToastProvider';
+
+/** One line of the bank statement, which is a payment on each invoice that it covers. */
+export type Transfer = CombinedPayment<PaymentResponse>;
+
+export function isTransferVerified({ group }: Transfer): boolean {
+  return group.every(payment => payment.verifiedAt !== null);
+}
 
 /** Lists the transfers of `date`, or the unverified ones of every day if `date` is null. */
 export function useTransfers(date: string | null) {
@@ -20,10 +28,15 @@ export function useTransfers(date: string | null) {
   const [updatingIds, setUpdatingIds] = useState<string[]>([]);
 
   /** Several transfers can be updating at once, so that none of a series of taps is ignored. */
-  async function toggleVerification({ id, verifiedAt }: PaymentResponse) {
+  async function toggleVerification(transfer: Transfer) {
+    const { id, group } = transfer;
     if (updatingIds.includes(id)) return;
     setUpdatingIds(ids => [...ids, id]);
-    const { error } = await (verifiedAt ? clearVerification : verifyTransfer)({ paymentId: id });
+    const updatePayment = isTransferVerified(transfer) ? clearVerification : verifyTransfer;
+    const results = await Promise.all(
+      group.map(payment => updatePayment({ paymentId: payment.id })),
+    );
+    const error = results.find(result => result.error)?.error;
     if (error) toast.showError(error);
     else await transfers.refetch();
     setUpdatingIds(ids => ids.filter(updatingId => updatingId !== id));
@@ -32,6 +45,7 @@ export function useTransfers(date: string | null) {
   return {
     query: {
       ...transfers,
+      items: transfers.items && combinePayments(transfers.items),
       refetch: () => Promise.all([transfers.refetch(), summaryQuery.refetch()]),
     },
     summary: summaryQuery.currentData,

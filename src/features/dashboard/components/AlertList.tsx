@@ -15,6 +15,7 @@ const ALERT_ICONS: Record<AlertKind, { icon: IconName; tone: Tone }> = {
   pending_restores: { icon: 'lan-pending', tone: 'danger' },
   isolation_run_held: { icon: 'lan-disconnect', tone: 'danger' },
   unassigned_tickets: { icon: 'account-question-outline', tone: 'warning' },
+  handed_back_tickets: { icon: 'undo-variant', tone: 'warning' },
   period_not_billed: { icon: 'receipt-text-plus-outline', tone: 'brand' },
   unassigned_invoices: { icon: 'account-cash-outline', tone: 'warning' },
   unapplied_payments: { icon: 'cash-clock', tone: 'warning' },
@@ -41,6 +42,11 @@ export function AlertList({ alerts, period }: { alerts: Alert[]; period: string 
         const title = t(`tickets.statuses.${status}`);
         return navigate('TicketList', { title, filters: { status: [status] } });
       }
+      case 'handed_back_tickets':
+        return navigate('TicketList', {
+          title: t('tickets.handBack.badge'),
+          filters: { handedBack: true },
+        });
       case 'period_not_billed':
         return navigate('GenerateInvoices');
       case 'unassigned_invoices':

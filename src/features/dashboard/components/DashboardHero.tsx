@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Dashboard } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { formatLongDate, formatPeriod } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
+import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 import { useNow } from '@/shared/hooks/useNow';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { NotificationBell } from '@/shared/notifications/NotificationBell';
-import { Hero, HeroTiles } from '@/shared/ui/Hero';
+import { Hero } from '@/shared/ui/Hero';
 import { Icon } from '@/shared/ui/Icon';
 import { Column, Row } from '@/shared/ui/Layout';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
@@ -15,6 +17,7 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
 import { HeroSkeleton } from './HeroSkeleton';
+import { StatusTiles } from './StatusTiles';
 
 const DATE_UPDATE_INTERVAL_MS = 60_000;
 
@@ -44,6 +47,7 @@ export function DashboardHero({ dashboard, isLoading }: DashboardHeroProps) {
 function UnpaidSummary({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const ProgressContainer = useIsShortWindow() ? Row : Column;
   const { periodBilledTotal, periodPaidTotal } = dashboard;
   // Rounded down, so that 100% means that nothing is left.
   const percent = Math.floor((periodPaidTotal * 100) / periodBilledTotal);
@@ -65,39 +69,20 @@ function UnpaidSummary({ dashboard }: { dashboard: Dashboard }) {
         </Row>
       </Touchable>
       {periodBilledTotal > 0 && (
-        <>
-          <ProgressBar tone="hero" fraction={percent / 100} label={progressLabel} />
-          <Text variant="caption" color="heroSecondaryText">
+        <ProgressContainer gap="sm">
+          <View style={styles.progress}>
+            <ProgressBar tone="hero" fraction={percent / 100} label={progressLabel} />
+          </View>
+          <Text variant="caption" color="heroSecondaryText" style={styles.progressLabel}>
             {progressLabel}
           </Text>
-        </>
+        </ProgressContainer>
       )}
     </Column>
   );
 }
 
-function StatusTiles({ dashboard }: { dashboard: Dashboard }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <HeroTiles
-      items={[
-        {
-          label: t('dashboard.staffCheckedIn'),
-          value: dashboard.staffCheckedInCount,
-          onPress: () => navigation.navigate('AttendanceBoard', { filter: 'checked_in' }),
-        },
-        {
-          label: t('dashboard.routersOnline', { count: dashboard.routersOnlineCount }),
-          value: dashboard.routersOnlineCount,
-          onPress: () => navigation.navigate('RouterList', { status: 'online' }),
-        },
-        {
-          label: t('dashboard.routersOffline', { count: dashboard.routersOfflineCount }),
-          value: dashboard.routersOfflineCount,
-          onPress: () => navigation.navigate('RouterList', { status: 'offline' }),
-        },
-      ]}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, minWidth: 48 },
+  progressLabel: { flexShrink: 1 },
+});

@@ -1,6 +1,5 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { ListTicketsApiArg } from '@/services/api';
 import { CheckInCard } from '@/shared/attendance/CheckInCard';
@@ -8,6 +7,7 @@ import { TodayHero } from '@/shared/attendance/TodayHero';
 import { useAttendance } from '@/shared/attendance/useAttendance';
 import { toPeriod } from '@/shared/format/dates';
 import { EMPTY_VALUE } from '@/shared/format/text';
+import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { SyncBanner } from '@/shared/sync/SyncBanner';
 import { Card } from '@/shared/ui/Card';
@@ -27,14 +27,12 @@ import { findCurrentJob, isStarted } from '../ticketRules';
 
 const MAX_OTHER_TASK_COUNT = 10;
 /** Up to this height, divided by the font scale, the current job moves up to keep its button in view. */
-const MAX_SHORT_WINDOW_HEIGHT = 640;
 
 export function TechnicianTodayScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { query, unfinishedTickets, position, now } = useActiveTasks();
-  const { height, fontScale } = useWindowDimensions();
-  const isShortWindow = height / fontScale <= MAX_SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const currentJob = findCurrentJob(unfinishedTickets, now);
   const isCheckedIn = useAttendance().data?.phase === 'checkedIn';
   // Until the technician checks in or sets out, checking in is the next step and stays on top.

@@ -67,8 +67,7 @@ export const billing = {
     emptyAdmin: 'Generate this month’s invoices for all active subscribers in one step.',
     emptyCollector: 'Invoices appear here when your administrator assigns them to you.',
     allAssignedTitle: 'Every unpaid invoice has a collector',
-    allAssignedMessage:
-      'New invoices go to their subscriber’s collector. Set one under Subscribers, Select several.',
+    allAssignedMessage: 'New invoices go to their subscriber’s collector.',
     settledTitle: 'Nothing to collect',
     settledMessage: 'No invoice is waiting for payment.',
     noneWithStatus: 'No invoice has this status',
@@ -88,6 +87,10 @@ export const billing = {
     submit: 'Reassign',
     done: '{{count}} invoices reassigned',
     done_one: '1 invoice reassigned',
+    assignSubscribers: 'Future invoices too',
+    assignSubscribersHint: 'Only for subscribers who have no collector yet',
+    subscribersDone: '{{count}} subscribers now have a collector',
+    subscribersDone_one: '1 subscriber now has a collector',
   },
   form: {
     amount: 'Amount',
@@ -185,6 +188,12 @@ export const billing = {
     message: 'WhatsApp message',
     doneTitle: 'Nobody left to remind',
     doneMessage: 'Everyone with a phone number has been reminded or skipped.',
+    charges: {
+      arrears: 'earlier arrears',
+      installation: 'installation',
+      other: 'other charges',
+    },
+    chargeList: '{{leading}} and {{last}}',
     defaultTemplate:
       'Hello {name}, your {company} internet bill for {period} is {amount}, due on {dueDate}. Your subscriber number is {number}.\nYou can transfer to: {bank}\nIf you have already paid, please ignore this message. Thank you.',
     placeholders: {

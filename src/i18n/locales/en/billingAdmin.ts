@@ -180,7 +180,7 @@ export const billingAdmin = {
       day: 'Transferred on this day',
       unverified: 'Not checked yet, from all days',
     },
-    progress: '{{verifiedCount}} of {{count}} checked',
+    progress: '{{amount}} checked',
     checkLabel: 'Checked: {{amount}} from {{name}}',
     check: 'Mark as checked',
     uncheck: 'Remove the tick',

@@ -34,6 +34,11 @@ export const dashboard = {
       detail: 'Oldest has waited {{duration}}',
       detail_one: 'It has waited {{duration}}',
     },
+    handed_back_tickets: {
+      title: '{{count}} tickets were handed back',
+      title_one: '{{count}} ticket was handed back',
+      detail: 'Reassign, or set a new appointment',
+    },
     period_not_billed: {
       title: '{{month}} is not billed yet',
       detail: '{{count}} active subscribers',

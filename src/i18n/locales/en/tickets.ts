@@ -160,6 +160,7 @@ export const tickets = {
     },
   },
   handBack: {
+    badge: 'Handed back',
     action: 'Hand back',
     menuHint: 'The visit failed, or the work cannot be finished now',
     title: 'Hand back ticket #{{number}}',

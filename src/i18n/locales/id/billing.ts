@@ -67,8 +67,7 @@ export const billing: Translation<typeof english> = {
     emptyAdmin: 'Terbitkan tagihan bulan ini untuk semua pelanggan aktif sekaligus.',
     emptyCollector: 'Tagihan muncul di sini setelah admin menugaskannya kepada Anda.',
     allAssignedTitle: 'Semua tagihan sudah punya kolektor',
-    allAssignedMessage:
-      'Tagihan baru masuk ke kolektor pelanggannya. Atur di Pelanggan, Pilih beberapa.',
+    allAssignedMessage: 'Tagihan baru otomatis masuk ke kolektor pelanggannya.',
     settledTitle: 'Tidak ada yang perlu ditagih',
     settledMessage: 'Semua tagihan sudah beres.',
     noneWithStatus: 'Tidak ada tagihan dengan status ini',
@@ -87,6 +86,9 @@ export const billing: Translation<typeof english> = {
     to: 'Ke kolektor',
     submit: 'Alihkan',
     done: '{{count}} tagihan dialihkan',
+    assignSubscribers: 'Tagihan berikutnya juga',
+    assignSubscribersHint: 'Hanya untuk pelanggan yang belum punya kolektor',
+    subscribersDone: '{{count}} pelanggan kini punya kolektor',
   },
   form: {
     amount: 'Jumlah',
@@ -186,6 +188,12 @@ export const billing: Translation<typeof english> = {
     message: 'Pesan WhatsApp',
     doneTitle: 'Tidak ada lagi yang perlu diingatkan',
     doneMessage: 'Semua yang punya nomor HP sudah diingatkan atau dilewati.',
+    charges: {
+      arrears: 'tunggakan sebelumnya',
+      installation: 'biaya pemasangan',
+      other: 'biaya lainnya',
+    },
+    chargeList: '{{leading}} dan {{last}}',
     defaultTemplate:
       'Yth. Bapak/Ibu {name}, tagihan internet {company} untuk {period} sebesar {amount}, jatuh tempo {dueDate}. Nomor pelanggan: {number}.\nPembayaran bisa ditransfer ke: {bank}\nAbaikan pesan ini jika sudah membayar. Terima kasih.',
     placeholders: {

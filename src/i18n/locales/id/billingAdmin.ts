@@ -177,7 +177,7 @@ export const billingAdmin: Translation<typeof english> = {
       day: 'Transfer di tanggal ini',
       unverified: 'Total yang belum dicek',
     },
-    progress: '{{verifiedCount}} dari {{count}} sudah dicek',
+    progress: '{{amount}} sudah dicek',
     checkLabel: 'Sudah dicek: {{amount}} dari {{name}}',
     check: 'Tandai cocok',
     uncheck: 'Hapus tanda',

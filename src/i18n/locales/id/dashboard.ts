@@ -29,6 +29,10 @@ export const dashboard: Translation<typeof english> = {
       title: '{{count}} tiket belum ada teknisi',
       detail: 'Paling lama menunggu {{duration}}',
     },
+    handed_back_tickets: {
+      title: '{{count}} tiket dikembalikan teknisi',
+      detail: 'Ganti teknisi atau jadwalkan ulang',
+    },
     period_not_billed: {
       title: 'Tagihan {{month}} belum dibuat',
       detail: '{{count}} pelanggan aktif',

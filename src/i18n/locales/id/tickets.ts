@@ -162,6 +162,7 @@ export const tickets: Translation<typeof english> = {
     },
   },
   handBack: {
+    badge: 'Dikembalikan',
     action: 'Kembalikan tiket',
     menuHint: 'Kunjungan gagal, atau belum bisa diselesaikan',
     title: 'Kembalikan tiket #{{number}}',

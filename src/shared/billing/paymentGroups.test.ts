@@ -1,6 +1,5 @@
-import type { PaymentEntry } from '@/shared/billing/payments';
-
-import { groupPayments } from './receipts';
+import { groupPayments } from './paymentGroups';
+import type { PaymentEntry } from './payments';
 
 const DECEMBER_PAYMENT = {
   id: 'p1',
@@ -25,8 +24,18 @@ it('joins the parts of one submission, oldest period first', () => {
   ]);
 });
 
+it('joins parts that have a payment of another subscriber between them', () => {
+  const otherPayment = { ...DECEMBER_PAYMENT, id: 'p3', subscriberId: 's2' };
+
+  expect(groupPayments([JANUARY_PAYMENT, otherPayment, DECEMBER_PAYMENT])).toEqual([
+    [DECEMBER_PAYMENT, JANUARY_PAYMENT],
+    [otherPayment],
+  ]);
+});
+
 it.each<[string, Partial<PaymentEntry>]>([
   ['of another subscriber', { subscriberId: 's2' }],
+  ['of another collector', { collectedByName: 'Budi' }],
   ['on the same invoice', { invoiceId: 'december' }],
   ['by another method', { method: 'transfer' }],
   ['from a later visit', { collectedAt: '2027-01-12T05:10:00Z' }],
