@@ -121,6 +121,7 @@ test('a transfer for two invoices is one row, which one tap checks', async ({
   await phone.signIn(logins.admin);
   await phone.openFromMore('Transfers');
 
+  await phone.expectText('To check (1)');
   await phone.page.getByRole('checkbox', { name: /Rp400\.000 from Siti Rahayu/ }).click();
 
   await phone.expectText('Rp400.000 checked');

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { type InvoiceReassignment, useReassignInvoicesMutation } from '@/services/api';
-import { joinDetails } from '@/shared/format/text';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
 /** Returns a function that moves invoices to a collector, and reports how many moved. */
@@ -14,12 +13,9 @@ export function useReassignment() {
       invoiceReassignment,
     }).unwrap();
     toast.showSuccess(
-      joinDetails(
-        t('billing.reassign.done', { count: reassignedCount }),
-        assignedSubscriberCount
-          ? t('billing.reassign.subscribersDone', { count: assignedSubscriberCount })
-          : null,
-      ),
+      assignedSubscriberCount
+        ? t('billing.reassign.subscribersDone', { count: assignedSubscriberCount })
+        : t('billing.reassign.done', { count: reassignedCount }),
     );
   };
 }

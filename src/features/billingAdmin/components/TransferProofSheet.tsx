@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow, AmountSummary } from '@/shared/billing/AmountSummary';
 import { formatInvoiceTitle } from '@/shared/billing/invoices';
-import { getReceiptParams } from '@/shared/billing/paymentGroups';
 import { formatDateTime } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
@@ -37,9 +36,9 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
   const hasSeveralInvoices = group.length > 1;
   const title = t('billing.form.proof');
 
-  function openReceipt() {
+  function openReceipt(paymentIds: string[]) {
     onClose();
-    navigation.navigate('Receipt', getReceiptParams(group));
+    navigation.navigate('Receipt', { paymentIds });
   }
 
   function toggleAndClose() {
@@ -49,7 +48,7 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
 
   const footer = (
     <Row>
-      <Button grow variant="neutral" label={t('billing.receipt.title')} onPress={openReceipt} />
+      <Button grow variant="neutral" label={t('billing.receipt.title')} onPress={() => openReceipt(group.map(payment => payment.id))} />
       {!transfer.reversedAt && (
         <Button
           grow
@@ -102,7 +101,7 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
               key={id}
               title={formatInvoiceTitle({ kind, period })}
               amount={amount}
-              details={receiptNo}
+              details={receiptNo} onPress={() => openReceipt([id])}
             />
           ))}
         </ListGroup>

@@ -10,6 +10,8 @@ import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { type CombinedPayment, combinePayments } from '@/shared/billing/paymentGroups';
 import { useToast } from '@/shared/overlay/ToastProvider';
 
+const UNVERIFIED_FILTERS = { unverified: true };
+
 /** One line of the bank statement, which is a payment on each invoice that it covers. */
 export type Transfer = CombinedPayment<PaymentResponse>;
 
@@ -17,10 +19,18 @@ export function isTransferVerified({ group }: Transfer): boolean {
   return group.every(payment => payment.verifiedAt !== null);
 }
 
+/** Counts a transfer for several invoices once, as far as the list's pages have loaded. */
+export function useUnverifiedTransferCount(): number {
+  const paymentCount = useGetPaymentSummaryQuery(UNVERIFIED_FILTERS).data?.unverified.count ?? 0;
+  const { items = [], hasNextPage } = usePagedQuery('listPayments', UNVERIFIED_FILTERS);
+  const unloadedCount = hasNextPage ? Math.max(paymentCount - items.length, 0) : 0;
+  return combinePayments(items).length + unloadedCount;
+}
+
 /** Lists the transfers of `date`, or the unverified ones of every day if `date` is null. */
 export function useTransfers(date: string | null) {
   const toast = useToast();
-  const filters = date ? ({ date, method: 'transfer' } as const) : { unverified: true };
+  const filters = date ? ({ date, method: 'transfer' } as const) : UNVERIFIED_FILTERS;
   const transfers = usePagedQuery('listPayments', filters);
   const summaryQuery = useGetPaymentSummaryQuery(filters);
   const [verifyTransfer] = useVerifyTransferMutation();

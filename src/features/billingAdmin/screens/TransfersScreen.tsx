@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetPaymentSummaryQuery } from '@/services/api';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { DayPicker } from '@/shared/ui/DayPicker';
 import { Screen } from '@/shared/ui/Screen';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 
 import { TransferList, type TransferView } from '../components/TransferList';
+import { useUnverifiedTransferCount } from '../hooks/useTransfers';
 
 export function TransfersScreen() {
   const { t } = useTranslation();
   const today = useCompanyDate();
   const [view, setView] = useState<TransferView>('day');
   const [date, setDate] = useState(today);
-  const unverifiedCount = useGetPaymentSummaryQuery({ unverified: true }).data?.unverified.count;
+  const unverifiedCount = useUnverifiedTransferCount();
 
   const toolbar = (
     <>
@@ -23,7 +23,7 @@ export function TransfersScreen() {
           { value: 'day', label: t('billingAdmin.transfers.byDay') },
           {
             value: 'unverified',
-            label: t('billingAdmin.transfers.unverified', { count: unverifiedCount ?? 0 }),
+            label: t('billingAdmin.transfers.unverified', { count: unverifiedCount }),
           },
         ]}
         value={view}

@@ -88,9 +88,9 @@ export const billing = {
     done: '{{count}} invoices reassigned',
     done_one: '1 invoice reassigned',
     assignSubscribers: 'Future invoices too',
-    assignSubscribersHint: 'Only for subscribers who have no collector yet',
-    subscribersDone: '{{count}} subscribers now have a collector',
-    subscribersDone_one: '1 subscriber now has a collector',
+    assignSubscribersHint: 'For subscribers without a collector',
+    subscribersDone: 'Reassigned, and {{count}} subscribers now have a collector',
+    subscribersDone_one: 'Reassigned, and 1 subscriber now has a collector',
   },
   form: {
     amount: 'Amount',

@@ -7,7 +7,7 @@ export const attendance: Translation<typeof english> = {
   notCheckedIn: 'Belum absen masuk',
   checkedInAt: 'Masuk {{time}}',
   checkedOutAt: 'Pulang {{time}}',
-  closedAutomaticallyAt: 'Ditutup otomatis {{time}}',
+  closedAutomaticallyAt: 'Absen pulang otomatis {{time}}',
   missedShift: 'Shift selesai tanpa absen masuk',
   shift: 'Shift {{start}}–{{end}}',
   lateBy: 'Telat {{duration}}',

@@ -87,8 +87,8 @@ export const billing: Translation<typeof english> = {
     submit: 'Alihkan',
     done: '{{count}} tagihan dialihkan',
     assignSubscribers: 'Tagihan berikutnya juga',
-    assignSubscribersHint: 'Hanya untuk pelanggan yang belum punya kolektor',
-    subscribersDone: '{{count}} pelanggan kini punya kolektor',
+    assignSubscribersHint: 'Untuk pelanggan tanpa kolektor',
+    subscribersDone: 'Tagihan dialihkan, dan {{count}} pelanggan kini punya kolektor',
   },
   form: {
     amount: 'Jumlah',

@@ -39,7 +39,7 @@ export const dashboard: Translation<typeof english> = {
     },
     unassigned_invoices: {
       title: '{{count}} tagihan belum ada kolektor',
-      detail: 'Belum masuk daftar kunjungan siapa pun',
+      detail: 'Belum ada yang menagih',
     },
     unapplied_payments: {
       title: '{{amount}} uang titipan',
