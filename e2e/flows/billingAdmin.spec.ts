@@ -1,4 +1,9 @@
-import { createDebtor, createSubscribers, generateInvoices, OVERDUE_TIME } from '../support/billing';
+import {
+  createDebtor,
+  createSubscribers,
+  generateInvoices,
+  OVERDUE_TIME,
+} from '../support/billing';
 import { expect, logins, test } from '../support/fixtures';
 
 const NAMES = ['Siti Rahayu', 'Bambang Wijaya'];

@@ -61,4 +61,6 @@ def test_assignment_is_in_the_activity_of_each_subscriber(admin, factory):
 
     for invoice in invoices:
         [event] = list_items(admin, f"/subscribers/{invoice.subscriber_id}/events")
-        assert event["changes"] == [{"field": "collector", "previousValue": None, "newValue": "Rina"}]
+        assert event["changes"] == [
+            {"field": "collector", "previousValue": None, "newValue": "Rina"}
+        ]

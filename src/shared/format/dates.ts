@@ -25,6 +25,11 @@ export function formatPeriod(period: string): string {
   return moment(period, 'YYYY-MM').format('MMMM YYYY');
 }
 
+/** `January`. */
+export function formatMonthName(period: string): string {
+  return moment(period, 'YYYY-MM').format('MMMM');
+}
+
 /** `09:41`. */
 export function formatTime(time: MomentInput): string {
   return moment(time).format('HH:mm');

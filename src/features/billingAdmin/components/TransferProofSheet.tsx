@@ -48,7 +48,12 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
 
   const footer = (
     <Row>
-      <Button grow variant="neutral" label={t('billing.receipt.title')} onPress={() => openReceipt(group.map(payment => payment.id))} />
+      <Button
+        grow
+        variant="neutral"
+        label={t('billing.receipt.title')}
+        onPress={() => openReceipt(group.map(payment => payment.id))}
+      />
       {!transfer.reversedAt && (
         <Button
           grow
@@ -101,7 +106,8 @@ export function TransferProofSheet({ transfer, onToggle, onClose }: TransferProo
               key={id}
               title={formatInvoiceTitle({ kind, period })}
               amount={amount}
-              details={receiptNo} onPress={() => openReceipt([id])}
+              details={receiptNo}
+              onPress={() => openReceipt([id])}
             />
           ))}
         </ListGroup>

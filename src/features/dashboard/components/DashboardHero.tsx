@@ -1,10 +1,9 @@
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Dashboard } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
-import { formatLongDate } from '@/shared/format/dates';
+import { formatLongDate, formatMonthName } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
 import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 import { useNow } from '@/shared/hooks/useNow';
@@ -52,7 +51,7 @@ function UnpaidSummary({ dashboard }: { dashboard: Dashboard }) {
   const { periodBilledTotal, periodPaidTotal } = dashboard;
   // Rounded down, so that 100% means that nothing is left.
   const percent = Math.floor((periodPaidTotal * 100) / periodBilledTotal);
-  const month = moment(dashboard.currentPeriod, 'YYYY-MM').format('MMMM');
+  const month = formatMonthName(dashboard.currentPeriod);
   const progressLabel = t('dashboard.collected', { percent, month });
   return (
     <Column gap="sm">

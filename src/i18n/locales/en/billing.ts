@@ -148,7 +148,7 @@ export const billing = {
     collectedBy: 'Collected by',
     thanks: 'Thank you',
     pending: 'Saved on this phone. The receipt gets its number once it is sent.',
-    unapplied: '{{amount}} could not go on its invoice ({{invoice}}). {{reason}} {{instruction}}',
+    unapplied: '{{amount}} could not go on its invoice ({{invoice}}). {{reason}}\n{{instruction}}',
     unappliedInstructions: {
       cash: 'Keep it with your cash, and do not enter it again. The office will put it on another invoice or refund it.',
       transfer: 'Do not enter it again. The office will put it on another invoice or refund it.',

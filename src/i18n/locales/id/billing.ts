@@ -147,11 +147,11 @@ export const billing: Translation<typeof english> = {
     collectedBy: 'Diterima oleh',
     thanks: 'Terima kasih',
     pending: 'Tersimpan di HP ini. Nomor kuitansi keluar setelah terkirim.',
-    unapplied:
-      '{{amount}} tidak bisa masuk ke tagihannya ({{invoice}}). {{reason}} {{instruction}}',
+    unapplied: '{{amount}} tidak bisa masuk ke tagihan {{invoice}}. {{reason}}\n{{instruction}}',
     unappliedInstructions: {
-      cash: 'Simpan uangnya untuk disetor, dan jangan dicatat lagi. Kantor akan mengalokasikan atau mengembalikannya.',
-      transfer: 'Jangan dicatat lagi. Kantor akan mengalokasikan atau mengembalikannya.',
+      cash: 'Simpan uangnya untuk disetor, jangan dicatat lagi. Kantor akan memindahkannya ke tagihan lain atau mengembalikannya.',
+      transfer:
+        'Jangan dicatat lagi. Kantor akan memindahkannya ke tagihan lain atau mengembalikannya.',
     },
     rejected: 'Kantor belum tahu tentang pembayaran ini.',
     restore: {
