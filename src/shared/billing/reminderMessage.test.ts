@@ -1,4 +1,4 @@
-import { i18n } from '@/i18n';
+import { setLanguage } from '@/i18n';
 
 import { buildReminderMessage } from './reminderMessage';
 import { buildAccount, buildInvoice } from '../../../test/billing/builders';
@@ -20,13 +20,13 @@ it('names every period, oldest first, with the total balance', () => {
 describe('with one-off invoices', () => {
   const arrears = buildInvoice({ kind: 'arrears', dueDate: '2027-01-01' });
 
-  afterEach(() => i18n.changeLanguage('en'));
+  afterEach(() => setLanguage('en'));
 
   it.each([
     ['en', 'January 2027 and earlier arrears'],
     ['id', 'Januari 2027 dan tunggakan sebelumnya'],
-  ])('names arrears after the months, without a period, in %s', async (language, expected) => {
-    await i18n.changeLanguage(language);
+  ] as const)('names arrears after the months, without a period, in %s', (language, expected) => {
+    setLanguage(language);
     const account = buildAccount({ invoices: [arrears, buildInvoice()] });
 
     expect(buildMessage('{period}', { account })).toBe(expected);

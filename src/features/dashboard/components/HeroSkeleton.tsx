@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useIsShortWindow } from '@/shared/hooks/useIsShortWindow';
 import { Column, Row } from '@/shared/ui/Layout';
-import { createStyleHook, radius } from '@/theme';
+import { createStyleHook, radius, spacing } from '@/theme';
 
 /** Reserves the height of the hero's figures, so that the screen does not shift when they load. */
 export function HeroSkeleton() {
@@ -12,7 +12,7 @@ export function HeroSkeleton() {
     <Column aria-hidden gap="md">
       <View style={[styles.block, styles.caption]} />
       <View style={[styles.block, styles.amount]} />
-      <View style={[styles.block, styles.progress]} />
+      <View style={[styles.block, styles.progress, isShortWindow && styles.inlineProgress]} />
       {!isShortWindow && <View style={[styles.block, styles.caption]} />}
       <Row>
         <View style={[styles.block, styles.tile]} />
@@ -28,5 +28,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   caption: { width: '45%', height: 12 },
   amount: { width: '60%', height: 26 },
   progress: { height: 8 },
+  inlineProgress: { marginVertical: spacing.xs },
   tile: { flex: 1, height: 58 },
 }));
