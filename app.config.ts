@@ -108,7 +108,7 @@ const plugins: Plugins = [
 const config: ExpoConfig = {
   name: 'Sambung',
   slug: 'sambung',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

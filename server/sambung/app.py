@@ -53,7 +53,7 @@ def create_app(context: AppContext, *, run_jobs: bool = True) -> FastAPI:
 
     app = FastAPI(
         title="Sambung",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=manage_lifespan,
         openapi_url=None,
         generate_unique_id_function=lambda route: route.name,
