@@ -231,6 +231,21 @@ test('205 secrets are imported as subscribers', async ({ phone, server, adminApi
   expect((await adminApi('GET', `/routers/${id}`)).subscriberCount).toBe(205);
 });
 
+test('secrets cannot be selected while their list reloads', async ({ phone, server, adminApi }) => {
+  await openImportOf205Secrets(phone, server, adminApi);
+  let releaseRequests = () => {};
+  const release = new Promise<void>(resolve => (releaseRequests = resolve));
+  await phone.page.route(/mismatches/, route => release.then(() => route.continue()));
+  const secretCheckbox = phone.page.getByRole('checkbox', { name: /^user0/ });
+
+  await phone.confirm('Close');
+
+  await expect(phone.getButton('Import 205 secrets')).toBeDisabled();
+  await expect(secretCheckbox).toHaveCount(0);
+  releaseRequests();
+  await expect(secretCheckbox).toBeChecked();
+});
+
 test('an interrupted import is finished with other options', async ({
   phone,
   server,

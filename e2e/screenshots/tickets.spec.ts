@@ -188,6 +188,12 @@ test.describe('with demo data', () => {
     await capture(phone, 'tickets-hand-back');
     await phone.tap('Close');
     await capture(phone, 'tickets-task-offline');
+    await phone.page.evaluate(() => window.fakeDevice.photos.setNextResult({ status: 'denied' }));
+    await phone.tap('Add a photo');
+    await phone.tap('Take a photo');
+    await phone.getButton('Open settings').waitFor();
+    await capture(phone, 'tickets-camera-denied');
+    await phone.confirm('Close');
     await phone.tap('Add a photo');
     await phone.tap('Take a photo');
     await phone.tap('Add note');

@@ -25,9 +25,10 @@ function FocusedMap(props: MapProps) {
   const [offset, setOffset] = useState(NO_OFFSET);
   const dragOrigin = useRef(NO_OFFSET);
 
-  const fittedCamera = fitCamera(focus, size);
+  const viewport = { width: size.width, height: size.height - (props.bottomInset ?? 0) };
+  const fittedCamera = fitCamera(focus, viewport);
   const camera = panCamera(fittedCamera, offset);
-  const project = (coordinates: Coordinates) => projectCoordinates(coordinates, camera, size);
+  const project = (coordinates: Coordinates) => projectCoordinates(coordinates, camera, viewport);
   useEffect(() => onScaleChange?.(camera.pixelsPerDegree), [camera.pixelsPerDegree, onScaleChange]);
 
   function startDrag({ nativeEvent }: GestureResponderEvent) {

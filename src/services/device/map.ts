@@ -18,6 +18,8 @@ export interface MapProps {
   /** The camera fits these points on mount, and again whenever `focusKey` changes. */
   focus: Coordinates[];
   focusKey?: string;
+  /** The height that an overlay covers. The camera fits `focus` above it. */
+  bottomInset?: number;
   markers?: MapMarker[];
   path?: { points: Coordinates[]; color: string };
   /** False for a static preview. Defaults to true. */

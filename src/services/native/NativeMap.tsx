@@ -41,6 +41,7 @@ function NativeMarker({ marker }: NativeMarkerProps) {
 
 export function NativeMap(props: MapProps) {
   const { focus, focusKey, markers = [], path, isInteractive = true, onCenterChange } = props;
+  const { bottomInset = 0 } = props;
   const { isDark } = useTheme();
   const map = useRef<MapView>(null);
   const isMovedByUser = useRef(false);
@@ -54,7 +55,7 @@ export function NativeMap(props: MapProps) {
   });
   useEffect(() => {
     if (isReady) fitFocus();
-  }, [isReady, focusKey]);
+  }, [isReady, focusKey, bottomInset]);
 
   return (
     <View
@@ -72,6 +73,7 @@ export function NativeMap(props: MapProps) {
         ref={map}
         style={StyleSheet.absoluteFill}
         initialRegion={initialRegion}
+        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         toolbarEnabled={false}
         moveOnMarkerPress={false}

@@ -1,7 +1,6 @@
 import type { CompactInvoice } from '@/services/api';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
-import { Column } from '@/shared/ui/Layout';
 import { ListRow } from '@/shared/ui/ListRow';
 
 import { formatInvoiceProgress, formatInvoiceTitle, getOverdueDays } from './invoices';
@@ -21,14 +20,14 @@ export function InvoiceRow({ invoice, onPress }: InvoiceRowProps) {
     <ListRow
       title={formatInvoiceTitle(invoice)}
       subtitle={formatInvoiceProgress(invoice, today)}
-      trailing={
-        <Column gap="xs" align="flex-end">
+      badge={
+        <>
           <InvoiceStatusBadge
             status={invoice.status}
             isOverdue={getOverdueDays(invoice, today) > 0}
           />
           {hasPendingPayment && <PendingBadge />}
-        </Column>
+        </>
       }
       onPress={onPress}
     />

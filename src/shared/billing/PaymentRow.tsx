@@ -8,7 +8,7 @@ import { IconSquare } from '@/shared/ui/IconSquare';
 import { Text } from '@/shared/ui/Text';
 
 import { AmountRow } from './AmountSummary';
-import { formatInvoiceTitle } from './invoices';
+import { formatInvoiceCaption } from './invoices';
 import type { PaymentEntry } from './payments';
 
 const METHOD_APPEARANCES = {
@@ -51,7 +51,7 @@ export function PaymentRow({ payment, title, invoiceCount = 1, onPress }: Paymen
             <Text variant="caption">
               {invoiceCount > 1
                 ? t('billing.invoiceCount', { count: invoiceCount })
-                : formatInvoiceTitle({ kind, period })}
+                : formatInvoiceCaption({ kind, period })}
             </Text>
           )}
           <Text variant="caption">

@@ -3,7 +3,7 @@ import type { CompactInvoice } from '@/services/api';
 import { compareText } from '@/shared/format/compareText';
 import { formatDate, formatPeriod } from '@/shared/format/dates';
 import { formatRupiah } from '@/shared/format/money';
-import { joinDetails } from '@/shared/format/text';
+import { joinDetails, preventLineBreaks } from '@/shared/format/text';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -33,6 +33,12 @@ export function sortOldestFirst<Invoice extends CompactInvoice>(invoices: Invoic
 /** `January 2027`, or `Installation · January 2027` for a one-off invoice. */
 export function formatInvoiceTitle({ kind, period }: Pick<CompactInvoice, 'kind' | 'period'>) {
   return joinDetails(kind !== 'monthly' && i18n.t(`billing.kinds.${kind}`), formatPeriod(period));
+}
+
+/** `formatInvoiceTitle` within a longer line on the screen: the month stays with its year. */
+export function formatInvoiceCaption(invoice: Pick<CompactInvoice, 'kind' | 'period'>) {
+  const period = formatPeriod(invoice.period);
+  return formatInvoiceTitle(invoice).replace(period, preventLineBreaks(period));
 }
 
 /** `33 days overdue`, or `Due 20 Jan`. */

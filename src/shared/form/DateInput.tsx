@@ -16,6 +16,8 @@ export interface DateInputProps extends FieldFrameProps {
   value: string;
   onChange: (value: string) => void;
   placeholder?: string;
+  /** Offers to clear the value. Defaults to `isOptional`, which also marks the label. */
+  isClearable?: boolean;
   minimumDate?: Date;
   maximumDate?: Date;
 }
@@ -23,6 +25,7 @@ export interface DateInputProps extends FieldFrameProps {
 export function DateInput({ mode = 'date', value, onChange, ...props }: DateInputProps) {
   const { DatePicker } = useDevice();
   const [isOpen, setIsOpen] = useState(false);
+  const isClearable = props.isClearable ?? props.isOptional;
   return (
     <>
       <SelectInput
@@ -30,7 +33,7 @@ export function DateInput({ mode = 'date', value, onChange, ...props }: DateInpu
         icon={mode === 'time' ? 'clock-outline' : 'calendar-blank-outline'}
         valueText={value && FORMATTERS[mode](value)}
         onPress={() => setIsOpen(true)}
-        onClear={props.isOptional ? () => onChange('') : undefined}
+        onClear={isClearable ? () => onChange('') : undefined}
       />
       {isOpen && (
         <DatePicker

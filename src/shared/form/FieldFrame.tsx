@@ -28,8 +28,8 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }) {
       <Text variant="label">{props.isOptional ? t('common.optional', { label }) : label}</Text>
       {props.children}
       {error ? (
-        <Row role="alert" gap="xs" align="flex-start">
-          <Icon name="alert-circle-outline" size={17} color="error" />
+        <Row role="alert" gap="xs" align="baseline">
+          <Icon name="alert-circle-outline" size={15} color="error" />
           <Text variant="caption" color="error" style={styles.message}>
             {error}
           </Text>

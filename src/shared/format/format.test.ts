@@ -17,10 +17,10 @@ it.each([
 });
 
 it.each([
-  [20, '0 min'],
-  [5100, '1 h 25 min'],
-  [273_600, '3 d 4 h'],
-  [3_542_400, '41 d'],
+  [20, '0\u00a0min'],
+  [5100, '1\u00a0h 25\u00a0min'],
+  [273_600, '3\u00a0d 4\u00a0h'],
+  [3_542_400, '41\u00a0d'],
 ])('formats %d seconds as %s', (seconds, expectedText) => {
   expect(formatDuration(seconds)).toBe(expectedText);
 });

@@ -12,13 +12,11 @@ import { spacing } from '@/theme';
 
 import { Sheet } from './Sheet';
 
-interface SelectSheetProps<Item> {
+interface CommonProps<Item> {
   title: string;
   query: PagedQuery<Item>;
   /** `useSearch().inputProps`. */
   searchInput?: Omit<ComponentProps<typeof SearchBar>, 'placeholder'>;
-  describeItem: (item: Item) => SummaryProps;
-  selectedId?: string | null;
   /** Shown when there is nothing to choose from. */
   empty: ReactNode;
   footer?: ReactNode;
@@ -26,10 +24,36 @@ interface SelectSheetProps<Item> {
   onClose: () => void;
 }
 
+type RowProps<Item> =
+  | { describeItem: (item: Item) => SummaryProps; selectedId?: string | null }
+  /** For a row that is not a `ListRow`. */
+  | { renderRow: (item: Item, onPress: () => void) => ReactNode };
+
+type SelectSheetProps<Item> = CommonProps<Item> & RowProps<Item>;
+
 /** A long, searchable choice. It closes itself after a selection. */
 export function SelectSheet<Item extends { id: string }>(props: SelectSheetProps<Item>) {
   const { t } = useTranslation();
   const { searchInput, onSelect, onClose } = props;
+
+  function renderRow(item: Item) {
+    const selectItem = () => {
+      onClose();
+      onSelect(item);
+    };
+    if ('renderRow' in props) return props.renderRow(item, selectItem);
+    return (
+      <ListRow
+        trailing={null}
+        {...props.describeItem(item)}
+        {...(item.id === props.selectedId && {
+          trailing: <Icon name="check-circle" color="link" />,
+        })}
+        onPress={selectItem}
+      />
+    );
+  }
+
   return (
     <Sheet hasList title={props.title} footer={props.footer} onClose={onClose}>
       {searchInput && (
@@ -41,21 +65,7 @@ export function SelectSheet<Item extends { id: string }>(props: SelectSheetProps
         query={props.query}
         scrollResetKey={searchInput?.value}
         empty={searchInput?.value ? <NoResults /> : props.empty}
-        renderItem={item => (
-          <View style={{ marginBottom: -spacing.sm }}>
-            <ListRow
-              trailing={null}
-              {...props.describeItem(item)}
-              {...(item.id === props.selectedId && {
-                trailing: <Icon name="check-circle" color="link" />,
-              })}
-              onPress={() => {
-                onClose();
-                onSelect(item);
-              }}
-            />
-          </View>
-        )}
+        renderItem={item => <View style={{ marginBottom: -spacing.sm }}>{renderRow(item)}</View>}
       />
     </Sheet>
   );

@@ -21,7 +21,7 @@ export function SubscriberPicker(props: PickerProps) {
         leading: <Avatar name={name} />,
         title: name,
         subtitle: joinDetails(number, address),
-        trailing: status !== 'active' && <SubscriberStatusBadge status={status} />,
+        badge: status !== 'active' && <SubscriberStatusBadge status={status} />,
       })}
       empty={<EmptyState icon="account-group-outline" title={t('common.pickers.noSubscribers')} />}
     />

@@ -41,7 +41,7 @@ export function SubscriberTickets({ subscriberId }: { subscriberId: string }) {
           <ListRow
             key={ticket.id}
             {...describeTicket(ticket, formatRelativeTime(ticket.createdAt))}
-            trailing={<TicketStatusBadge status={ticket.status} />}
+            badge={<TicketStatusBadge status={ticket.status} />}
             onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
           />
         ))}

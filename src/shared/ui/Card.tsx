@@ -16,6 +16,8 @@ interface CardProps {
   /** Controls below the pressable area: a screen reader cannot reach a nested button. */
   footer?: ReactNode;
   isSelected?: boolean;
+  /** Dims the content and ignores presses, while its data is being replaced. */
+  isOutdated?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,7 +25,7 @@ export function Card({ children, onPress, onLongPress, isSelected, ...props }: C
   const styles = useStyles();
   return (
     <View style={[styles.card, isSelected && styles.selected]}>
-      {onPress ? (
+      {onPress && !props.isOutdated ? (
         <Touchable
           role={isSelected === undefined ? 'button' : 'checkbox'}
           aria-checked={isSelected}
@@ -34,7 +36,9 @@ export function Card({ children, onPress, onLongPress, isSelected, ...props }: C
           {children}
         </Touchable>
       ) : (
-        <View style={[styles.content, props.style]}>{children}</View>
+        <View style={[styles.content, props.isOutdated && styles.outdated, props.style]}>
+          {children}
+        </View>
       )}
       {props.cornerAction ? <View style={styles.cornerAction}>{props.cornerAction}</View> : null}
       {props.footer ? <View style={styles.footer}>{props.footer}</View> : null}
@@ -51,6 +55,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     overflow: 'hidden',
   },
   selected: { borderColor: colors.link, backgroundColor: colors.tint },
+  outdated: { opacity: 0.45 },
   content: { padding: CARD_PADDING, gap: spacing.md },
   cornerAction: { position: 'absolute', right: CARD_PADDING, bottom: 1 },
   footer: { paddingHorizontal: CARD_PADDING, paddingBottom: CARD_PADDING, gap: spacing.sm },

@@ -18,19 +18,31 @@ export interface SummaryProps {
   leading?: ReactNode;
   icon?: IconName;
   tone?: Tone;
-  /** A badge or an amount, which is never cut off. */
+  /** One or more badges. They share only the title's line, and wrap below a long title. */
+  badge?: ReactNode;
+  /** An amount or a control beside both lines, which is never cut off. */
   trailing?: ReactNode;
 }
 
 /** The heading of a card or row: a picture, a title over a subtitle, and a status. */
-export function Summary({ title, subtitle, leading, icon, tone, trailing }: SummaryProps) {
+export function Summary({ title, subtitle, leading, icon, tone, badge, trailing }: SummaryProps) {
+  const picture = icon ? <IconSquare icon={icon} tone={tone} /> : leading;
   return (
     <Row gap="md">
-      {icon ? <IconSquare icon={icon} tone={tone} /> : leading}
+      {picture && badge ? <View style={styles.topAligned}>{picture}</View> : picture}
       <Column grow style={styles.texts}>
-        <Text variant="strong" numberOfLines={3}>
-          {title}
-        </Text>
+        {badge ? (
+          <Row wrap justify="space-between" style={styles.titleLine}>
+            <Text variant="strong" style={styles.shrinking}>
+              {title}
+            </Text>
+            <Row wrap gap="xs" style={styles.shrinking}>
+              {badge}
+            </Row>
+          </Row>
+        ) : (
+          <Text variant="strong">{title}</Text>
+        )}
         {typeof subtitle === 'string' ? (
           subtitle !== '' && <Text variant="caption">{subtitle}</Text>
         ) : (
@@ -46,7 +58,7 @@ interface ListRowProps extends SummaryProps {
   onPress?: () => void;
 }
 
-/** A row of a `ListGroup`. With `onPress` and no `trailing`, it shows a chevron. */
+/** A row of a `ListGroup`. With `onPress` and neither `badge` nor `trailing`, it shows a chevron. */
 export function ListRow({ onPress, trailing, ...props }: ListRowProps) {
   if (!onPress) {
     return (
@@ -55,7 +67,7 @@ export function ListRow({ onPress, trailing, ...props }: ListRowProps) {
       </View>
     );
   }
-  const chevron = <Icon name="chevron-right" color="secondaryText" />;
+  const chevron = !props.badge && <Icon name="chevron-right" color="secondaryText" />;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <Summary {...props} trailing={trailing === undefined ? chevron : trailing} />
@@ -93,7 +105,10 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
+  topAligned: { alignSelf: 'flex-start' },
   texts: { gap: 2 },
+  titleLine: { rowGap: spacing.xs },
+  shrinking: { flexShrink: 1 },
   row: { minHeight: 56, justifyContent: 'center', paddingVertical: spacing.md },
   group: { paddingVertical: 0, gap: 0 },
   detail: { paddingVertical: spacing.md },

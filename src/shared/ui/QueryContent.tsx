@@ -38,16 +38,19 @@ interface QueryContentProps<Data> {
   hero?: ReactNode;
   /** Replaces the `StaleDataBanner`. */
   banner?: ReactNode;
+  /** Replaces the `DetailSkeleton`. */
+  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** The scrolling body of a screen that shows one query, in its loading, error and offline states. */
-export function QueryContent<Data>({ query, hero, banner, children }: QueryContentProps<Data>) {
+export function QueryContent<Data>(props: QueryContentProps<Data>) {
+  const { query, hero, banner, skeleton = <DetailSkeleton />, children } = props;
   const data = getQueryData(query);
   return (
     <ScrollContent hero={hero} onRefresh={query.refetch}>
       {data === undefined ? (
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        <QueryFallback query={query} skeleton={skeleton} />
       ) : (
         <>
           {banner ?? <StaleDataBanner query={query} />}

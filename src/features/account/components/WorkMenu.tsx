@@ -66,10 +66,10 @@ function SyncQueueRow() {
       tone={pendingCount > 0 ? 'warning' : 'brand'}
       title={t('account.menu.SyncQueue')}
       subtitle={t('account.pendingCount', { count: pendingCount })}
-      trailing={
-        rejectedCount > 0 ? (
+      badge={
+        rejectedCount > 0 && (
           <Badge tone="danger" label={t('account.rejectedCount', { count: rejectedCount })} />
-        ) : undefined
+        )
       }
       onPress={() => navigation.navigate('SyncQueue')}
     />

@@ -1,12 +1,12 @@
 import type { AttendanceBoardState, AttendanceRecordResponse } from '@/services/api';
-import { StatusSummary, type StatusSummaryProps } from '@/shared/attendance/StatusSummary';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Card } from '@/shared/ui/Card';
+import { Summary, type SummaryProps } from '@/shared/ui/ListRow';
 
 import { RecordMarks } from './RecordMarks';
 import { StateBadge } from './StateBadge';
 
-interface RecordCardProps extends Omit<StatusSummaryProps, 'badge'> {
+interface RecordCardProps extends Pick<SummaryProps, 'leading' | 'title' | 'subtitle'> {
   userId: string;
   date: string;
   state: AttendanceBoardState;
@@ -18,7 +18,7 @@ export function RecordCard({ userId, date, state, record, ...summary }: RecordCa
   const navigation = useAppNavigation();
   return (
     <Card onPress={() => navigation.navigate('AttendanceDay', { userId, date })}>
-      <StatusSummary {...summary} badge={<StateBadge state={state} />} />
+      <Summary {...summary} badge={<StateBadge state={state} />} />
       <RecordMarks record={record} />
     </Card>
   );

@@ -8,6 +8,7 @@ import { Icon } from '@/shared/ui/Icon';
 import { Row } from '@/shared/ui/Layout';
 import { Summary } from '@/shared/ui/ListRow';
 import { QueryContent } from '@/shared/ui/QueryContent';
+import { Skeleton } from '@/shared/ui/Skeleton';
 import { Stats } from '@/shared/ui/Stats';
 import { Text } from '@/shared/ui/Text';
 import { createStyleHook, radius, spacing } from '@/theme';
@@ -71,7 +72,7 @@ function ScheduleCard({ schedule }: { schedule: ScheduleResponse }) {
 export function ScheduleList() {
   const { t } = useTranslation();
   return (
-    <QueryContent query={useListSchedulesQuery()}>
+    <QueryContent query={useListSchedulesQuery()} skeleton={<Skeleton cardCount={2} />}>
       {({ items }) => (
         <>
           {items.map(schedule => (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { type AttendanceDay, useGetAttendanceDayQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { describeShift } from '@/shared/attendance/describeAttendance';
-import { StatusSummary } from '@/shared/attendance/StatusSummary';
 import { ContactActions } from '@/shared/contact/ContactActions';
 import { formatLongDate, toPeriod } from '@/shared/format/dates';
 import { useNow } from '@/shared/hooks/useNow';
@@ -12,6 +11,7 @@ import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Avatar } from '@/shared/ui/IconSquare';
+import { Summary } from '@/shared/ui/ListRow';
 import { ListGroup, ListRow } from '@/shared/ui/ListRow';
 import { QueryContent } from '@/shared/ui/QueryContent';
 import { Screen } from '@/shared/ui/Screen';
@@ -84,7 +84,7 @@ function DayDetails({ day, isAdmin, now }: DayProps & { now: number }) {
   return (
     <>
       <Card>
-        <StatusSummary
+        <Summary
           leading={<Avatar name={user.displayName} />}
           title={user.displayName}
           subtitle={describeShift(day)}

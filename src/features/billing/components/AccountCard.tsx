@@ -5,7 +5,8 @@ import { AmountSummary } from '@/shared/billing/AmountSummary';
 import { Card } from '@/shared/ui/Card';
 import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
 import { Avatar } from '@/shared/ui/IconSquare';
-import { Column } from '@/shared/ui/Layout';
+import { Column, Row } from '@/shared/ui/Layout';
+import { spacing } from '@/theme';
 
 const AVATAR_SIZE = 40;
 
@@ -38,12 +39,15 @@ export function AccountCard({ name, details, amount, badges, ...cardProps }: Acc
         title={name}
         amount={amount}
         details={details}
-        badges={badges}
       />
+      <Row wrap style={styles.badges}>
+        {badges}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   checkbox: { width: AVATAR_SIZE, height: AVATAR_SIZE },
+  badges: { gap: spacing.xs + 2, marginTop: -spacing.xs },
 });

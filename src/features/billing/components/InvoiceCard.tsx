@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import {
   formatDueStatus,
-  formatInvoiceTitle,
+  formatInvoiceCaption,
   getBalance,
   getOverdueDays,
   isOutstanding,
@@ -15,6 +15,9 @@ import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { SubscriberStatusBadge } from '@/shared/subscribers/SubscriberStatusBadge';
 import { PendingBadge } from '@/shared/sync/PendingBadge';
 import { Badge } from '@/shared/ui/Badge';
+import { Icon } from '@/shared/ui/Icon';
+import { Row } from '@/shared/ui/Layout';
+import { Text } from '@/shared/ui/Text';
 
 import { AccountCard } from './AccountCard';
 import type { InvoiceItem } from '../localInvoices';
@@ -39,7 +42,7 @@ export function InvoiceCard({ invoice, ...cardProps }: InvoiceCardProps) {
       name={invoice.subscriberName}
       details={joinDetails(
         invoice.subscriberNumber,
-        formatInvoiceTitle(invoice),
+        formatInvoiceCaption(invoice),
         isAdmin && isOwed && (invoice.collectorName ?? t('billing.noCollector')),
       )}
       amount={isOwed ? getBalance(invoice) : invoice.amount}
@@ -55,10 +58,15 @@ export function InvoiceCard({ invoice, ...cardProps }: InvoiceCardProps) {
           {isOwed && invoice.subscriberStatus !== 'active' && (
             <SubscriberStatusBadge status={invoice.subscriberStatus} />
           )}
-          {isOwed && invoice.remindedAt !== null && (
-            <Badge tone="neutral" icon="whatsapp" label={t('billing.invoice.reminded')} />
-          )}
           {hasPendingPayment && <PendingBadge />}
+          {isOwed && invoice.remindedAt !== null && (
+            <Row gap="xs">
+              <Icon name="whatsapp" size={14} color="secondaryText" />
+              <Text variant="small" color="secondaryText">
+                {t('billing.invoice.reminded')}
+              </Text>
+            </Row>
+          )}
         </>
       }
     />

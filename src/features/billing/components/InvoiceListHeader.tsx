@@ -5,7 +5,7 @@ import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { getOverdueDays, getTotalBalance, isOutstanding } from '@/shared/billing/invoices';
 import { formatPeriod } from '@/shared/format/dates';
 import { formatInteger, formatRupiah } from '@/shared/format/money';
-import { joinDetails } from '@/shared/format/text';
+import { joinDetails, preventLineBreaks } from '@/shared/format/text';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';
@@ -60,7 +60,9 @@ export function InvoiceListHeader({ state }: { state: InvoiceFilters }) {
         <Banner
           tone="info"
           icon="calendar-alert-outline"
-          message={t('billing.list.notBilled', { period: formatPeriod(unbilledPeriod) })}
+          message={t('billing.list.notBilled', {
+            period: preventLineBreaks(formatPeriod(unbilledPeriod)),
+          })}
           action={{
             label: t('billing.list.generateShort'),
             onPress: () => navigation.navigate('GenerateInvoices'),

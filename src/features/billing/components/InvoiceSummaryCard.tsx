@@ -46,11 +46,11 @@ export function InvoiceSummaryCard({ overview }: { overview: InvoiceOverview }) 
             </Text>
           )
         }
-        trailing={
-          <Column gap="xs" align="flex-end">
+        badge={
+          <>
             <InvoiceStatusBadge status={invoice.status} isOverdue={isOverdue} />
             {hasPendingPayment && <PendingBadge />}
-          </Column>
+          </>
         }
       />
       {invoice.note !== '' && <Text color="secondaryText">{invoice.note}</Text>}

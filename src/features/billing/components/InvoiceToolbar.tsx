@@ -59,7 +59,7 @@ function InvoiceFilterSheet({ state, onClose }: FilterProps & { onClose: () => v
     >
       <DateInput
         mode="month"
-        isOptional
+        isClearable
         label={t('billing.list.month')}
         placeholder={t('billing.list.anyMonth')}
         value={refinements.month}
@@ -68,7 +68,7 @@ function InvoiceFilterSheet({ state, onClose }: FilterProps & { onClose: () => v
       {isAdmin && (
         <>
           <PickerInput
-            isOptional
+            isClearable
             label={t('billing.collector')}
             placeholder={t('billing.list.anyCollector')}
             Picker={CollectorPicker}

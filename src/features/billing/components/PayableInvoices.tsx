@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { BilledSubscriber, CompactInvoice } from '@/services/api';
 import {
   formatDueStatus,
+  formatInvoiceCaption,
   formatInvoiceTitle,
   getBalance,
   getOverdueDays,
@@ -43,8 +44,8 @@ export function PayableInvoices({ subscriber, state }: PayableInvoicesProps) {
       <Card>
         <Summary
           {...heading}
-          subtitle={joinDetails(subscriber.number, formatInvoiceTitle(firstInvoice))}
-          trailing={
+          subtitle={joinDetails(subscriber.number, formatInvoiceCaption(firstInvoice))}
+          badge={
             <InvoiceStatusBadge
               status={firstInvoice.status}
               isOverdue={getOverdueDays(firstInvoice, today) > 0}

@@ -21,7 +21,7 @@ export function SubscriberCard({ subscriber, children }: SubscriberCardProps) {
         leading={<Avatar name={subscriber.name} />}
         title={subscriber.name}
         subtitle={subscriber.number}
-        trailing={<SubscriberStatusBadge status={subscriber.status} />}
+        badge={<SubscriberStatusBadge status={subscriber.status} />}
       />
       {contactDetails !== '' && <Text variant="caption">{contactDetails}</Text>}
       {children}

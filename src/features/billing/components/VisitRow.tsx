@@ -23,7 +23,7 @@ export function VisitRow({ visit }: { visit: VisitResponse }) {
       {...appearance}
       title={label}
       subtitle={joinDetails(formatDateTime(visit.visitedAt), visit.visitedByName, visit.note)}
-      trailing={isPending && <PendingBadge />}
+      badge={isPending && <PendingBadge />}
     />
   );
 }

@@ -6,7 +6,7 @@ import {
   type UnappliedPaymentResponse,
   useApplyUnappliedPaymentMutation,
 } from '@/services/api';
-import { formatInvoiceTitle } from '@/shared/billing/invoices';
+import { formatInvoiceCaption } from '@/shared/billing/invoices';
 import { MoneyField } from '@/shared/form/fields';
 import { FormSheet } from '@/shared/form/FormSheet';
 import { useAppForm } from '@/shared/form/useAppForm';
@@ -59,7 +59,7 @@ export function ApplySheet({ payment, invoice, onClose }: ApplySheetProps) {
         <Summary
           leading={<Avatar name={invoice.subscriberName} />}
           title={invoice.subscriberName}
-          subtitle={joinDetails(invoice.subscriberNumber, formatInvoiceTitle(invoice))}
+          subtitle={joinDetails(invoice.subscriberNumber, formatInvoiceCaption(invoice))}
         />
         <Stats
           items={[

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { InvoiceGenerationPreview } from '@/services/api';
 import { formatPeriod, toPeriod } from '@/shared/format/dates';
+import { preventLineBreaks } from '@/shared/format/text';
 import { formatInteger } from '@/shared/format/money';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
@@ -23,7 +24,7 @@ export function GenerationPreview({ preview }: { preview: InvoiceGenerationPrevi
   const today = useCompanyDate();
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const month = formatPeriod(preview.period);
+  const month = preventLineBreaks(formatPeriod(preview.period));
 
   if (preview.invoiceCount === 0) {
     return preview.skippedCount > 0 ? (

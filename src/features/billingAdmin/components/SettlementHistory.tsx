@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { UnappliedPaymentDetail } from '@/services/api';
 import { AmountRow } from '@/shared/billing/AmountSummary';
-import { formatInvoiceTitle } from '@/shared/billing/invoices';
+import { formatInvoiceCaption } from '@/shared/billing/invoices';
 import { PaymentRow } from '@/shared/billing/PaymentRow';
 import { formatDateTime } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
@@ -27,7 +27,7 @@ export function SettlementHistory({ payment }: { payment: UnappliedPaymentDetail
             payment={application}
             title={joinDetails(
               application.subscriberId !== payment.subscriberId && application.subscriberName,
-              formatInvoiceTitle({ kind: application.invoiceKind, period: application.period }),
+              formatInvoiceCaption({ kind: application.invoiceKind, period: application.period }),
             )}
             onPress={() => navigation.navigate('Receipt', { paymentIds: [application.id] })}
           />

@@ -9,6 +9,7 @@ import {
   usePreviewInvoiceGenerationQuery,
 } from '@/services/api';
 import { formatPeriod, toPeriod } from '@/shared/format/dates';
+import { preventLineBreaks } from '@/shared/format/text';
 import { formatRupiah } from '@/shared/format/money';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
@@ -26,7 +27,9 @@ export function useInvoiceGeneration() {
     const request = { 'Idempotency-Key': nanoid(), invoiceGeneration: { period } };
     confirm({
       icon: 'receipt-text-plus-outline',
-      title: t('billingAdmin.generate.confirmTitle', { month: formatPeriod(period) }),
+      title: t('billingAdmin.generate.confirmTitle', {
+        month: preventLineBreaks(formatPeriod(period)),
+      }),
       message: t('billingAdmin.generate.confirmMessage', {
         count: invoiceCount,
         amount: formatRupiah(totalAmount),

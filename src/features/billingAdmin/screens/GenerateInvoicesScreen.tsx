@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_MONTHS_AHEAD } from '@/config';
 import { addMonths, formatPeriod, toPeriod } from '@/shared/format/dates';
+import { preventLineBreaks } from '@/shared/format/text';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Button } from '@/shared/ui/Button';
@@ -20,7 +21,7 @@ export function GenerateInvoicesScreen({ navigation }: StackScreenProps<'Generat
   const { t } = useTranslation();
   const { period, selectPeriod, query, result, confirmGeneration } = useInvoiceGeneration();
   const preview = query.currentData;
-  const month = formatPeriod(period);
+  const month = preventLineBreaks(formatPeriod(period));
 
   function renderFooter() {
     if (!preview) return null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type UnappliedPaymentDetail, useGetUnappliedPaymentQuery } from '@/services/api';
 import { useCurrentUser } from '@/services/session/useCurrentUser';
 import { formatPeriod } from '@/shared/format/dates';
-import { joinDetails } from '@/shared/format/text';
+import { joinDetails, preventLineBreaks } from '@/shared/format/text';
 import type { StackScreenProps } from '@/shared/navigation/types';
 import { Photo } from '@/shared/photos/Photo';
 import { Banner } from '@/shared/ui/Banner';
@@ -58,7 +58,7 @@ function RefusalDetails({ payment }: { payment: UnappliedPaymentDetail }) {
         {period && (
           <Text variant="caption">
             {t('billingAdmin.unapplied.intendedFor', {
-              invoice: joinDetails(subscriberNumber, formatPeriod(period)),
+              invoice: joinDetails(subscriberNumber, preventLineBreaks(formatPeriod(period))),
             })}
           </Text>
         )}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { RouterMismatch } from '@/services/api';
 import { Card } from '@/shared/ui/Card';
@@ -19,7 +18,7 @@ export function MismatchCard({ mismatch, isOutdated, onPress }: MismatchCardProp
   const { t } = useTranslation();
   const { subtitle, ...summary } = describeMismatch(mismatch);
   return (
-    <Card onPress={isOutdated ? undefined : onPress} style={isOutdated && styles.outdated}>
+    <Card isOutdated={isOutdated} onPress={onPress}>
       <Summary
         {...summary}
         subtitle={
@@ -41,5 +40,3 @@ export function MismatchCard({ mismatch, isOutdated, onPress }: MismatchCardProp
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ outdated: { opacity: 0.45 } });

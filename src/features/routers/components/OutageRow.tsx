@@ -16,11 +16,10 @@ export function OutageRow({ outage }: { outage: RouterOutageResponse }) {
       tone={endedAt ? 'neutral' : 'danger'}
       title={formatDateTime(startedAt)}
       subtitle={t(`routers.reasonLabels.${reason}`)}
+      badge={!endedAt && <Badge tone="danger" label={t('routers.outages.ongoing')} />}
       trailing={
-        endedAt ? (
+        endedAt && (
           <Text variant="strong">{formatDuration(moment(endedAt).diff(startedAt, 'seconds'))}</Text>
-        ) : (
-          <Badge tone="danger" label={t('routers.outages.ongoing')} />
         )
       }
     />

@@ -65,7 +65,7 @@ export function SubscriberSection({ router, query }: SectionProps<SubscriberPage
               leading={<Avatar name={name} />}
               title={name}
               subtitle={joinDetails(pppUsername, planName)}
-              trailing={status === 'active' ? undefined : <SubscriberStatusBadge status={status} />}
+              badge={status !== 'active' && <SubscriberStatusBadge status={status} />}
               onPress={() => navigation.navigate('SubscriberDetail', { subscriberId: id })}
             />
           ))}

@@ -28,7 +28,7 @@ export function RouterSummary({ router }: { router: RouterResponse }) {
         tone={tone}
         title={router.name}
         subtitle={getSubtitle()}
-        trailing={<Badge tone={tone} label={t(`routers.statuses.${lastStatus}`)} />}
+        badge={<Badge tone={tone} label={t(`routers.statuses.${lastStatus}`)} />}
       />
       {cpuLoad !== null && (
         <Stats

@@ -31,6 +31,8 @@ export function SecretImportScreen({ route }: StackScreenProps<'SecretImport'>) 
   const visibleUsernames = query.items?.map(({ id }) => id) ?? [];
   const isAllSelected = visibleUsernames.every(name => selection.has(name));
   const count = selectedUsernames.length;
+  // The new list may no longer contain a secret, so nothing is selected or imported until it loads.
+  const isReloading = query.isFetching;
 
   function closeSheet() {
     setIsSheetOpen(false);
@@ -59,19 +61,20 @@ export function SecretImportScreen({ route }: StackScreenProps<'SecretImport'>) 
       />
     </>
   );
+  const selectAllAction = {
+    label: t(isAllSelected ? 'routers.import.selectNone' : 'routers.import.selectAll'),
+    onPress: () => setSelected(visibleUsernames, !isAllSelected),
+  };
   const header = visibleUsernames.length > 0 && (
     <SectionHeader
       title={t('routers.import.secretCount', { count: visibleUsernames.length })}
-      action={{
-        label: t(isAllSelected ? 'routers.import.selectNone' : 'routers.import.selectAll'),
-        onPress: () => setSelected(visibleUsernames, !isAllSelected),
-      }}
+      action={isReloading ? undefined : selectAllAction}
     />
   );
   const footer = secretCount > 0 && (
     <Button
       label={count > 0 ? t('routers.import.count', { count }) : t('routers.import.selectFirst')}
-      disabled={count === 0}
+      disabled={count === 0 || isReloading}
       onPress={() => setIsSheetOpen(true)}
     />
   );
@@ -86,6 +89,7 @@ export function SecretImportScreen({ route }: StackScreenProps<'SecretImport'>) 
           <SecretCard
             secret={secret}
             isSelected={selection.has(secret.id)}
+            isOutdated={isReloading}
             onChange={isSelected => setSelected([secret.id], isSelected)}
           />
         )}
@@ -112,20 +116,19 @@ export function SecretImportScreen({ route }: StackScreenProps<'SecretImport'>) 
 interface SecretCardProps {
   secret: UnlinkedSecret;
   isSelected: boolean;
+  isOutdated: boolean;
   onChange: (isSelected: boolean) => void;
 }
 
-function SecretCard({ secret, isSelected, onChange }: SecretCardProps) {
+function SecretCard({ secret, isSelected, isOutdated, onChange }: SecretCardProps) {
   const { t } = useTranslation();
   return (
-    <Card isSelected={isSelected} onPress={() => onChange(!isSelected)}>
+    <Card isSelected={isSelected} isOutdated={isOutdated} onPress={() => onChange(!isSelected)}>
       <Summary
         leading={<CheckboxIcon isChecked={isSelected} />}
         title={secret.id}
         subtitle={joinDetails(secret.profile, secret.comment)}
-        trailing={
-          secret.isBlocked && <Badge tone="danger" label={t('routers.mismatches.blocked')} />
-        }
+        badge={secret.isBlocked && <Badge tone="danger" label={t('routers.mismatches.blocked')} />}
       />
     </Card>
   );

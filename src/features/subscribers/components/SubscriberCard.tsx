@@ -9,6 +9,7 @@ import { Card } from '@/shared/ui/Card';
 import { CheckboxIcon } from '@/shared/ui/CheckboxIcon';
 import { Avatar } from '@/shared/ui/IconSquare';
 import { Column, Row } from '@/shared/ui/Layout';
+import { Summary } from '@/shared/ui/ListRow';
 import { Text } from '@/shared/ui/Text';
 import { spacing } from '@/theme';
 
@@ -27,50 +28,48 @@ export function SubscriberCard({ subscriber, ...cardProps }: SubscriberCardProps
   const location = address.includes(area) ? address : joinDetails(area, address);
   return (
     <Card {...cardProps}>
-      <Row gap="md" align="flex-start">
-        {isSelected === undefined ? (
-          <Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />
-        ) : (
-          <Column align="center" justify="center" style={styles.checkbox}>
-            <CheckboxIcon isChecked={isSelected} />
-          </Column>
-        )}
-        <Column grow style={styles.texts}>
-          <Row align="flex-start">
-            <Text variant="strong" numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
-            <SubscriberStatusBadge status={status} />
-          </Row>
-          <Row wrap gap="none">
-            <Text variant="caption" style={styles.details}>
-              {joinDetails(number, planName)}
-            </Text>
-            {outstandingBalance > 0 && (
-              <Text
-                variant="caption"
-                tone={status === 'active' ? 'warning' : 'danger'}
-                style={styles.balance}
-              >
-                {t('subscribers.list.owes', { amount: formatRupiah(outstandingBalance) })}
+      <Summary
+        leading={
+          isSelected === undefined ? (
+            <Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'brand'} />
+          ) : (
+            <Column align="center" justify="center" style={styles.checkbox}>
+              <CheckboxIcon isChecked={isSelected} />
+            </Column>
+          )
+        }
+        title={name}
+        badge={<SubscriberStatusBadge status={status} />}
+        subtitle={
+          <>
+            <Row wrap gap="none">
+              <Text variant="caption" style={styles.details}>
+                {joinDetails(number, planName)}
+              </Text>
+              {outstandingBalance > 0 && (
+                <Text
+                  variant="caption"
+                  tone={status === 'active' ? 'warning' : 'danger'}
+                  style={styles.balance}
+                >
+                  {t('subscribers.list.owes', { amount: formatRupiah(outstandingBalance) })}
+                </Text>
+              )}
+            </Row>
+            {location !== '' && (
+              <Text variant="caption" numberOfLines={1}>
+                {location}
               </Text>
             )}
-          </Row>
-          {location !== '' && (
-            <Text variant="caption" numberOfLines={1}>
-              {location}
-            </Text>
-          )}
-        </Column>
-      </Row>
+          </>
+        }
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   checkbox: { width: 40, height: 40 },
-  texts: { gap: 2 },
-  name: { flex: 1 },
   details: { marginRight: spacing.sm },
   balance: { fontWeight: '700' },
 });

@@ -127,7 +127,7 @@ export function RepeatComplaintSection({ report }: ReportProps) {
             leading={<Avatar name={name} tone="warning" />}
             title={name}
             subtitle={number}
-            trailing={
+            badge={
               <Badge
                 tone="warning"
                 label={t('ticketReport.repeats.count', { count: complaints.count })}

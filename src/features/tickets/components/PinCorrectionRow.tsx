@@ -33,7 +33,7 @@ export function PinCorrectionRow({ subscriber }: { subscriber: TicketSubscriber 
         icon="map-marker-radius-outline"
         title={t(pin ? 'tickets.site.correctPin' : 'tickets.site.setPin')}
         subtitle={t('tickets.site.pinHint')}
-        trailing={isPending ? <PendingBadge /> : undefined}
+        badge={isPending && <PendingBadge />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -89,13 +89,10 @@ function SubscriberCard({ subscriber, canOpen, showsConnection }: SubscriberCard
         leading={<Avatar name={subscriber.name} />}
         title={subscriber.name}
         subtitle={subscriber.address}
-        trailing={
-          subscriber.status === 'active' ? (
-            canOpen && <Icon name="chevron-right" color="secondaryText" />
-          ) : (
-            <SubscriberStatusBadge status={subscriber.status} />
-          )
+        badge={
+          subscriber.status !== 'active' && <SubscriberStatusBadge status={subscriber.status} />
         }
+        trailing={canOpen && <Icon name="chevron-right" color="secondaryText" />}
       />
     </Card>
   );

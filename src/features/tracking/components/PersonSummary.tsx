@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { StatusSummary } from '@/shared/attendance/StatusSummary';
 import { formatRelativeTime, formatTime } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { Badge } from '@/shared/ui/Badge';
 import { Avatar } from '@/shared/ui/IconSquare';
+import { Summary } from '@/shared/ui/ListRow';
 
 import { FRESHNESS_TONES, type TrackedPerson } from '../freshness';
 
@@ -21,7 +21,7 @@ export function PersonSummary({ person, serverNow }: PersonProps) {
     ? `${formatTime(position.at)}, ${formatRelativeTime(position.at, serverNow)}`
     : t('attendance.checkedInAt', { time: formatTime(person.checkInAt) });
   return (
-    <StatusSummary
+    <Summary
       leading={<Avatar name={displayName} tone={tone} />}
       title={displayName}
       subtitle={joinDetails(t(`common.roles.${person.role}`), time)}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapProps } from '@/services/device/map';
 import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
+import { CARD_PADDING } from '@/shared/ui/Card';
 import { IconButton } from '@/shared/ui/IconButton';
 import { type QueryStatus, StaleDataBanner } from '@/shared/ui/StaleDataBanner';
 import { createStyleHook, radius, spacing } from '@/theme';
@@ -16,6 +17,7 @@ import type { TrackedPerson } from '../freshness';
 
 /** Street level, which applies until the map reports its scale. */
 const INITIAL_PIXELS_PER_DEGREE = 60_000;
+const CARD_MARGIN = spacing.md;
 
 interface StaffMapViewProps {
   MapView: ComponentType<MapProps>;
@@ -34,6 +36,7 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
   const selectedPerson = people.find(person => person.id === selectedId);
   const [pixelsPerDegree, setPixelsPerDegree] = useState(INITIAL_PIXELS_PER_DEGREE);
   const [openClusterIds, setOpenClusterIds] = useState<string[]>();
+  const [cardHeight, setCardHeight] = useState(0);
   useAndroidBack(selectedPerson !== undefined, () => setSelectedId(undefined));
 
   function buildMarker({ coordinates, members }: Cluster<TrackedPerson>): MapMarker {
@@ -60,7 +63,6 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
   const markers = buildClusters(orderedPeople, pixelsPerDegree).map(buildMarker);
   const focusedPeople = selectedPerson ? [selectedPerson] : people;
 
-  // The card is below the map, since on a small phone it would cover its own marker.
   return (
     <>
       <View style={styles.map}>
@@ -68,6 +70,7 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
           markers={markers}
           focus={focusedPeople.flatMap(person => person.position ?? [])}
           focusKey={[focusKey, fitCount, selectedPerson?.id].join()}
+          bottomInset={selectedPerson ? cardHeight + CARD_MARGIN : 0}
           onScaleChange={setPixelsPerDegree}
           style={StyleSheet.absoluteFill}
         />
@@ -81,12 +84,16 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
             onPress={() => (selectedPerson ? setSelectedId(undefined) : setFitCount(fitCount + 1))}
           />
         </View>
+        {selectedPerson && (
+          <ScrollView
+            onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+            style={styles.card}
+            contentContainerStyle={styles.cardContent}
+          >
+            <PersonDetails person={selectedPerson} serverNow={serverNow} />
+          </ScrollView>
+        )}
       </View>
-      {selectedPerson && (
-        <ScrollView style={styles.card} contentContainerStyle={styles.cardContent}>
-          <PersonDetails person={selectedPerson} serverNow={serverNow} />
-        </ScrollView>
-      )}
       {openClusterIds && (
         <ClusterSheet
           people={people.filter(person => openClusterIds.includes(person.id))}
@@ -100,8 +107,8 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  map: { flex: 1, justifyContent: 'space-between' },
-  banner: { padding: spacing.md, pointerEvents: 'box-none' },
+  map: { flex: 1 },
+  banner: { flexGrow: 1, padding: spacing.md, pointerEvents: 'box-none' },
   control: {
     alignSelf: 'flex-end',
     margin: spacing.md,
@@ -113,9 +120,12 @@ const useStyles = createStyleHook(({ colors }) => ({
   card: {
     flexGrow: 0,
     maxHeight: '65%',
-    borderTopWidth: 1,
+    marginHorizontal: CARD_MARGIN,
+    marginBottom: CARD_MARGIN,
+    borderRadius: radius.card,
+    borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  cardContent: { gap: spacing.md, padding: spacing.lg },
+  cardContent: { gap: spacing.md, padding: CARD_PADDING },
 }));

@@ -37,7 +37,7 @@ export const billing = {
   today: {
     collected: 'Collected today',
     cashBalance: 'Cash with you',
-    visitsLeft: 'Visits left',
+    visitsLeft: 'Left to visit',
     toCollect: 'To collect',
     sort: { distance: 'Nearest first', overdue: 'Most overdue first' },
     noPosition: 'Your location is not known, so the most overdue come first.',

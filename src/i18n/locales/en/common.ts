@@ -82,12 +82,12 @@ export const common = {
   },
   time: {
     justNow: 'just now',
-    minutesAgo: '{{count}} min ago',
-    hoursAgo: '{{count}} h ago',
+    minutesAgo: '{{count}}\u00a0min ago',
+    hoursAgo: '{{count}}\u00a0h ago',
     yesterday: 'yesterday',
-    days: '{{count}} d',
-    hours: '{{count}} h',
-    minutes: '{{count}} min',
+    days: '{{count}}\u00a0d',
+    hours: '{{count}}\u00a0h',
+    minutes: '{{count}}\u00a0min',
   },
   compactMoney: { thousand: '{{value}}k', million: '{{value}}m', billion: '{{value}}bn' },
   fieldErrors: {

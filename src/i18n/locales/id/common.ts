@@ -85,12 +85,12 @@ export const common: Translation<typeof english> = {
   },
   time: {
     justNow: 'baru saja',
-    minutesAgo: '{{count}} mnt lalu',
-    hoursAgo: '{{count}} jam lalu',
+    minutesAgo: '{{count}}\u00a0mnt lalu',
+    hoursAgo: '{{count}}\u00a0jam lalu',
     yesterday: 'kemarin',
-    days: '{{count}} hari',
-    hours: '{{count}} jam',
-    minutes: '{{count}} mnt',
+    days: '{{count}}\u00a0hari',
+    hours: '{{count}}\u00a0jam',
+    minutes: '{{count}}\u00a0mnt',
   },
   compactMoney: { thousand: '{{value}} rb', million: '{{value}} jt', billion: '{{value}} M' },
   fieldErrors: {
