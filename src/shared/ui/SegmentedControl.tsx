@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 variant={isSelected ? 'action' : 'label'}
-                color={isSelected ? 'link' : 'text'}
+                tone={isSelected ? 'brand' : undefined}
                 align="center"
               >
                 {option.label}

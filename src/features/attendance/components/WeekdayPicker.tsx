@@ -53,7 +53,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
 const useStyles = createStyleHook(({ colors }) => ({
   // Seven targets of 48 dp need this much of the margin on a screen of 360 dp.
   row: { marginHorizontal: -spacing.xs },
-  target: { flex: 1, paddingHorizontal: 2 },
+  target: { flex: 1, paddingHorizontal: spacing.xs },
   day: {
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',
