@@ -10,6 +10,8 @@ import { spacing } from '@/theme';
 interface AmountSummaryProps {
   leading?: ReactNode;
   title: string;
+  /** Cuts a longer title, in a list. */
+  maxTitleLines?: number;
   amount: number;
   /** Strikes the amount through. */
   isReversed?: boolean;
@@ -26,7 +28,7 @@ export function AmountSummary(props: AmountSummaryProps) {
       {leading}
       <Column grow style={styles.texts}>
         <Row align="flex-start">
-          <Text variant="strong" numberOfLines={2} style={styles.title}>
+          <Text variant="strong" numberOfLines={props.maxTitleLines} style={styles.title}>
             {title}
           </Text>
           <Text
@@ -56,7 +58,7 @@ export function AmountSummary(props: AmountSummaryProps) {
 
 /** An `AmountSummary` as a row of a `ListGroup`. */
 export function AmountRow({ onPress, ...props }: AmountSummaryProps & { onPress?: () => void }) {
-  const summary = <AmountSummary {...props} />;
+  const summary = <AmountSummary maxTitleLines={2} {...props} />;
   if (!onPress) return <View style={styles.row}>{summary}</View>;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>

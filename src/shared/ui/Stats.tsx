@@ -34,13 +34,18 @@ export function Stats({ items }: { items: Stat[] }) {
   const layout = containerWidth
     ? chooseStatsLayout(contentWidths, containerWidth, COLUMN_GAP)
     : null;
-  const columnStyle =
-    layout?.kind === 'equalColumns' ? { minWidth: layout.columnWidth } : styles.growing;
-  const itemStyle = layout?.kind === 'rows' ? styles.row : [styles.column, columnStyle];
+
+  function getItemStyle(index: number) {
+    if (!layout) return [styles.column, styles.unmeasured];
+    return layout.kind === 'rows'
+      ? styles.row
+      : [styles.column, { minWidth: layout.minWidths[index] }];
+  }
 
   return (
     <View onLayout={createWidthRecorder('container')} style={styles.container}>
       {items.map(({ label, value, tone, onPress }, index) => {
+        const itemStyle = getItemStyle(index);
         const content = (
           <>
             <View onLayout={createWidthRecorder(`label${index}`)} style={styles.text}>
@@ -70,7 +75,7 @@ export function Stats({ items }: { items: Stat[] }) {
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP, rowGap: spacing.xs },
   column: { alignItems: 'flex-start', maxWidth: '100%', gap: 2 },
-  growing: { flexGrow: 1 },
+  unmeasured: { flexGrow: 1 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,13 +2,16 @@ import { chooseStatsLayout } from './statsLayout';
 
 it('uses equal columns when the widest figure fits one', () => {
   expect(chooseStatsLayout([90, 30, 60], 300, 12)).toEqual({
-    kind: 'equalColumns',
-    columnWidth: 92,
+    kind: 'columns',
+    minWidths: [91, 91, 91],
   });
 });
 
-it('uses unequal columns when only the total width fits', () => {
-  expect(chooseStatsLayout([130, 30, 60], 300, 12)).toEqual({ kind: 'unequalColumns' });
+it('takes the extra width of a wide figure from the last column', () => {
+  expect(chooseStatsLayout([60, 110, 30], 300, 12)).toEqual({
+    kind: 'columns',
+    minWidths: [91, 110, 72],
+  });
 });
 
 it('uses rows when the figures and their gaps exceed the container', () => {

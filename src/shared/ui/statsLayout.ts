@@ -1,17 +1,27 @@
-export type StatsLayout =
-  { kind: 'equalColumns'; columnWidth: number } | { kind: 'unequalColumns' } | { kind: 'rows' };
+/** Measured widths are rounded, and an exact fit could still wrap. */
+const ROUNDING_MARGIN = 3;
 
-/** Returns the first layout in which each of `contentWidths` fits without a line break. */
+export type StatsLayout = { kind: 'columns'; minWidths: number[] } | { kind: 'rows' };
+
+/**
+ * Returns equal columns if `contentWidths` fit them. A wider column takes its extra width from the
+ * others, the last one first. Returns rows if the contents do not fit side by side.
+ */
 export function chooseStatsLayout(
   contentWidths: number[],
   containerWidth: number,
   gap: number,
 ): StatsLayout {
-  const availableWidth = containerWidth - gap * (contentWidths.length - 1);
-  const columnWidth = Math.floor(availableWidth / contentWidths.length);
-  if (contentWidths.every(width => width <= columnWidth)) {
-    return { kind: 'equalColumns', columnWidth };
+  const availableWidth = containerWidth - gap * (contentWidths.length - 1) - ROUNDING_MARGIN;
+  const equalWidth = Math.floor(availableWidth / contentWidths.length);
+  let freeWidth = contentWidths.reduce((rest, width) => rest - width, availableWidth);
+  if (freeWidth < 0) return { kind: 'rows' };
+
+  const minWidths: number[] = [];
+  for (const width of contentWidths) {
+    const padding = Math.min(Math.max(equalWidth - width, 0), freeWidth);
+    minWidths.push(width + padding);
+    freeWidth -= padding;
   }
-  const totalWidth = contentWidths.reduce((total, width) => total + width, 0);
-  return { kind: totalWidth < availableWidth ? 'unequalColumns' : 'rows' };
+  return { kind: 'columns', minWidths };
 }

@@ -37,6 +37,7 @@ export function AccountCard({ name, details, amount, badges, ...cardProps }: Acc
           )
         }
         title={name}
+        maxTitleLines={2}
         amount={amount}
         details={details}
       />

@@ -43,7 +43,10 @@ export function TodaySummary({ today }: { today: CollectorToday }) {
             value: summary ? formatRupiah(summary.cashBalance) : EMPTY_VALUE,
             onPress: () => navigation.navigate('CashHistory', { collectorId }),
           },
-          { label: t('billing.today.visitsLeft'), value: query.items ? dueCount : EMPTY_VALUE },
+          {
+            label: t('billing.today.visitsLeft', { count: dueCount }),
+            value: query.items ? dueCount : EMPTY_VALUE,
+          },
         ]}
       />
     </TodayHero>

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { InvoiceGenerationPreview } from '@/services/api';
 import { formatPeriod, toPeriod } from '@/shared/format/dates';
-import { preventLineBreaks } from '@/shared/format/text';
 import { formatInteger } from '@/shared/format/money';
+import { preventLineBreaks } from '@/shared/format/text';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
 import { Banner } from '@/shared/ui/Banner';

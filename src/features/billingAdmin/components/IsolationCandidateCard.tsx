@@ -21,6 +21,7 @@ export function IsolationCandidateCard({ candidate, onPress }: IsolationCandidat
       <AmountSummary
         leading={<Avatar name={name} />}
         title={name}
+        maxTitleLines={2}
         amount={candidate.balance}
         details={joinDetails(candidate.number, candidate.area)}
         badges={

@@ -9,8 +9,8 @@ import {
   usePreviewInvoiceGenerationQuery,
 } from '@/services/api';
 import { formatPeriod, toPeriod } from '@/shared/format/dates';
-import { preventLineBreaks } from '@/shared/format/text';
 import { formatRupiah } from '@/shared/format/money';
+import { preventLineBreaks } from '@/shared/format/text';
 import { useCompanyDate } from '@/shared/hooks/useCompanyDate';
 import { useConfirm } from '@/shared/overlay/ConfirmProvider';
 

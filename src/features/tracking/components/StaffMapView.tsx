@@ -106,7 +106,7 @@ export function StaffMapView({ MapView, people, serverNow, query, focusKey }: St
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isDark }) => ({
   map: { flex: 1 },
   banner: { flexGrow: 1, padding: spacing.md, pointerEvents: 'box-none' },
   control: {
@@ -124,7 +124,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     marginBottom: CARD_MARGIN,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    // A dark map is about the colour of a card.
+    borderColor: isDark ? colors.inputBorder : colors.border,
     backgroundColor: colors.card,
   },
   cardContent: { gap: spacing.md, padding: CARD_PADDING },

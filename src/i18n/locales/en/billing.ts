@@ -37,7 +37,8 @@ export const billing = {
   today: {
     collected: 'Collected today',
     cashBalance: 'Cash with you',
-    visitsLeft: 'Left to visit',
+    visitsLeft: 'Visits left',
+    visitsLeft_one: 'Visit left',
     toCollect: 'To collect',
     sort: { distance: 'Nearest first', overdue: 'Most overdue first' },
     noPosition: 'Your location is not known, so the most overdue come first.',
