@@ -239,6 +239,7 @@ test('secrets cannot be selected while their list reloads', async ({ phone, serv
   const secretCheckbox = phone.page.getByRole('checkbox', { name: /^user0/ });
 
   await phone.confirm('Close');
+  await phone.confirm('Discard');
 
   await expect(phone.getButton('Import 205 secrets')).toBeDisabled();
   await expect(secretCheckbox).toHaveCount(0);

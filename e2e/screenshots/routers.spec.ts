@@ -88,6 +88,9 @@ test.describe('with demo data', () => {
     await capture(phone, 'routers-import');
     await phone.tap('Import 1 secret');
     await capture(phone, 'routers-import-sheet');
+    await phone.page.route(/mismatches/, () => {});
+    await phone.confirm('Close');
+    await capture(phone, 'routers-import-reloading');
   });
 
   test('a corrected mismatch', async ({ phone }) => {

@@ -7,10 +7,10 @@ it('uses equal columns when the widest figure fits one', () => {
   });
 });
 
-it('takes the extra width of a wide figure from the last column', () => {
-  expect(chooseStatsLayout([60, 110, 30], 300, 12)).toEqual({
+it('takes the extra width of a wide figure from the other columns', () => {
+  expect(chooseStatsLayout([51, 131, 51], 300, 12)).toEqual({
     kind: 'columns',
-    minWidths: [91, 110, 72],
+    minWidths: [71, 131, 71],
   });
 });
 

@@ -5,7 +5,7 @@ export type StatsLayout = { kind: 'columns'; minWidths: number[] } | { kind: 'ro
 
 /**
  * Returns equal columns if `contentWidths` fit them. A wider column takes its extra width from the
- * others, the last one first. Returns rows if the contents do not fit side by side.
+ * others' padding. Returns rows if the contents do not fit side by side.
  */
 export function chooseStatsLayout(
   contentWidths: number[],
@@ -14,14 +14,14 @@ export function chooseStatsLayout(
 ): StatsLayout {
   const availableWidth = containerWidth - gap * (contentWidths.length - 1) - ROUNDING_MARGIN;
   const equalWidth = Math.floor(availableWidth / contentWidths.length);
-  let freeWidth = contentWidths.reduce((rest, width) => rest - width, availableWidth);
+  const freeWidth = contentWidths.reduce((rest, width) => rest - width, availableWidth);
   if (freeWidth < 0) return { kind: 'rows' };
 
-  const minWidths: number[] = [];
-  for (const width of contentWidths) {
-    const padding = Math.min(Math.max(equalWidth - width, 0), freeWidth);
-    minWidths.push(width + padding);
-    freeWidth -= padding;
-  }
+  const getPadding = (width: number) => Math.max(equalWidth - width, 0);
+  const totalPadding = contentWidths.reduce((total, width) => total + getPadding(width), 0);
+  const paddingScale = totalPadding > freeWidth ? freeWidth / totalPadding : 1;
+  const minWidths = contentWidths.map(
+    width => width + Math.floor(getPadding(width) * paddingScale),
+  );
   return { kind: 'columns', minWidths };
 }

@@ -67,7 +67,11 @@ export function SecretImportScreen({ route }: StackScreenProps<'SecretImport'>) 
   };
   const header = visibleUsernames.length > 0 && (
     <SectionHeader
-      title={t('routers.import.secretCount', { count: visibleUsernames.length })}
+      title={
+        isReloading
+          ? t('common.loading')
+          : t('routers.import.secretCount', { count: visibleUsernames.length })
+      }
       action={isReloading ? undefined : selectAllAction}
     />
   );
