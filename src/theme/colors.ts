@@ -58,7 +58,7 @@ export const darkColors: typeof lightColors = {
   inputBorder: '#6b7a90',
   error: '#fca5a5',
   scrim: 'rgba(0, 0, 0, 0.7)',
-  toast: '#334155',
+  toast: '#475569',
 };
 
 export const lightTones: Record<Tone, ToneColors> = {

@@ -12,7 +12,7 @@ export function useDiscardConfirmation(form: FormStatus): (leave: () => void) =>
     if (!form.isDirty) return leave();
     confirm({
       icon: 'pencil-off-outline',
-      tone: 'warning',
+      tone: 'danger',
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),

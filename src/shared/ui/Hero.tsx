@@ -43,18 +43,28 @@ interface HeroTile {
   onPress?: () => void;
 }
 
-export function HeroTiles({ items }: { items: HeroTile[] }) {
+interface HeroTilesProps {
+  items: HeroTile[];
+  /** Fits labels of three words on one line at a width of 360. */
+  dense?: boolean;
+}
+
+export function HeroTiles({ items, dense }: HeroTilesProps) {
   const styles = useStyles();
   return (
     <Row align="stretch">
       {items.map(({ label, value, onPress }) => {
         const Container = onPress ? Touchable : View;
         return (
-          <Container key={label} onPress={onPress && (() => onPress())} style={styles.tile}>
+          <Container
+            key={label}
+            onPress={onPress && (() => onPress())}
+            style={[styles.tile, dense && styles.denseTile]}
+          >
             <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1} style={styles.value}>
               {value}
             </Text>
-            <Text variant="caption" color="heroSecondaryText">
+            <Text variant="caption" color="heroSecondaryText" style={dense && styles.denseLabel}>
               {label}
             </Text>
           </Container>
@@ -75,5 +85,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.heroTile,
   },
+  denseTile: {
+    paddingLeft: spacing.sm + 2,
+    paddingRight: spacing.xs + 2,
+    paddingVertical: spacing.xs + 2,
+  },
   value: { fontSize: 22 },
+  denseLabel: { fontSize: 12 },
 }));

@@ -94,7 +94,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   heroInset: { backgroundColor: colors.hero },
   titleRow: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  titleRowWithBack: { gap: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.md },
+  titleRowWithBack: { gap: spacing.xs, paddingLeft: spacing.xs },
   title: { flex: 1 },
   toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   body: { flex: 1 },
