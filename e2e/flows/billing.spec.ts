@@ -134,7 +134,7 @@ test('an overdue subscriber is isolated, pays and is restored', async ({
   await phone.tap('Record payment');
   await phone.tap('Record payment');
 
-  await phone.expectText('The connection has been restored.');
+  await phone.expectText('The connection has been restored. Billing resumes with this month.');
   expect(await getSecret()).toMatchObject({ disabled: false });
   expect((await adminApi('GET', '/subscribers')).items).toMatchObject([{ status: 'active' }]);
 });

@@ -100,6 +100,18 @@ test('acceptance check 11: isolation with the router down', async ({ phone, netw
   expect(await network.readStatus()).toBe('active');
 });
 
+test('isolating a subscriber who owes nothing starts with another reason', async ({
+  phone,
+  network,
+}) => {
+  await network.setMode('ok');
+  await openSubscriber(phone);
+
+  await phone.tap('Isolate');
+
+  await expect(phone.page.getByRole('radio', { name: 'Other reason' })).toBeChecked();
+});
+
 test('isolate disconnects one subscriber, and restore enables them', async ({ phone, network }) => {
   await openSubscriber(phone);
   await phone.expectText('Online');

@@ -326,7 +326,7 @@ async function restoreByPayment(company: Company) {
 
   await collectFullCash(collector, /Eko Saputra/);
 
-  await collector.expectText('The connection has been restored.');
+  await collector.expectText('The connection has been restored. Billing resumes with this month.');
   expect(await getSecret()).toMatchObject({ disabled: false });
   await collector.tap('Close');
 }

@@ -44,4 +44,5 @@ def close_if_overdue(record: AttendanceRecord, now: datetime) -> None:
 def get_worked_minutes(check_in_at: datetime | None, check_out_at: datetime | None) -> int:
     if check_in_at is None or check_out_at is None:
         return 0
-    return (check_out_at - check_in_at) // MINUTE
+    # Seconds are dropped first, so that the result is the difference of the displayed times.
+    return (check_out_at - check_in_at.replace(second=0, microsecond=0)) // MINUTE

@@ -58,6 +58,7 @@ def get_history(
             func.avg(RouterSnapshot.cpu_load),
             func.max(RouterSnapshot.cpu_load),
             func.avg(RouterSnapshot.active_sessions),
+            func.max(RouterSnapshot.active_sessions),
         )
         .where(
             RouterSnapshot.router_id == router_id,
@@ -70,8 +71,9 @@ def get_history(
             "cpu_load": round(cpu_load),
             "max_cpu_load": max_cpu_load,
             "active_sessions": round(active_sessions),
+            "max_active_sessions": max_active_sessions,
         }
-        for index, cpu_load, max_cpu_load, active_sessions in rows
+        for index, cpu_load, max_cpu_load, active_sessions, max_active_sessions in rows
     }
     interval_sec = interval_minutes * 60
     points = [

@@ -171,6 +171,7 @@ class RouterHistoryPoint(ResponseModel):
     cpu_load: int | None = None
     max_cpu_load: int | None = None
     active_sessions: int | None = None
+    max_active_sessions: int | None = None
 
 
 class RouterHistoryResponse(ResponseModel):

@@ -127,6 +127,7 @@ def test_history_averages_each_interval(poll, admin, fake, router, history_range
         "cpuLoad": 30,
         "maxCpuLoad": 50,
         "activeSessions": 1,
+        "maxActiveSessions": 1,
     }
 
 

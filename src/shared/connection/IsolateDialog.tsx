@@ -9,15 +9,18 @@ import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 const REASONS: IsolationReason[] = ['unpaid', 'other'];
 
 interface IsolateDialogProps {
-  subscriber: { id: string; name: string };
+  subscriber: { id: string; name: string; outstandingBalance?: number };
   onClose: () => void;
 }
 
-export function IsolateDialog({ subscriber: { id, name }, onClose }: IsolateDialogProps) {
+export function IsolateDialog({ subscriber, onClose }: IsolateDialogProps) {
+  const { id, name, outstandingBalance } = subscriber;
   const { t } = useTranslation();
   const toast = useToast();
   const [isolateSubscriber] = useIsolateSubscriberMutation();
-  const [reason, setReason] = useState<IsolationReason>('unpaid');
+  const [reason, setReason] = useState<IsolationReason>(
+    outstandingBalance === 0 ? 'other' : 'unpaid',
+  );
 
   async function handleConfirm() {
     await isolateSubscriber({ subscriberId: id, body: { reason } }).unwrap();

@@ -78,3 +78,8 @@ export function formatDuration(totalSeconds: number): string {
     .map(([unit, count]) => i18n.t(`common.time.${unit}`, { count }))
     .join(' ');
 }
+
+/** The difference of the two times as `formatTime` shows them, which is without seconds. */
+export function formatTimeSpan(start: MomentInput, end: MomentInput): string {
+  return formatDuration(moment(end).diff(moment(start).startOf('minute'), 'seconds'));
+}

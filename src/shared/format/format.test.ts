@@ -1,7 +1,7 @@
 import { buildWhatsAppUrl } from '@/shared/contact/links';
 import { getDistanceM } from '@/shared/location/getDistanceM';
 
-import { formatDuration, formatRelativeTime } from './dates';
+import { formatDuration, formatRelativeTime, formatTimeSpan } from './dates';
 import { formatDistance } from './distance';
 import { getErrorMessage } from './errors';
 import { formatRupiah } from './money';
@@ -23,6 +23,10 @@ it.each([
   [3_542_400, '41\u00a0d'],
 ])('formats %d seconds as %s', (seconds, expectedText) => {
   expect(formatDuration(seconds)).toBe(expectedText);
+});
+
+it('formats a time span as the difference of the displayed times', () => {
+  expect(formatTimeSpan('2027-01-12T00:56:50Z', '2027-01-12T01:10:05Z')).toBe('14\u00a0min');
 });
 
 it('formats a time slightly in the future as just now', () => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LocalRecord } from '@/services/tracking/attendanceState';
-import { formatDuration, formatTime } from '@/shared/format/dates';
+import { formatTime, formatTimeSpan } from '@/shared/format/dates';
 import { EMPTY_VALUE } from '@/shared/format/text';
 import { Stats } from '@/shared/ui/Stats';
 
@@ -14,7 +14,6 @@ interface RecordStatsProps {
 export function RecordStats({ record, now }: RecordStatsProps) {
   const { t } = useTranslation();
   const { checkInAt, checkOutAt } = record ?? {};
-  const endTime = checkOutAt ? Date.parse(checkOutAt) : now;
   return (
     <Stats
       items={[
@@ -28,7 +27,7 @@ export function RecordStats({ record, now }: RecordStatsProps) {
         },
         {
           label: t('attendance.record.worked'),
-          value: checkInAt ? formatDuration((endTime - Date.parse(checkInAt)) / 1000) : EMPTY_VALUE,
+          value: checkInAt ? formatTimeSpan(checkInAt, checkOutAt ?? now) : EMPTY_VALUE,
         },
       ]}
     />

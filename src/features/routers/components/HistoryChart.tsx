@@ -36,7 +36,9 @@ export function HistoryChart({ metric, range, points }: HistoryChartProps) {
   const values = points.map(point => point[metric]);
   const measuredValues = values.filter(value => value !== null);
   const average = measuredValues.reduce((sum, value) => sum + value, 0) / measuredValues.length;
-  const peak = Math.max(...points.map(point => point[isCpuLoad ? 'maxCpuLoad' : metric] ?? 0));
+  const peak = Math.max(
+    ...points.map(point => point[isCpuLoad ? 'maxCpuLoad' : 'maxActiveSessions'] ?? 0),
+  );
   const maxValue = isCpuLoad ? MAX_CPU_LOAD : AXIS_STEP_COUNT * getAxisStep(peak, AXIS_STEP_COUNT);
   const formatValue = (value: number) => `${Math.round(value)}${isCpuLoad ? '%' : ''}`;
   const getIndex = (fraction: number) => Math.round(fraction * (points.length - 1));
@@ -48,8 +50,7 @@ export function HistoryChart({ metric, range, points }: HistoryChartProps) {
   function getCaption(): string {
     const point = selectedIndex === undefined ? undefined : points[selectedIndex];
     if (!point) {
-      // A point has no maximum of sessions, so their `peak` is the highest interval average.
-      return t(`routers.history.summaries.${metric}`, {
+      return t('routers.history.summary', {
         average: formatValue(average),
         peak: formatValue(peak),
       });

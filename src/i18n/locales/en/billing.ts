@@ -157,7 +157,7 @@ export const billing = {
     rejected: 'The office does not know about this payment yet.',
     restore: {
       pending: 'The connection will be restored as soon as the router answers.',
-      done: 'The connection has been restored.',
+      done: 'The connection has been restored. Billing resumes with this month.',
       cancelled: 'The connection was not restored. The office can tell you why.',
     },
     share: 'Share receipt',

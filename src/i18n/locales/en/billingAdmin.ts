@@ -213,7 +213,7 @@ export const billingAdmin = {
     paymentCount_one: '1 payment',
     noPayments: 'No payments in this month',
     noPaymentsMessage: 'Use the arrows above to see another month.',
-    arrears: 'Arrears today',
+    arrears: 'Unpaid today',
     seeOverdue: 'See overdue',
     ages: {
       not_due: 'Not due yet',

@@ -35,10 +35,7 @@ export const routers = {
   history: {
     range: 'Period',
     ranges: { day: '24 hours', week: '7 days' },
-    summaries: {
-      cpuLoad: 'Average {{average}} · peak {{peak}}',
-      activeSessions: 'Average {{average}} · about {{peak}} when busiest',
-    },
+    summary: 'Average {{average}} · peak {{peak}}',
     noValue: 'no data',
     emptyTitle: 'Too early for a chart',
     emptyMessage: 'The charts fill in while the router is online.',

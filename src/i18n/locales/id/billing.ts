@@ -156,7 +156,7 @@ export const billing: Translation<typeof english> = {
     rejected: 'Kantor belum tahu tentang pembayaran ini.',
     restore: {
       pending: 'Isolir dibuka begitu router menjawab.',
-      done: 'Isolir sudah dibuka, internet aktif kembali.',
+      done: 'Isolir sudah dibuka, internet aktif kembali. Tagihan berjalan lagi mulai bulan ini.',
       cancelled: 'Isolir tidak jadi dibuka. Tanyakan alasannya ke kantor.',
     },
     share: 'Bagikan',

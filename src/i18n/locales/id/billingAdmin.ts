@@ -209,7 +209,7 @@ export const billingAdmin: Translation<typeof english> = {
     paymentCount: '{{count}} pembayaran',
     noPayments: 'Tidak ada pembayaran di bulan ini',
     noPaymentsMessage: 'Ketuk panah di atas untuk melihat bulan lain.',
-    arrears: 'Tunggakan saat ini',
+    arrears: 'Belum lunas saat ini',
     seeOverdue: 'Lihat',
     ages: {
       not_due: 'Belum jatuh tempo',

@@ -37,10 +37,7 @@ export const routers: Translation<typeof english> = {
   history: {
     range: 'Periode',
     ranges: { day: '24 jam', week: '7 hari' },
-    summaries: {
-      cpuLoad: 'Rata-rata {{average}} · puncak {{peak}}',
-      activeSessions: 'Rata-rata {{average}} · sekitar {{peak}} saat ramai',
-    },
+    summary: 'Rata-rata {{average}} · puncak {{peak}}',
     noValue: 'tidak ada data',
     emptyTitle: 'Data belum cukup',
     emptyMessage: 'Grafik terisi selama router online.',
