@@ -40,7 +40,7 @@ function translateStoredTexts(): () => void {
     node.data = translateText(text);
     if (node.data !== text) undoActions.push(() => (node.data = text));
   }
-  for (const input of document.querySelectorAll('textarea')) {
+  for (const input of Array.from(document.querySelectorAll('textarea'))) {
     const { value, placeholder } = input;
     Object.assign(input, { value: translateText(value), placeholder: translateText(placeholder) });
     undoActions.push(() => Object.assign(input, { value, placeholder }));
