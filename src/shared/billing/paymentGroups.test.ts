@@ -1,4 +1,4 @@
-import { groupPayments } from './paymentGroups';
+import { combinePayments, groupPayments } from './paymentGroups';
 import type { PaymentEntry } from './payments';
 
 const DECEMBER_PAYMENT = {
@@ -43,4 +43,12 @@ it.each<[string, Partial<PaymentEntry>]>([
   ['that is unapplied', { queueStatus: 'unapplied' }],
 ])('keeps a payment %s separate', (_description, fields) => {
   expect(groupPayments([{ ...JANUARY_PAYMENT, ...fields }, DECEMBER_PAYMENT])).toHaveLength(2);
+});
+
+it('leaves out a submission that the next page may continue', () => {
+  const otherPayment = { ...JANUARY_PAYMENT, id: 'p3', subscriberId: 's2' };
+
+  const rows = combinePayments([otherPayment, JANUARY_PAYMENT], { hasNextPage: true });
+
+  expect(rows.map(row => row.id)).toEqual(['p3']);
 });

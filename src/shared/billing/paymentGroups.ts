@@ -47,10 +47,16 @@ export function groupPayments<Payment extends PaymentEntry>(
 /** The first payment of a group, with the `amount` of all of them. */
 export type CombinedPayment<Payment> = Payment & { group: PaymentGroup<Payment> };
 
+/** With `hasNextPage`, the last payment's group is left out, because that page may hold its rest. */
 export function combinePayments<Payment extends PaymentEntry>(
   payments: Payment[],
+  { hasNextPage }: { hasNextPage?: boolean } = {},
 ): CombinedPayment<Payment>[] {
-  return groupPayments(payments).map(group => ({
+  const groups = groupPayments(payments);
+  // An empty list would never ask for its next page.
+  const lastPayment = hasNextPage && groups.length > 1 ? payments.at(-1) : undefined;
+  const completeGroups = groups.filter(group => !lastPayment || !group.includes(lastPayment));
+  return completeGroups.map(group => ({
     ...group[0],
     amount: group.reduce((total, payment) => total + payment.amount, 0),
     group,

@@ -18,7 +18,7 @@ export function PaymentListScreen({ navigation }: StackScreenProps<'PaymentList'
   const { t } = useTranslation();
   const query = usePagedQuery('listPayments', { collectedBy: useCurrentUser().id });
   const payments = useMergedPayments(query.items);
-  const rows = combinePayments(payments);
+  const rows = combinePayments(payments, query);
   const items = query.items || rows.length > 0 ? rows : undefined;
 
   return (

@@ -55,7 +55,7 @@ export function useTransfers(date: string | null) {
   return {
     query: {
       ...transfers,
-      items: transfers.items && combinePayments(transfers.items),
+      items: transfers.items && combinePayments(transfers.items, transfers),
       refetch: () => Promise.all([transfers.refetch(), summaryQuery.refetch()]),
     },
     summary: summaryQuery.currentData,
