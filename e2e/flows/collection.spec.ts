@@ -1,5 +1,6 @@
 import { createDebtor, getOpenedUrls, openToday } from '../support/billing';
 import { expect, test } from '../support/fixtures';
+import { openPayAllForm } from '../support/payAll';
 import type { Phone } from '../support/phone';
 
 async function payInFull(phone: Phone) {
@@ -90,11 +91,7 @@ test('Pay all with a month ahead records each invoice and shares one receipt', a
   phone,
   adminApi,
 }) => {
-  await createDebtor(adminApi, ['2026-12', '2027-01']);
-  await openToday(phone);
-
-  await phone.tap(/Siti Rahayu/);
-  await phone.tap('Pay all · Rp400.000');
+  await openPayAllForm(phone, adminApi);
   await phone.tap('Pay ahead');
   await phone.tap('Add invoice');
   await expect(phone.getInput('Amount')).toHaveValue('600.000');

@@ -1,6 +1,7 @@
 import { pickDateOrTime } from '../support/attendance';
 import { createDebtor, expectTotals, openToday } from '../support/billing';
 import { expect, logins, test } from '../support/fixtures';
+import { openPayAllForm, submitPartlyRefusedPayAll } from '../support/payAll';
 
 test('a refused office payment counts in the cash of the collector who received it', async ({
   phone,
@@ -59,18 +60,7 @@ test('an offline payment that was also made at the office can pay next month', a
 });
 
 test('the receipt of Pay all says what to do with a refused part', async ({ phone, adminApi }) => {
-  const { invoices } = await createDebtor(adminApi, ['2026-12', '2027-01']);
-  const officePayment = { invoiceId: invoices[1].id, amount: 200_000, method: 'cash' };
-  await openToday(phone);
-  await phone.page.route(
-    '**/payments',
-    route => adminApi('POST', '/payments', officePayment).then(() => route.continue()),
-    { times: 1 },
-  );
-
-  await phone.tap(/Siti Rahayu/);
-  await phone.tap('Pay all · Rp400.000');
-  await phone.tap('Record payment');
+  await submitPartlyRefusedPayAll(phone, adminApi);
 
   await phone.expectText(/^Rp200\.000 could not go on its invoice \(December 2026\)/);
   await phone.expectText(/Keep it with your cash, and do not enter it again/);
@@ -85,10 +75,7 @@ test('the receipt of Pay all reopens as a whole on another phone', async ({
   openPhone,
   adminApi,
 }) => {
-  await createDebtor(adminApi, ['2026-12', '2027-01']);
-  await openToday(phone);
-  await phone.tap(/Siti Rahayu/);
-  await phone.tap('Pay all · Rp400.000');
+  await openPayAllForm(phone, adminApi);
   await phone.tap('Record payment');
   await phone.expectText('Payment received');
   const otherPhone = await openPhone();
@@ -105,10 +92,7 @@ test('an open receipt of Pay all leaves out a part that is reversed', async ({
   phone,
   adminApi,
 }) => {
-  await createDebtor(adminApi, ['2026-12', '2027-01']);
-  await openToday(phone);
-  await phone.tap(/Siti Rahayu/);
-  await phone.tap('Pay all · Rp400.000');
+  await openPayAllForm(phone, adminApi);
   await phone.tap('Record payment');
   await phone.expectText('Payment received');
   const [payment] = (await adminApi('GET', '/payments')).items;

@@ -1,14 +1,9 @@
-import { createDebtor, openToday } from '../support/billing';
 import { capture } from '../support/capture';
 import { logins, test } from '../support/fixtures';
-
-const PERIODS = ['2026-12', '2027-01'];
+import { openPayAllForm, submitPartlyRefusedPayAll } from '../support/payAll';
 
 test('Pay all by transfer', async ({ phone, openPhone, adminApi }) => {
-  await createDebtor(adminApi, PERIODS);
-  await openToday(phone);
-  await phone.tap(/Siti Rahayu/);
-  await phone.tap('Pay all · Rp400.000');
+  await openPayAllForm(phone, adminApi);
   await phone.choose('Transfer');
   await phone.tap('Record payment');
   await phone.expectText('Payment received');
@@ -27,17 +22,7 @@ test('Pay all by transfer', async ({ phone, openPhone, adminApi }) => {
 });
 
 test('Pay all refused in part', async ({ phone, adminApi }) => {
-  const { invoices } = await createDebtor(adminApi, PERIODS);
-  const officePayment = { invoiceId: invoices[1].id, amount: 200_000, method: 'cash' };
-  await openToday(phone);
-  await phone.page.route(
-    '**/payments',
-    route => adminApi('POST', '/payments', officePayment).then(() => route.continue()),
-    { times: 1 },
-  );
-  await phone.tap(/Siti Rahayu/);
-  await phone.tap('Pay all · Rp400.000');
-  await phone.tap('Record payment');
+  await submitPartlyRefusedPayAll(phone, adminApi);
   await phone.expectText('2027-01-00001');
   await phone.expectText(/Keep it with your cash/);
   await capture(phone, 'collection-receipt-partly-refused');
